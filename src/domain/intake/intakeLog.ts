@@ -1,0 +1,28 @@
+import type { LocalDate } from '../dates/localDate';
+
+export const INTAKE_KINDS = ['water', 'caffeine'] as const;
+
+export type IntakeKind = (typeof INTAKE_KINDS)[number];
+
+export interface IntakeLog {
+  id: string;
+  date: LocalDate;
+  kind: IntakeKind;
+  /** Milliliters of water or milligrams of caffeine. */
+  amount: number;
+  atMs: number;
+  device: 'phone' | 'watch';
+  healthSampleId: string | null;
+  /** `deleted` is a tombstone: it keeps an entry that the watch resends from returning. */
+  syncState: 'pending' | 'written' | 'failed' | 'deleted';
+}
+
+export const MIN_INTAKE_AMOUNT = 1;
+export const MAX_INTAKE_AMOUNT: Record<IntakeKind, number> = { water: 3000, caffeine: 1000 };
+export const QUICK_LOG_AMOUNT: Record<IntakeKind, number> = { water: 250, caffeine: 80 };
+
+export function isValidIntakeAmount(kind: IntakeKind, amount: number): boolean {
+  return (
+    Number.isInteger(amount) && amount >= MIN_INTAKE_AMOUNT && amount <= MAX_INTAKE_AMOUNT[kind]
+  );
+}
