@@ -49,3 +49,30 @@ export function getMinuteOfDay(atMs: number): number {
   const time = new Date(atMs);
   return time.getHours() * 60 + time.getMinutes();
 }
+
+/** Returns the parts of `ranges` that lie inside `bounds`. */
+export function clipTimeRanges(ranges: readonly TimeRange[], bounds: TimeRange): TimeRange[] {
+  return ranges
+    .filter(range => range.startMs < bounds.endMs && range.endMs > bounds.startMs)
+    .map(range => ({
+      startMs: Math.max(range.startMs, bounds.startMs),
+      endMs: Math.min(range.endMs, bounds.endMs),
+    }));
+}
+
+/** Returns the parts of `bounds` that none of `ranges` covers. */
+export function findGaps(ranges: readonly TimeRange[], bounds: TimeRange): TimeRange[] {
+  const coveredRanges = mergeTimeRanges(clipTimeRanges(ranges, bounds));
+  const gapStarts = [bounds.startMs, ...coveredRanges.map(range => range.endMs)];
+  return gapStarts
+    .map((startMs, index) => ({ startMs, endMs: coveredRanges[index]?.startMs ?? bounds.endMs }))
+    .filter(gap => gap.startMs < gap.endMs);
+}
+
+/** Returns the smallest range that contains all of `ranges`, which must not be empty. */
+export function getBounds(ranges: readonly TimeRange[]): TimeRange {
+  return {
+    startMs: ranges.reduce((startMs, range) => Math.min(startMs, range.startMs), Infinity),
+    endMs: ranges.reduce((endMs, range) => Math.max(endMs, range.endMs), -Infinity),
+  };
+}

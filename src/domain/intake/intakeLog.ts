@@ -1,4 +1,4 @@
-import type { LocalDate } from '../dates/localDate';
+import { getLocalDate, type LocalDate } from '../dates/localDate';
 
 export const INTAKE_KINDS = ['water', 'caffeine'] as const;
 
@@ -25,4 +25,28 @@ export function isValidIntakeAmount(kind: IntakeKind, amount: number): boolean {
   return (
     Number.isInteger(amount) && amount >= MIN_INTAKE_AMOUNT && amount <= MAX_INTAKE_AMOUNT[kind]
   );
+}
+
+export function createPendingIntakeLog({
+  id,
+  kind,
+  amount,
+  atMs,
+  device,
+}: Pick<IntakeLog, 'id' | 'kind' | 'amount' | 'atMs' | 'device'>): IntakeLog {
+  if (!isValidIntakeAmount(kind, amount)) {
+    throw new RangeError(
+      `${kind} amount must be an integer between ${MIN_INTAKE_AMOUNT} and ${MAX_INTAKE_AMOUNT[kind]}, received ${amount}`,
+    );
+  }
+  return {
+    id,
+    date: getLocalDate(atMs),
+    kind,
+    amount,
+    atMs,
+    device,
+    healthSampleId: null,
+    syncState: 'pending',
+  };
 }

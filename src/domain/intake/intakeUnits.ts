@@ -1,0 +1,33 @@
+import { formatNumber, joinQuantities, type Quantity } from '../format/formatNumber';
+import { roundToTenth } from '../math/numbers';
+import type { WaterUnits } from '../settings/settings';
+import type { IntakeKind } from './intakeLog';
+
+const ML_PER_US_FLUID_OUNCE = 29.5735295625;
+
+export type IntakeUnit = WaterUnits | 'mg';
+
+export function getIntakeUnit(kind: IntakeKind, waterUnits: WaterUnits): IntakeUnit {
+  return kind === 'water' ? waterUnits : 'mg';
+}
+
+/** Converts stored milliliters or milligrams to `unit`, at the precision that screens show. */
+export function convertToDisplayAmount(storedAmount: number, unit: IntakeUnit): number {
+  return unit === 'oz'
+    ? roundToTenth(storedAmount / ML_PER_US_FLUID_OUNCE)
+    : Math.round(storedAmount);
+}
+
+export function convertToStoredAmount(displayAmount: number, unit: IntakeUnit): number {
+  return Math.round(unit === 'oz' ? displayAmount * ML_PER_US_FLUID_OUNCE : displayAmount);
+}
+
+export function getIntakeQuantity(storedAmount: number, unit: IntakeUnit): Quantity {
+  const displayAmount = convertToDisplayAmount(storedAmount, unit);
+  return { value: formatNumber(displayAmount, Number.isInteger(displayAmount) ? 0 : 1), unit };
+}
+
+/** "250 ml", "8.5 oz" or "80 mg" */
+export function formatIntakeAmount(storedAmount: number, unit: IntakeUnit): string {
+  return joinQuantities([getIntakeQuantity(storedAmount, unit)]);
+}

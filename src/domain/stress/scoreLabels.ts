@@ -1,0 +1,17 @@
+import type { LocalDate } from '../dates/localDate';
+import { isCalibrating, MIN_BASELINE_DATE_COUNT } from './baseline';
+import { type DailyScore, MIN_SCORE_SAMPLE_COUNT } from './dailyScore';
+
+/** Returns the labels that say why `score` is less certain than usual. */
+export function getScoreQualifiers(score: DailyScore, today: LocalDate): string[] {
+  const qualifiers: string[] = [];
+  if (isCalibrating(score)) {
+    qualifiers.push(`Calibrating · ${score.baselineDateCount} of ${MIN_BASELINE_DATE_COUNT} days`);
+  }
+  if (score.isFromLastEvening) {
+    qualifiers.push('From last evening');
+  } else if (score.date === today && score.sampleIds.length < MIN_SCORE_SAMPLE_COUNT) {
+    qualifiers.push('Early estimate');
+  }
+  return qualifiers;
+}
