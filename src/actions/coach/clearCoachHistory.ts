@@ -1,0 +1,7 @@
+import { deleteRows } from '../../database/historyQueries';
+import { coachMessagesTable } from '../../database/tables';
+import type { AppServices } from '../AppServices';
+
+export function clearCoachHistory({ database }: AppServices): Promise<void> {
+  return deleteRows(database, [coachMessagesTable]);
+}

@@ -1,0 +1,126 @@
+import { type CoachDay, type CoachSummary, MAX_SUMMARY_DAYS } from '../../../contracts/coach';
+import type { AppDatabase } from '../../database/AppDatabase';
+import { getDailyMetrics } from '../../database/metricQueries';
+import { getSettings } from '../../database/settingsQueries';
+import { dailyScoresTable, sleepNightsTable } from '../../database/tables';
+import {
+  extendDateRange,
+  filterByDateRange,
+  getRangeBefore,
+  getRangeEndingOn,
+  type LocalDate,
+} from '../../domain/dates/localDate';
+import { computeMean } from '../../domain/math/numbers';
+import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
+import { computeMetricAverage } from '../../domain/metrics/metricStatistics';
+import { isPartialSleep } from '../../domain/sleep/sleepNight';
+import { computeSleepQuality, USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
+import { isCalibrating } from '../../domain/stress/baseline';
+import { computeBaselineStress, type DailyScore } from '../../domain/stress/dailyScore';
+
+const SHARED_METRICS = [
+  'sleepMin',
+  'inBedMin',
+  'steps',
+  'activeKcal',
+  'exerciseMin',
+  'standH',
+  'daylightMin',
+  'mindfulMin',
+  'noiseDb',
+  'waterMl',
+  'caffeineMg',
+] as const;
+
+const STAGE_FIELDS = ['deepMin', 'remMin', 'coreMin', 'awakeMin'] as const;
+
+/** Lists each field, so that nothing added to DailyMetrics leaves the phone by accident. */
+function createCoachDay(
+  day: DailyMetrics,
+  score: DailyScore | undefined,
+  sleepQuality: number | null,
+): CoachDay {
+  return {
+    date: day.date,
+    stress: score?.stress ?? null,
+    hrvMs: score?.hrvMs ?? null,
+    restingHr: score?.restingHr ?? null,
+    averageStress: day.averageStress,
+    sleepMin: day.sleepMin,
+    deepMin: day.deepMin,
+    remMin: day.remMin,
+    coreMin: day.coreMin,
+    awakeMin: day.awakeMin,
+    inBedMin: day.inBedMin,
+    sleepQuality,
+    steps: day.steps,
+    activeKcal: day.activeKcal,
+    exerciseMin: day.exerciseMin,
+    standH: day.standH,
+    daylightMin: day.daylightMin,
+    mindfulMin: day.mindfulMin,
+    noiseDb: day.noiseDb,
+    noiseDurationMin: day.noiseDurationMin,
+    waterMl: day.waterMl,
+    caffeineMg: day.caffeineMg,
+  };
+}
+
+function computeWeekAverages(
+  days: readonly DailyMetrics[],
+  scores: readonly DailyScore[],
+  today: LocalDate,
+): CoachSummary['previousWeek'] {
+  const completeNights = days.filter(day => !isPartialSleep(day));
+  return {
+    stress: computeMean(scores.map(score => score.stress)),
+    hrvMs: computeMean(scores.map(score => score.hrvMs)),
+    restingHr: computeMean(scores.map(score => score.restingHr)),
+    averageStress: computeMean(days.map(day => day.averageStress)),
+    ...Object.fromEntries(
+      STAGE_FIELDS.map(field => [field, computeMean(completeNights.map(day => day[field]))]),
+    ),
+    ...Object.fromEntries(
+      SHARED_METRICS.map(metric => [metric, computeMetricAverage(days, metric, today)]),
+    ),
+  };
+}
+
+/** Returns the aggregated numbers that accompany a question. */
+export async function getCoachSummary(
+  database: AppDatabase,
+  today: LocalDate,
+): Promise<CoachSummary> {
+  const week = getRangeEndingOn(today, MAX_SUMMARY_DAYS);
+  const previousWeek = getRangeBefore(week.firstDate, MAX_SUMMARY_DAYS);
+  const range = extendDateRange(week, USUAL_SLEEP_NIGHT_COUNT, 0);
+  const [days, scores, nights, { units }] = await Promise.all([
+    getDailyMetrics(database, range),
+    database.getRows(dailyScoresTable, range),
+    database.getRows(sleepNightsTable, week),
+    getSettings(database),
+  ]);
+  const todayScore = scores.find(score => score.date === today && !isCalibrating(score));
+  return {
+    days: filterByDateRange(days, week).map(day => {
+      const night = nights.find(({ date }) => date === day.date);
+      const quality = night && computeSleepQuality(night, days);
+      return createCoachDay(
+        day,
+        scores.find(({ date }) => date === day.date),
+        quality?.score ?? null,
+      );
+    }),
+    baselines: todayScore && {
+      stress: computeBaselineStress(scores, today),
+      hrvMs: todayScore.baselineHrv,
+      restingHr: todayScore.baselineRestingHr,
+    },
+    previousWeek: computeWeekAverages(
+      filterByDateRange(days, previousWeek),
+      filterByDateRange(scores, previousWeek),
+      today,
+    ),
+    units,
+  };
+}

@@ -1,0 +1,70 @@
+import { prepareSave } from '../../database/changes';
+import { getSettings } from '../../database/settingsQueries';
+import { getLatestStressSample } from '../../database/stressQueries';
+import { nudgeLogsTable, settingsTable, sleepNightsTable } from '../../database/tables';
+import { getLocalDate, getRangeEndingOn } from '../../domain/dates/localDate';
+import {
+  getExplanationRange,
+  getNudgeContext,
+  isAfterExercise,
+  isDuringRecordedSleep,
+  isDuringUnrecordedSleep,
+  shouldSendNudge,
+} from '../../domain/notifications/nudgeRules';
+import { getNudgeText } from '../../domain/notifications/nudgeTexts';
+import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
+import type { StressSample } from '../../domain/stress/stressSample';
+import type { AppServices } from '../AppServices';
+
+async function isExplainedBySleepOrExercise(
+  { database, healthStore }: AppServices,
+  sample: StressSample,
+): Promise<boolean> {
+  const range = getExplanationRange(sample.atMs);
+  const [sleepSamples, exerciseSamples, recentNights] = await Promise.all([
+    healthStore.getSleepSamples(range),
+    healthStore.getQuantitySamples('exercise', range),
+    database.getRows(sleepNightsTable, getRangeEndingOn(sample.date, USUAL_SLEEP_NIGHT_COUNT)),
+  ]);
+  return (
+    isDuringRecordedSleep(sample.atMs, sleepSamples) ||
+    isDuringUnrecordedSleep(sample, recentNights) ||
+    isAfterExercise(sample.atMs, exerciseSamples)
+  );
+}
+
+/** Sends a nudge if the newest sample qualifies and has not triggered one before. */
+export function sendNudgeIfDue(services: AppServices): Promise<void> {
+  const { clock, database, dataMutex, notifier } = services;
+  return dataMutex.runExclusive(async () => {
+    const nowMs = clock.getNowMs();
+    const context = getNudgeContext(nowMs);
+    const [settings, sample] = await Promise.all([
+      getSettings(database),
+      getLatestStressSample(database),
+    ]);
+    if (!context || !sample || !shouldSendNudge(sample, settings, nowMs)) {
+      return;
+    }
+    const nudgeLogs = await database.getRows(nudgeLogsTable);
+    if (
+      nudgeLogs.some(log => log.id === sample.id) ||
+      (await isExplainedBySleepOrExercise(services, sample))
+    ) {
+      return;
+    }
+    // The cooldown is stored first, so a crash can drop a nudge but cannot repeat one.
+    await database.writeChanges(async () => [
+      prepareSave(settingsTable, { ...(await getSettings(database)), lastNudgeAtMs: nowMs }),
+      prepareSave(nudgeLogsTable, {
+        id: sample.id,
+        date: getLocalDate(nowMs),
+        atMs: nowMs,
+        context,
+        stress: sample.stress,
+      }),
+    ]);
+    const sentCount = nudgeLogs.filter(log => log.context === context).length;
+    notifier.postNotification({ kind: 'nudge', ...getNudgeText(context, sentCount) });
+  });
+}

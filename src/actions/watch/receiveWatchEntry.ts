@@ -1,0 +1,61 @@
+import {
+  isDeletedByReset,
+  type WatchBreathingEntry,
+  type WatchEntry,
+  type WatchIntakeEntry,
+} from '../../../contracts/watch';
+import type { AppDatabase } from '../../database/AppDatabase';
+import { prepareSave, type RowChange } from '../../database/changes';
+import { getResetTime } from '../../database/resetQueries';
+import { breathingSessionsTable, intakeLogsTable } from '../../database/tables';
+import { getLocalDate } from '../../domain/dates/localDate';
+import { createPendingIntakeLog } from '../../domain/intake/intakeLog';
+import type { AppServices } from '../AppServices';
+import { writePendingIntakeLogs } from '../intake/writeIntakeLog';
+
+async function prepareIntakeLog(
+  database: AppDatabase,
+  entry: WatchIntakeEntry,
+): Promise<RowChange[]> {
+  const storedLog = await database.getRow(intakeLogsTable, entry.id);
+  return storedLog
+    ? []
+    : [prepareSave(intakeLogsTable, createPendingIntakeLog({ ...entry, device: 'watch' }))];
+}
+
+function prepareBreathingSession({
+  id,
+  pattern,
+  durationSec,
+  startedAtMs,
+  completed,
+}: WatchBreathingEntry): RowChange[] {
+  const date = getLocalDate(startedAtMs);
+  // A repeat has the same ID, so it replaces the row instead of adding one.
+  return [
+    prepareSave(breathingSessionsTable, {
+      id,
+      date,
+      pattern,
+      durationSec,
+      startedAtMs,
+      completed,
+      device: 'watch',
+    }),
+  ];
+}
+
+/** Stores `entry` once and acknowledges it. If this rejects, the watch sends the entry again. */
+export async function receiveWatchEntry(services: AppServices, entry: WatchEntry): Promise<void> {
+  const { database, watchSession } = services;
+  await database.writeChanges(async () => {
+    if (isDeletedByReset(entry, await getResetTime(database))) {
+      return [];
+    }
+    return entry.type === 'intake'
+      ? prepareIntakeLog(database, entry)
+      : prepareBreathingSession(entry);
+  });
+  watchSession.acknowledgeEntries([entry.id]);
+  await writePendingIntakeLogs(services);
+}
