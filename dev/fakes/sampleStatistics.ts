@@ -1,0 +1,52 @@
+import { flatGroup, max, rollups, sum } from 'd3-array';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfHour } from 'date-fns/startOfHour';
+
+import { MS_PER_MINUTE, type TimedValue } from '../../src/domain/dates/time';
+import type { HeartRateStatistic } from '../../src/domain/health/samples';
+import type { NumericSampleType, TypedFakeSample } from './fakeSamples';
+
+type NumericSample = TypedFakeSample<NumericSampleType>;
+
+/** Approximates HealthKit's merge of overlapping sources: the largest source's sum in each hour. */
+export function mergeHourlyTotals(samples: readonly NumericSample[]): TimedValue[] {
+  const sumsByHour = rollups(
+    samples,
+    sourceSamples => sum(sourceSamples, sample => sample.value),
+    sample => startOfHour(sample.startMs).getTime(),
+    sample => sample.sourceId,
+  );
+  return sumsByHour.map(([atMs, sourceSums]) => ({
+    atMs,
+    value: max(sourceSums, ([, total]) => total) ?? 0,
+  }));
+}
+
+export function sumByDay(values: readonly TimedValue[]): TimedValue[] {
+  return rollups(
+    values,
+    dayValues => sum(dayValues, ({ value }) => value),
+    ({ atMs }) => startOfDay(atMs).getTime(),
+  ).map(([atMs, value]) => ({ atMs, value }));
+}
+
+export function computeHeartRateStatistics(
+  samples: readonly NumericSample[],
+  anchorMs: number,
+  intervalMin: number,
+): HeartRateStatistic[] {
+  const intervalMs = intervalMin * MS_PER_MINUTE;
+  return flatGroup(
+    samples,
+    sample => Math.floor((sample.startMs - anchorMs) / intervalMs),
+    sample => sample.sourceId,
+  ).map(([intervalIndex, , intervalSamples]) => {
+    const values = intervalSamples.map(sample => sample.value);
+    return {
+      startMs: anchorMs + intervalIndex * intervalMs,
+      average: sum(values) / values.length,
+      minimum: Math.min(...values),
+      maximum: Math.max(...values),
+    };
+  });
+}
