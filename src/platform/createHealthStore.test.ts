@@ -1,0 +1,51 @@
+import { isHealthDataAvailable, requestAuthorization } from '@kingstinct/react-native-healthkit';
+
+import { createHealthStore } from './createHealthStore';
+
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
+  isHealthDataAvailable: jest.fn(),
+  requestAuthorization: jest.fn(),
+}));
+
+describe('createHealthStore', () => {
+  it.each([true, false])('returns %s when isHealthDataAvailable does', isAvailable => {
+    isHealthDataAvailable.mockReturnValue(isAvailable);
+
+    expect(createHealthStore().isAvailable()).toBe(isAvailable);
+  });
+
+  it('requests read access to every metric', async () => {
+    await createHealthStore().requestAccess();
+
+    const [{ toRead }] = requestAuthorization.mock.lastCall;
+    expect(toRead).toEqual([
+      'HKQuantityTypeIdentifierActiveEnergyBurned',
+      'HKQuantityTypeIdentifierDietaryCaffeine',
+      'HKQuantityTypeIdentifierTimeInDaylight',
+      'HKQuantityTypeIdentifierAppleExerciseTime',
+      'HKQuantityTypeIdentifierHeartRate',
+      'HKQuantityTypeIdentifierHeartRateVariabilitySDNN',
+      'HKQuantityTypeIdentifierEnvironmentalAudioExposure',
+      'HKQuantityTypeIdentifierOxygenSaturation',
+      'HKQuantityTypeIdentifierRespiratoryRate',
+      'HKQuantityTypeIdentifierRestingHeartRate',
+      'HKQuantityTypeIdentifierStepCount',
+      'HKQuantityTypeIdentifierDietaryWater',
+      'HKQuantityTypeIdentifierAppleSleepingWristTemperature',
+      'HKCategoryTypeIdentifierMindfulSession',
+      'HKCategoryTypeIdentifierSleepAnalysis',
+      'HKCategoryTypeIdentifierAppleStandHour',
+    ]);
+  });
+
+  it('requests write access only to water and caffeine', async () => {
+    await createHealthStore().requestAccess();
+
+    const [{ toShare }] = requestAuthorization.mock.lastCall;
+    expect(toShare).toEqual([
+      'HKQuantityTypeIdentifierDietaryWater',
+      'HKQuantityTypeIdentifierDietaryCaffeine',
+    ]);
+  });
+});

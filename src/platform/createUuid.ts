@@ -1,0 +1,8 @@
+// Defines crypto.getRandomValues, which uuid calls and Hermes lacks.
+import 'react-native-get-random-values';
+
+import { v4 } from 'uuid';
+
+export function createUuid(): string {
+  return v4();
+}
