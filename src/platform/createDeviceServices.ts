@@ -8,12 +8,14 @@ import { createNetworkMonitor } from './createNetworkMonitor';
 import { createNotifier } from './createNotifier';
 import { createSystemUi } from './createSystemUi';
 import { createUuid } from './createUuid';
+import { createWatchSession } from './createWatchSession';
 
 /** Call once per launch: some services register native listeners that are never removed. */
-export function createDeviceServices(): DeviceServices {
+export function createDeviceServices(): Omit<DeviceServices, 'coachClient'> {
+  const clock = createClock();
   return {
     appLifecycle: createAppLifecycle(),
-    clock: createClock(),
+    clock,
     createDatabaseAdapter,
     createUuid,
     haptics: createHaptics(),
@@ -21,5 +23,6 @@ export function createDeviceServices(): DeviceServices {
     networkMonitor: createNetworkMonitor(),
     notifier: createNotifier(),
     systemUi: createSystemUi(),
+    watchSession: createWatchSession(clock),
   };
 }
