@@ -3,7 +3,7 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 
 import type { DatabaseAdapterFactory } from '../services/DatabaseAdapterFactory';
 
-/** Returns the directory that DatabaseDirectory.swift excludes from iCloud backup at each launch. */
+/** Returns the directory that DatabaseDirectory.swift excludes from iCloud backup. */
 function getDatabaseDirectory(): string {
   if (!Dirs.LibraryDir) {
     throw new Error('Dirs.LibraryDir must be defined on iOS');

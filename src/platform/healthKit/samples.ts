@@ -29,7 +29,7 @@ const SLEEP_VALUES = new Map<CategoryValueSleepAnalysis, SleepSample['value']>([
 
 /**
  * The watch writes as `com.apple.health.<UUID>` with a product type such as `Watch7,1`. Neither is
- * sufficient alone: the iPhone shares the prefix, and third-party watch apps share the product type.
+ * sufficient alone: the iPhone shares the prefix, and third-party watch apps the product type.
  */
 function isAppleWatchSource({ source, productType = '' }: SourceRevision): boolean {
   return source.bundleIdentifier.startsWith('com.apple.') && productType.startsWith('Watch');
