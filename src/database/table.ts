@@ -1,4 +1,4 @@
-import { type DirtyRaw, type TableSchema,tableSchema } from '@nozbe/watermelondb';
+import { type DirtyRaw, type TableSchema, tableSchema } from '@nozbe/watermelondb';
 
 type ColumnType<Value> = [Value] extends [string | null]
   ? 'string'

@@ -77,3 +77,11 @@ export function formatTimeAgo(atMs: number, nowMs: number): string {
   }
   return dayCount === 1 ? 'yesterday' : `${dayCount} days ago`;
 }
+
+/** "Today", "Yesterday" or "Tue, Jan 5" */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  return (
+    ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
+    `${formatShortWeekday(date)}, ${formatShortDate(date)}`
+  );
+}

@@ -18,7 +18,9 @@ export interface Quantity {
 
 /** Formats `value` with the device locale's separators: "8,240". */
 export function formatNumber(value: number, fractionDigits: FractionDigits = 0): string {
-  return NUMBER_FORMATS[fractionDigits].format(value);
+  // Hermes rounds halves to even, while grades and the coach round them up.
+  const scale = 10 ** fractionDigits;
+  return NUMBER_FORMATS[fractionDigits].format(Math.round(value * scale) / scale);
 }
 
 /** Formats a difference: "+3", "−1.7", or "0" without a sign. */

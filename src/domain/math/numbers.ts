@@ -22,3 +22,12 @@ export function roundToTenth(value: number): number {
 export function computeMean(values: readonly (number | null)[]): number | null {
   return mean(values) ?? null;
 }
+
+export type RangePosition = 'below' | 'within' | 'above';
+
+export function getRangePosition(value: number, range: NumberRange): RangePosition {
+  if (isInRange(value, range)) {
+    return 'within';
+  }
+  return value < range.min ? 'below' : 'above';
+}

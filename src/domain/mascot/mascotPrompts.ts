@@ -1,0 +1,100 @@
+import type { DailyMetrics } from '../metrics/dailyMetrics';
+import { isPartialSleep } from '../sleep/sleepNight';
+import { getGrade, type Grade } from '../stress/grade';
+
+const SHORT_SLEEP_MIN = 6 * 60;
+const REBOUND_POINTS = 10;
+
+interface PromptContext {
+  stress: number;
+  previousStress: number | null;
+  hour: number;
+  day: DailyMetrics;
+}
+
+interface PromptRule {
+  isRelevant: (context: PromptContext) => boolean;
+  prompt: string;
+}
+
+const GRADE_PROMPTS: Record<Grade, { daytime: string; evening: string; tip: string }> = {
+  Great: {
+    daytime: 'Fully charged. A good day to aim high!',
+    evening: 'What a day. Let’s end it just as well.',
+    tip: 'Whatever we did yesterday, it worked.',
+  },
+  Good: {
+    daytime: 'Feeling rested. Up for a long walk?',
+    evening: 'A good day. Time to slow down a little.',
+    tip: 'The same bedtime tonight will keep this going.',
+  },
+  Fair: {
+    daytime: 'A typical day. Steady as we go.',
+    evening: 'A steady day. Let’s have a quiet evening.',
+    tip: 'Small breaks add up. How about a stretch?',
+  },
+  Poor: {
+    daytime: 'I’m feeling it. Let’s take today gently.',
+    evening: 'A heavy day. An early night will help.',
+    tip: 'A stroll suits us better than a hard workout.',
+  },
+};
+
+function hadShortNight({ day }: PromptContext): boolean {
+  return day.sleepMin !== null && day.sleepMin < SHORT_SLEEP_MIN && !isPartialSleep(day);
+}
+
+/** These come before the grade's own prompt. */
+const LEADING_RULES: PromptRule[] = [
+  {
+    isRelevant: ({ hour }) => hour < 5 || hour >= 23,
+    prompt: 'It’s late. Sleep is the best thing for us now.',
+  },
+  {
+    isRelevant: context =>
+      context.hour < 12 && getGrade(context.stress) === 'Poor' && hadShortNight(context),
+    prompt: 'Rough night. Let’s take today gently.',
+  },
+  {
+    isRelevant: ({ stress, previousStress, hour }) =>
+      hour < 18 &&
+      getGrade(stress) === 'Good' &&
+      previousStress !== null &&
+      previousStress - stress >= REBOUND_POINTS,
+    prompt: 'We bounced back since yesterday!',
+  },
+];
+
+const FOLLOWING_RULES: PromptRule[] = [
+  { isRelevant: hadShortNight, prompt: 'We’re short on sleep. Bed a bit earlier tonight?' },
+  {
+    isRelevant: ({ day }) => (day.caffeineMg ?? 0) >= 240,
+    prompt: 'That’s plenty of caffeine. Water next?',
+  },
+  {
+    isRelevant: ({ day }) => (day.exerciseMin ?? 0) >= 30,
+    prompt: 'Good workout. Rest is when it pays off.',
+  },
+  {
+    isRelevant: ({ day, hour }) =>
+      hour >= 14 && hour < 21 && day.steps !== null && day.steps < 3000,
+    prompt: 'We’ve barely moved. Ten minutes outside?',
+  },
+  {
+    isRelevant: ({ day, hour }) => hour >= 7 && hour < 16 && (day.daylightMin ?? 0) < 15,
+    prompt: 'My leaves would love some daylight.',
+  },
+  {
+    isRelevant: ({ day, hour }) => hour >= 10 && hour < 21 && (day.waterMl ?? 0) < 750,
+    prompt: 'I’m a little thirsty. Are you?',
+  },
+];
+
+/** Returns the prompts that fit the day, the most relevant first. */
+export function listMascotPrompts(context: PromptContext): string[] {
+  const selectPrompts = (rules: readonly PromptRule[]) =>
+    rules.filter(rule => rule.isRelevant(context)).map(rule => rule.prompt);
+  const { daytime, evening, tip } = GRADE_PROMPTS[getGrade(context.stress)];
+  const [openingPrompt = context.hour >= 18 ? evening : daytime] = selectPrompts(LEADING_RULES);
+  return [openingPrompt, ...selectPrompts(FOLLOWING_RULES), tip, 'One long breath out. Feel that?'];
+}

@@ -1,0 +1,83 @@
+import { deviation, mean } from 'd3-array';
+
+import { filterByDateRange, getRangeBefore, type LocalDate } from '../dates/localDate';
+import { getRangePosition, type NumberRange, type RangePosition } from '../math/numbers';
+import { type OvernightVitals, VITAL_KEYS, type VitalKey } from './overnightVitals';
+
+export const VITAL_RANGE_NIGHT_COUNT = 60;
+export const MIN_RANGE_NIGHT_COUNT = 7;
+
+const MIN_ALERT_NIGHT_COUNT = 14;
+const MIN_ALERT_VITAL_COUNT = 2;
+const RANGE_STANDARD_DEVIATIONS = 2;
+
+const UNFAVORABLE_POSITIONS: Record<VitalKey, RangePosition> = {
+  hrvMs: 'below',
+  heartRate: 'above',
+  respiratoryRate: 'above',
+  wristTemperatureC: 'above',
+  oxygenPercent: 'below',
+};
+
+export interface VitalAssessment {
+  key: VitalKey;
+  value: number;
+  previousNightCount: number;
+  /** Null with fewer than 7 previous nights. */
+  usual: (NumberRange & { mean: number; position: RangePosition }) | null;
+}
+
+function assessVital(
+  key: VitalKey,
+  value: number,
+  previousValues: readonly number[],
+): VitalAssessment {
+  const assessment = { key, value, previousNightCount: previousValues.length };
+  const meanValue = mean(previousValues);
+  const standardDeviation = deviation(previousValues);
+  if (
+    previousValues.length < MIN_RANGE_NIGHT_COUNT ||
+    meanValue === undefined ||
+    standardDeviation === undefined
+  ) {
+    return { ...assessment, usual: null };
+  }
+  const margin = RANGE_STANDARD_DEVIATIONS * standardDeviation;
+  const range = { min: meanValue - margin, max: meanValue + margin };
+  return {
+    ...assessment,
+    usual: { ...range, mean: meanValue, position: getRangePosition(value, range) },
+  };
+}
+
+/** Compares each vital that was measured on `date` with the 60 nights before it. */
+export function assessVitals(
+  nights: readonly OvernightVitals[],
+  date: LocalDate,
+): VitalAssessment[] {
+  const night = nights.find(vitals => vitals.date === date);
+  const previousNights = filterByDateRange(nights, getRangeBefore(date, VITAL_RANGE_NIGHT_COUNT));
+  return VITAL_KEYS.flatMap(key => {
+    const value = night?.[key] ?? null;
+    return value === null
+      ? []
+      : assessVital(
+          key,
+          value,
+          previousNights.flatMap(vitals => vitals[key] ?? []),
+        );
+  });
+}
+
+export function isUnfavorable({ key, usual }: VitalAssessment): boolean {
+  return usual?.position === UNFAVORABLE_POSITIONS[key];
+}
+
+/** Returns the unfavorable vitals if at least two of them have 14 previous nights, else none. */
+export function findAlertVitals(assessments: readonly VitalAssessment[]): VitalAssessment[] {
+  const alertVitals = assessments.filter(
+    assessment =>
+      isUnfavorable(assessment) && assessment.previousNightCount >= MIN_ALERT_NIGHT_COUNT,
+  );
+  return alertVitals.length >= MIN_ALERT_VITAL_COUNT ? alertVitals : [];
+}

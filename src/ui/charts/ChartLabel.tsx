@@ -1,0 +1,44 @@
+import { Text } from 'react-native-svg';
+
+import { clampToRange } from '../../domain/math/numbers';
+import { FONTS } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+const FONT_SIZE = 12;
+const MEAN_CHARACTER_WIDTH = 6.6;
+
+export function estimateLabelWidth(label: string): number {
+  return label.length * MEAN_CHARACTER_WIDTH;
+}
+
+interface ChartLabelProps {
+  label: string;
+  /** The label's start, or its center if `centerWithin` is set. */
+  x: number;
+  /** The label's vertical center. */
+  y: number;
+  /** The chart's width. A centered label moves inward to stay inside it. */
+  centerWithin?: number;
+  isEmphasized?: boolean;
+}
+
+export function ChartLabel({ label, x, y, centerWithin, isEmphasized }: ChartLabelProps) {
+  const theme = useTheme();
+  const halfWidth = estimateLabelWidth(label) / 2;
+  return (
+    <Text
+      x={
+        centerWithin === undefined
+          ? x
+          : clampToRange(x, { min: halfWidth, max: centerWithin - halfWidth })
+      }
+      y={y + FONT_SIZE * 0.35}
+      textAnchor={centerWithin === undefined ? 'start' : 'middle'}
+      fontFamily={isEmphasized ? FONTS.bold : FONTS.medium}
+      fontSize={FONT_SIZE}
+      fill={isEmphasized ? theme.text : theme.secondaryText}
+    >
+      {label}
+    </Text>
+  );
+}
