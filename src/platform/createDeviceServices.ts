@@ -1,3 +1,4 @@
+import { createCoachClient } from '../services/createCoachClient';
 import type { DeviceServices } from '../services/DeviceServices';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createClock } from './createClock';
@@ -9,13 +10,15 @@ import { createNotifier } from './createNotifier';
 import { createSystemUi } from './createSystemUi';
 import { createUuid } from './createUuid';
 import { createWatchSession } from './createWatchSession';
+import { getCoachUrl } from './getCoachUrl';
 
 /** Call once per launch: some services register native listeners that are never removed. */
-export function createDeviceServices(): Omit<DeviceServices, 'coachClient'> {
+export function createDeviceServices(): DeviceServices {
   const clock = createClock();
   return {
     appLifecycle: createAppLifecycle(),
     clock,
+    coachClient: createCoachClient(getCoachUrl({ isRelease: !__DEV__ })),
     createDatabaseAdapter,
     createUuid,
     haptics: createHaptics(),

@@ -17,8 +17,8 @@ export async function findHealthSampleId(
 }
 
 /**
- * Writes the entry to Apple Health at most once, and marks it `failed` if the write is refused.
- * Rejects and leaves the state unchanged if the phone is locked, since it cannot check for a sample.
+ * Writes the entry to Apple Health at most once. If the write fails, this marks the entry `failed`
+ * and rejects. A locked phone fails the lookup before it, which leaves the state unchanged.
  */
 export function writeIntakeLog(
   { database, dataMutex, healthStore }: AppServices,
@@ -35,14 +35,14 @@ export function writeIntakeLog(
     ) {
       return;
     }
-    const healthSampleId =
-      (await findHealthSampleId(healthStore, log)) ??
-      (await healthStore.saveIntakeSample(log).catch(() => null));
-    await database.saveRow(intakeLogsTable, {
-      ...log,
-      healthSampleId,
-      syncState: healthSampleId === null ? 'failed' : 'written',
-    });
+    const existingSampleId = await findHealthSampleId(healthStore, log);
+    try {
+      const healthSampleId = existingSampleId ?? (await healthStore.saveIntakeSample(log));
+      await database.saveRow(intakeLogsTable, { ...log, healthSampleId, syncState: 'written' });
+    } catch (error) {
+      await database.saveRow(intakeLogsTable, { ...log, syncState: 'failed' });
+      throw error;
+    }
   });
 }
 

@@ -18,7 +18,7 @@ function subscribeToRollover({ clock }: AppServices, listener: () => void): void
   });
 }
 
-/** Syncs on each HealthKit delivery. A later call replaces the subscription. */
+/** Syncs on each HealthKit delivery, once access has been requested. */
 export async function subscribeToHealthChanges(services: AppServices): Promise<void> {
   try {
     if ((await getSettings(services.database)).healthAccessRequested) {

@@ -66,7 +66,7 @@ export function computeBioAge(
 /** "2.8 yrs younger" */
 export function describeBioAgeDelta(deltaYears: number): string {
   if (deltaYears === 0) {
-    return 'Same as your age';
+    return 'same as you';
   }
   return `${formatNumber(Math.abs(deltaYears), 1)} yrs ${deltaYears < 0 ? 'younger' : 'older'}`;
 }

@@ -1,5 +1,5 @@
 import { countDaysBetween, type DateRange, getLocalDate, type LocalDate } from '../dates/localDate';
-import { getMinuteOfDay, MS_PER_HOUR, MS_PER_MINUTE } from '../dates/time';
+import { getMinuteOfDay, MS_PER_HOUR, MS_PER_MINUTE, type TimeRange } from '../dates/time';
 
 // A DateTimeFormat keeps the time zone of its construction. These receive wall-clock values as
 // UTC, so they stay correct when the device's time zone changes.
@@ -85,3 +85,19 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
     `${formatShortWeekday(date)}, ${formatShortDate(date)}`
   );
 }
+
+/** "11:12 PM – 7:02 AM" */
+export function formatTimeRange({ startMs, endMs }: TimeRange): string {
+  return `${formatTime(startMs)} – ${formatTime(endMs)}`;
+}
+
+/** Indexed like `Date.getDay`. */
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];

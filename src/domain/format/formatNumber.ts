@@ -1,5 +1,3 @@
-export const MISSING_VALUE_TEXT = '—';
-
 const MINUS_SIGN = '−';
 
 // Constructing an Intl.NumberFormat is slow in Hermes, so each precision has one instance.
@@ -37,6 +35,11 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${formatNumber(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
+/** Returns a dash without the unit for null. */
+export function getQuantities(value: number | null, unit = ''): Quantity[] {
+  return [value === null ? { value: '—', unit: '' } : { value: formatNumber(value), unit }];
+}
+
 export function joinQuantities(quantities: readonly Quantity[]): string {
   return quantities.map(({ value, unit }) => `${value} ${unit}`.trim()).join(' ');
 }
@@ -55,4 +58,9 @@ export function getDurationQuantities(durationMin: number): Quantity[] {
 /** Formats `durationMin` as "7 h 32 min". */
 export function formatDuration(durationMin: number): string {
   return joinQuantities(getDurationQuantities(durationMin));
+}
+
+/** Formats whole seconds as "2:14". */
+export function formatTimer(durationSec: number): string {
+  return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
 }

@@ -71,12 +71,10 @@ export function computeHabitEffects({ days, scores, taggedDays }: HabitInput): H
       withoutCount: scoresWithout.length,
     };
   });
-  const tests = comparisons
-    .filter(hasEnoughDays)
-    .map(({ habit, scoresWith, scoresWithout }) => ({
-      habit,
-      pValue: computePValue(scoresWith, scoresWithout),
-    }));
+  const tests = comparisons.filter(hasEnoughDays).map(({ habit, scoresWith, scoresWithout }) => ({
+    habit,
+    pValue: computePValue(scoresWith, scoresWithout),
+  }));
   const significantHabits = new Set(applyHolmCorrection(tests).map(test => test.habit));
   return comparisons.map(({ habit, scoresWith, scoresWithout, withCount, withoutCount }) => ({
     habit,

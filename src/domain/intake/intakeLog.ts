@@ -50,3 +50,5 @@ export function createPendingIntakeLog({
     syncState: 'pending',
   };
 }
+
+export const INTAKE_METRICS = { water: 'waterMl', caffeine: 'caffeineMg' } as const;

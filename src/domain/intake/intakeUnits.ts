@@ -1,9 +1,9 @@
 import { formatNumber, joinQuantities, type Quantity } from '../format/formatNumber';
 import { roundToTenth } from '../math/numbers';
 import type { WaterUnits } from '../settings/settings';
-import type { IntakeKind } from './intakeLog';
+import { type IntakeKind, MAX_INTAKE_AMOUNT } from './intakeLog';
 
-const ML_PER_US_FLUID_OUNCE = 29.5735295625;
+export const ML_PER_US_FLUID_OUNCE = 29.5735295625;
 
 export type IntakeUnit = WaterUnits | 'mg';
 
@@ -30,4 +30,18 @@ export function getIntakeQuantity(storedAmount: number, unit: IntakeUnit): Quant
 /** "250 ml", "8.5 oz" or "80 mg" */
 export function formatIntakeAmount(storedAmount: number, unit: IntakeUnit): string {
   return joinQuantities([getIntakeQuantity(storedAmount, unit)]);
+}
+
+/** Adds `displayStep`, in `unit`, to `storedAmount`. The result is between one step and the limit. */
+export function stepIntakeAmount(
+  storedAmount: number,
+  displayStep: number,
+  kind: IntakeKind,
+  unit: IntakeUnit,
+): number {
+  const displayAmount = Math.max(
+    Math.abs(displayStep),
+    convertToDisplayAmount(storedAmount, unit) + displayStep,
+  );
+  return Math.min(convertToStoredAmount(displayAmount, unit), MAX_INTAKE_AMOUNT[kind]);
 }

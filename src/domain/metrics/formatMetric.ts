@@ -1,8 +1,7 @@
 import {
-  formatNumber,
   getDurationQuantities,
+  getQuantities,
   joinQuantities,
-  MISSING_VALUE_TEXT,
   type Quantity,
 } from '../format/formatNumber';
 import { getIntakeQuantity } from '../intake/intakeUnits';
@@ -28,7 +27,7 @@ export function getMetricQuantities(
   waterUnits: WaterUnits,
 ): Quantity[] {
   if (value === null) {
-    return [{ value: MISSING_VALUE_TEXT, unit: '' }];
+    return getQuantities(null);
   }
   switch (metric) {
     case 'sleepMin':
@@ -37,7 +36,7 @@ export function getMetricQuantities(
     case 'waterMl':
       return [getIntakeQuantity(value, waterUnits)];
     default:
-      return [{ value: formatNumber(value), unit: UNIT_BY_METRIC[metric] }];
+      return getQuantities(value, UNIT_BY_METRIC[metric]);
   }
 }
 

@@ -58,3 +58,9 @@ export function isPartialSleep({
 }: Pick<SleepTotals, 'sleepMin' | 'inBedMin'>): boolean {
   return sleepMin !== null && inBedMin !== null && sleepMin < inBedMin / 2;
 }
+
+/** Returns null without stages, and for a partial night. */
+export function getCompleteDeepMinutes(night: SleepNight): number | null {
+  const totals = getSleepTotals(night);
+  return isPartialSleep(totals) ? null : totals.deepMin;
+}

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../dates/localDate';
+import { formatNumber } from '../format/formatNumber';
 import { isCalibrating, MIN_BASELINE_DATE_COUNT } from './baseline';
 import { type DailyScore, MIN_SCORE_SAMPLE_COUNT } from './dailyScore';
 
@@ -14,4 +15,15 @@ export function getScoreQualifiers(score: DailyScore, today: LocalDate): string[
     qualifiers.push('Early estimate');
   }
   return qualifiers;
+}
+
+/** "Usually 48", or "Typical 45" for a population default. Null without a baseline. */
+export function describeBaseline(
+  score: DailyScore,
+  field: 'baselineHrv' | 'baselineRestingHr',
+): string | null {
+  const baseline = score[field];
+  return baseline === null
+    ? null
+    : `${isCalibrating(score) ? 'Typical' : 'Usually'} ${formatNumber(baseline)}`;
 }

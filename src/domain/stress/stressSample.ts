@@ -10,7 +10,7 @@ import { MAX_STRESS } from './grade';
 /** The stress of a sample that equals both baselines. */
 export const NEUTRAL_STRESS = 50;
 
-const POINTS_PER_HRV_RATIO = 40;
+export const POINTS_PER_HRV_RATIO = 40;
 const POINTS_PER_BPM = 2;
 const MAX_RESTING_HR_AGE_MS = 48 * MS_PER_HOUR;
 

@@ -31,7 +31,7 @@ interface SeriesChartProps extends ChartDescription {
   band?: NumberRange | null;
   /** The value of a dashed horizontal line. */
   referenceValue?: number | null;
-  marker?: { pointIndex: number; tone: ToneName; label?: string } | null;
+  marker?: { pointIndex: number; tone: ToneName; label?: string; isLabelAbove?: boolean } | null;
 }
 
 /** A chart over time with labelled axes, gaps for missing values, and scrubbing. */
@@ -151,7 +151,7 @@ export function SeriesChart({
           <ChartLabel
             label={marker.label}
             x={markerPosition.x}
-            y={markerPosition.y + MARKER_LABEL_OFFSET}
+            y={markerPosition.y + (marker.isLabelAbove ? -1 : 1) * MARKER_LABEL_OFFSET}
             centerWithin={plotWidth}
             isEmphasized
           />

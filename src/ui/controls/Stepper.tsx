@@ -43,7 +43,7 @@ export function Stepper({
       justify="space-between"
       {...getAdjustableProps(label, joinQuantities(quantities), handleStep)}
     >
-      <AppText weight="bold">{label}</AppText>
+      <AppText weight="medium">{label}</AppText>
       <Row gap={4}>
         <StepButton
           valueName={valueName}

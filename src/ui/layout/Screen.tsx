@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -8,6 +8,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { CARD_GAP, SCREEN_MARGIN } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -15,6 +16,13 @@ import { GradientFill } from './GradientFill';
 
 const BACKDROP_HEIGHT = 440;
 const CONTENT_TOP_PADDING = 10;
+
+const BackdropVisibilityContext = createContext(true);
+
+/** False once the enclosing Screen has scrolled past its backdrop. */
+export function useIsBackdropVisible(): boolean {
+  return use(BackdropVisibilityContext);
+}
 
 interface ScreenProps {
   children: ReactNode;
@@ -35,9 +43,15 @@ export function Screen({ children, backdropColor, backdrop, refreshControl, foot
   const bottomInset = Math.max(insets.bottom, SCREEN_MARGIN);
   const topColor = backdropColor ?? background;
 
+  const [isBackdropVisible, setIsBackdropVisible] = useState(true);
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
+    const wasVisible = scrollY.get() < BACKDROP_HEIGHT;
+    const isVisible = event.contentOffset.y < BACKDROP_HEIGHT;
     scrollY.set(event.contentOffset.y);
+    if (isVisible !== wasVisible) {
+      scheduleOnRN(setIsBackdropVisible, isVisible);
+    }
   });
   const barStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollY.get(), [0, CONTENT_TOP_PADDING], [0, 1], 'clamp'),
@@ -62,7 +76,7 @@ export function Screen({ children, backdropColor, backdrop, refreshControl, foot
         <View style={[styles.top, { height: BACKDROP_HEIGHT }]}>
           {backdrop ?? <GradientFill startColor={topColor} endColor={background} />}
         </View>
-        {children}
+        <BackdropVisibilityContext value={isBackdropVisible}>{children}</BackdropVisibilityContext>
       </Animated.ScrollView>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>

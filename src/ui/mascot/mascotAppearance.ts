@@ -24,6 +24,7 @@ const getHue = scaleLinear(STRESS_STOPS, [150, 98, 44, 10, 0]);
 const getSaturation = scaleLinear(STRESS_STOPS, [54, 54, 90, 80, 76]);
 
 export const CHEERFUL_MASCOT = getMascotAppearance(12);
+export const SMILING_MASCOT = getMascotAppearance(30);
 export const SERENE_MASCOT: MascotAppearance = { ...getMascotAppearance(8), expression: 'serene' };
 
 /** The mascot is asleep when `stress` is null. */

@@ -77,7 +77,11 @@ function findReadableShade(fill: string, backgrounds: readonly string[], isDark:
 
 function createTone(fill: string, { isDark, card, background }: Palette): Tone {
   const tint = mixColors(card, fill, isDark ? 0.2 : 0.15);
-  const backdrop = isDark ? mixColors(background, fill, 0.2) : mixColors(card, fill, 0.22);
+  const backdrop = isDark
+    ? mixColors(background, fill, 0.2)
+    : Color(mixColors(card, fill, Color(fill).isLight() ? 0.29 : 0.2))
+        .saturate(0.22)
+        .hex();
   return {
     fill,
     highlight: mixColors(fill, 'white', 0.38),
@@ -118,4 +122,11 @@ export const DARK_THEME = createTheme({
   accent: '#969AFF',
   onAccent: '#0E1016',
   cardShadow: '0 2px 12px rgba(0, 0, 0, 0.2)',
+});
+
+/** The Breathing screen is dark in both appearances. */
+export const BREATHING_THEME = createTheme({
+  ...DARK_THEME,
+  accent: '#8BE8CF',
+  control: '#31444D',
 });

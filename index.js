@@ -1,0 +1,4 @@
+import { startApp } from './src/app/startApp';
+import { createDeviceServices } from './src/platform/createDeviceServices';
+
+startApp(createDeviceServices());

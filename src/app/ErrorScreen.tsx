@@ -1,0 +1,29 @@
+import { Button } from '../ui/controls/Button';
+import { Column } from '../ui/layout/Column';
+import { MascotHeading } from '../ui/layout/MascotHeading';
+import { Screen } from '../ui/layout/Screen';
+import { getMascotAppearance } from '../ui/mascot/mascotAppearance';
+import { useTheme } from '../ui/theme/useTheme';
+
+interface ErrorScreenProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps) {
+  return (
+    <Screen
+      backdropColor={useTheme().tones.sleep.backdrop}
+      footer={<Button label="Try again" onPress={onRetry} />}
+    >
+      <Column isFlexible style={{ justifyContent: 'center' }}>
+        <MascotHeading
+          appearance={{ ...getMascotAppearance(null), expression: 'grimacing' }}
+          title={title}
+          message={message}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Toast, ToastContext } from '../hooks/useToast';
+import { Button } from '../ui/controls/Button';
+import { AppText } from '../ui/text/AppText';
+import { DARK_THEME, LIGHT_THEME } from '../ui/theme/themes';
+import { CARD_RADIUS, SCREEN_MARGIN } from '../ui/theme/tokens';
+import { ThemeOverrideContext, useTheme } from '../ui/theme/useTheme';
+
+const TOAST_DURATION_MS = 6000;
+const TAB_BAR_CLEARANCE = 62;
+
+function ToastView({
+  toast: { message, action },
+  onDismiss,
+}: {
+  toast: Toast;
+  onDismiss: () => void;
+}) {
+  const inverseTheme = useTheme().isDark ? LIGHT_THEME : DARK_THEME;
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+
+  function handleAction() {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <ThemeOverrideContext value={inverseTheme}>
+      <Animated.View
+        entering={FadeInDown.duration(200)}
+        style={[styles.toast, { bottom, backgroundColor: inverseTheme.card }]}
+      >
+        <AppText role="alert" variant="callout" weight="semibold" style={styles.message}>
+          {message}
+        </AppText>
+        {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
+      </Animated.View>
+    </ThemeOverrideContext>
+  );
+}
+
+/** Shows the latest toast above the tab bar. */
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: CARD_RADIUS,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
+  },
+  message: { flex: 1, paddingVertical: 16, paddingHorizontal: 18 },
+});

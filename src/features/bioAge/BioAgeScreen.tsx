@@ -1,0 +1,131 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useCallback } from 'react';
+
+import { dailyScoresTable } from '../../database/tables';
+import {
+  BIO_AGE_DATE_COUNT,
+  type BioAge,
+  computeBioAge,
+  describeBioAgeDelta,
+} from '../../domain/bioAge/bioAge';
+import { getRangeEndingOn } from '../../domain/dates/localDate';
+import { formatNumber, formatSignedNumber } from '../../domain/format/formatNumber';
+import { AGE_RANGE } from '../../domain/settings/settings';
+import { getScoreDate } from '../../domain/stress/dailyScore';
+import { useClock } from '../../hooks/useClock';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
+import { ContributionRow } from '../../ui/charts/ContributionRow';
+import { Stepper } from '../../ui/controls/Stepper';
+import { Card } from '../../ui/layout/Card';
+import { Column } from '../../ui/layout/Column';
+import { EmptyState } from '../../ui/layout/EmptyState';
+import { ListCard } from '../../ui/layout/ListCard';
+import { Screen } from '../../ui/layout/Screen';
+import { AppText } from '../../ui/text/AppText';
+import { Badge } from '../../ui/text/Badge';
+import { Caption } from '../../ui/text/Caption';
+import { useTheme } from '../../ui/theme/useTheme';
+import { AgeRuler } from './AgeRuler';
+
+const MIN_SCALE_YEARS = 4;
+
+const INPUT_LABELS = {
+  hrv: { title: 'HRV', unit: ' ms' },
+  restingHr: { title: 'Resting heart rate', unit: ' bpm' },
+  stress: { title: 'Morning stress', unit: ' on average' },
+};
+
+function ContributionsCard({ bioAge: { contributions, isCalibrating } }: { bioAge: BioAge }) {
+  const scaleYears = Math.max(
+    MIN_SCALE_YEARS,
+    ...contributions.map(({ years }) => Math.abs(years)),
+  );
+  return (
+    <ListCard
+      header={{
+        icon: Hourglass,
+        tone: 'Great',
+        title: 'What shapes it',
+        detail: isCalibrating ? 'Calibrating' : null,
+      }}
+      footnote={
+        isCalibrating ? 'These are typical values until I have three days of your own.' : null
+      }
+    >
+      {contributions.map(({ input, value, years }) => (
+        <ContributionRow
+          key={input}
+          title={INPUT_LABELS[input].title}
+          detail={
+            value === null ? 'Not measured' : `${formatNumber(value)}${INPUT_LABELS[input].unit}`
+          }
+          valueText={`${formatSignedNumber(years, 1)} yrs`}
+          fraction={years / scaleYears}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function BioAgeScreen() {
+  const { tones } = useTheme();
+  const { age } = useSettings();
+  const updateSettings = useSettingsUpdate();
+  const scoreDate = useClock(getScoreDate);
+  const scores = useDatabaseQuery(
+    useCallback(
+      database =>
+        database.getRows(dailyScoresTable, getRangeEndingOn(scoreDate, BIO_AGE_DATE_COUNT)),
+      [scoreDate],
+    ),
+  );
+  if (!scores) {
+    return null;
+  }
+  const bioAge = computeBioAge(age, scores, scoreDate);
+  const tone = bioAge && bioAge.deltaYears > 0 ? 'Fair' : 'Great';
+  return (
+    <Screen backdropColor={tones[tone].backdrop}>
+      {bioAge ? (
+        <>
+          <Column accessible align="center" gap={2}>
+            <AppText variant="hero" isTabular>
+              {formatNumber(bioAge.estimatedAge, 1)}
+            </AppText>
+            <Badge
+              variant="body"
+              tone={tone}
+              isOnBackdrop
+              label={
+                bioAge.deltaYears === 0
+                  ? `Right on ${age}`
+                  : `${describeBioAgeDelta(bioAge.deltaYears)} than ${age}`
+              }
+            />
+          </Column>
+          <AgeRuler age={age} deltaYears={bioAge.deltaYears} tone={tone} />
+          <ContributionsCard bioAge={bioAge} />
+        </>
+      ) : (
+        <Card>
+          <EmptyState
+            title="No Bio Age yet"
+            message="It needs a morning score from the last 7 days. Wear your watch overnight."
+          />
+        </Card>
+      )}
+      <Card>
+        <Stepper
+          label="Your age"
+          value={age}
+          range={AGE_RANGE}
+          onChange={nextAge => updateSettings({ age: nextAge })}
+        />
+      </Card>
+      <Caption align="center">
+        A wellness estimate from your last 7 days, not a medical test.
+      </Caption>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../../ui/layout/Card';
+import { Row } from '../../ui/layout/Row';
+import { Mascot } from '../../ui/mascot/Mascot';
+import { SMILING_MASCOT } from '../../ui/mascot/mascotAppearance';
+
+const AVATAR_SIZE = 38;
+const AVATAR_GAP = 6;
+
+export const AVATAR_COLUMN_WIDTH = AVATAR_SIZE + AVATAR_GAP;
+
+/** `isCompact` makes the bubble only as wide as its content. */
+export function CoachBubble({ children, isCompact }: { children: ReactNode; isCompact?: boolean }) {
+  return (
+    <Row gap={AVATAR_GAP} align="flex-end">
+      <Mascot appearance={SMILING_MASCOT} size={AVATAR_SIZE} />
+      <Card style={[{ borderBottomLeftRadius: 6, gap: 8 }, !isCompact && { flex: 1 }]}>
+        {children}
+      </Card>
+    </Row>
+  );
+}

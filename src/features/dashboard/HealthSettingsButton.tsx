@@ -1,0 +1,8 @@
+import { useHealthAccessAction } from '../../hooks/useHealthAccessAction';
+import { Button } from '../../ui/controls/Button';
+
+export const NO_HEALTH_DATA_TITLE = 'No health data — open settings';
+
+export function HealthSettingsButton({ variant }: { variant: 'primary' | 'secondary' }) {
+  return <Button variant={variant} {...useHealthAccessAction()} />;
+}

@@ -1,0 +1,116 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { StyleSheet, View } from 'react-native';
+
+import { type BioAge, describeBioAgeDelta } from '../../domain/bioAge/bioAge';
+import { formatNumber, getQuantities, joinQuantities } from '../../domain/format/formatNumber';
+import { INTAKE_KINDS, INTAKE_METRICS } from '../../domain/intake/intakeLog';
+import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
+import { getMetricQuantities } from '../../domain/metrics/formatMetric';
+import type { MetricKey } from '../../domain/metrics/metricStatistics';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSettings } from '../../hooks/useSettings';
+import { MiniBars } from '../../ui/charts/MiniBars';
+import { TouchableCard } from '../../ui/layout/Card';
+import { CardGrid } from '../../ui/layout/CardGrid';
+import { CardHeader } from '../../ui/layout/CardHeader';
+import { Row } from '../../ui/layout/Row';
+import { QuantityText } from '../../ui/text/QuantityText';
+import { SectionTitle } from '../../ui/text/SectionTitle';
+import { METRIC_STYLES } from '../../ui/theme/metricStyles';
+import type { Dashboard } from './loadDashboard';
+
+const MOVEMENT_METRICS: MetricKey[] = ['activeKcal', 'exerciseMin', 'standH', 'steps'];
+const BALANCE_METRICS: MetricKey[] = [
+  'daylightMin',
+  'mindfulMin',
+  'waterMl',
+  'caffeineMg',
+  'noiseDb',
+];
+
+function MetricTile({ metric, week }: { metric: MetricKey; week: readonly DailyMetrics[] }) {
+  const navigation = useAppNavigation();
+  const { units } = useSettings();
+  const { name, shortName, icon, tone } = METRIC_STYLES[metric];
+  const values = week.map(day => day[metric]);
+  const todayValue = values.at(-1) ?? null;
+  const quantities = getMetricQuantities(metric, todayValue, units);
+
+  function openDetail() {
+    const kind = INTAKE_KINDS.find(intakeKind => INTAKE_METRICS[intakeKind] === metric);
+    if (kind) {
+      navigation.navigate('IntakeLog', { kind });
+    } else {
+      navigation.navigate('MetricDetail', { metric });
+    }
+  }
+
+  return (
+    <TouchableCard
+      label={`${name}, ${todayValue === null ? 'no data' : joinQuantities(quantities)}`}
+      onPress={openDetail}
+      style={styles.tile}
+    >
+      <CardHeader icon={icon} tone={tone} title={shortName} />
+      <Row justify="space-between" align="flex-end" gap={4}>
+        <QuantityText quantities={quantities} />
+        {values.some(value => value !== null) && (
+          <View style={styles.chart}>
+            <MiniBars values={values} tone={tone} height={26} />
+          </View>
+        )}
+      </Row>
+    </TouchableCard>
+  );
+}
+
+function getBioAgeQuantities(bioAge: BioAge | null) {
+  if (!bioAge) {
+    return getQuantities(null);
+  }
+  const unit = bioAge.isCalibrating ? 'calibrating' : describeBioAgeDelta(bioAge.deltaYears);
+  return [{ value: formatNumber(bioAge.estimatedAge, 1), unit }];
+}
+
+function BioAgeTile({ bioAge }: { bioAge: BioAge | null }) {
+  const navigation = useAppNavigation();
+  const quantities = getBioAgeQuantities(bioAge);
+  const spokenValue = bioAge
+    ? quantities.map(({ value, unit }) => `${value}, ${unit}`).join()
+    : 'no data';
+  return (
+    <TouchableCard
+      label={`Bio Age, ${spokenValue}`}
+      onPress={() => navigation.navigate('BioAge')}
+      style={styles.tile}
+    >
+      <CardHeader icon={Hourglass} tone="Great" title="Bio Age" hasChevron />
+      <QuantityText quantities={quantities} />
+    </TouchableCard>
+  );
+}
+
+export function MetricSections({ dashboard: { week, bioAge } }: { dashboard: Dashboard }) {
+  return (
+    <>
+      <SectionTitle>Movement</SectionTitle>
+      <CardGrid>
+        {MOVEMENT_METRICS.map(metric => (
+          <MetricTile key={metric} metric={metric} week={week} />
+        ))}
+      </CardGrid>
+      <SectionTitle>Balance</SectionTitle>
+      <CardGrid>
+        {BALANCE_METRICS.map(metric => (
+          <MetricTile key={metric} metric={metric} week={week} />
+        ))}
+        <BioAgeTile bioAge={bioAge} />
+      </CardGrid>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: 14, gap: 8 },
+  chart: { flex: 1, maxWidth: 54, marginBottom: 4 },
+});

@@ -1,0 +1,53 @@
+import Moon from 'lucide-react-native/icons/moon';
+
+import { formatTimeRange } from '../../domain/format/formatDate';
+import {
+  formatDuration,
+  getDurationQuantities,
+  getQuantities,
+} from '../../domain/format/formatNumber';
+import { describePartialNight, getNightLabel } from '../../domain/sleep/describeNight';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { StageBar } from '../../ui/charts/StageBar';
+import { TouchableCard } from '../../ui/layout/Card';
+import { CardHeader } from '../../ui/layout/CardHeader';
+import { Row } from '../../ui/layout/Row';
+import { Badge } from '../../ui/text/Badge';
+import { Caption } from '../../ui/text/Caption';
+import { QuantityText } from '../../ui/text/QuantityText';
+import type { Dashboard } from './loadDashboard';
+
+export function SleepCard({
+  dashboard: { night, sleepQuality, scoreDate, today },
+}: {
+  dashboard: Dashboard;
+}) {
+  const navigation = useAppNavigation();
+  const title = scoreDate === today ? 'Sleep' : 'Yesterday’s sleep';
+  const session = night?.mainSleep ?? night?.inBed;
+  const nightLabel = night && session ? getNightLabel(night, sleepQuality) : null;
+  const partialNote = night && describePartialNight(night);
+  const spokenValue = session ? formatDuration(session.durationMin) : 'no data';
+  return (
+    <TouchableCard
+      label={[title, spokenValue, nightLabel, partialNote].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('SleepDetail', { date: scoreDate })}
+    >
+      <CardHeader
+        icon={Moon}
+        tone="sleep"
+        title={title}
+        detail={session && formatTimeRange(session)}
+        hasChevron
+      />
+      <Row isWrapping justify="space-between">
+        <QuantityText
+          quantities={session ? getDurationQuantities(session.durationMin) : getQuantities(null)}
+        />
+        {nightLabel ? <Badge label={nightLabel} tone="sleep" /> : null}
+      </Row>
+      {night?.mainSleep && <StageBar session={night.mainSleep} />}
+      {partialNote ? <Caption>{partialNote}</Caption> : null}
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Watch from 'lucide-react-native/icons/watch';
+import type { ReactNode } from 'react';
+
+import { Column } from '../../../ui/layout/Column';
+import { HealthAccessSteps } from '../../../ui/layout/HealthAccessSteps';
+import { ListCard } from '../../../ui/layout/ListCard';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { AppText } from '../../../ui/text/AppText';
+import { Paragraph } from '../../../ui/text/Paragraph';
+import { HealthSettingsButton, NO_HEALTH_DATA_TITLE } from '../HealthSettingsButton';
+import type { Dashboard } from '../loadDashboard';
+import { Scene } from './Scene';
+
+function SleepingScene({
+  title,
+  message,
+  children,
+}: {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}) {
+  return (
+    <>
+      <Scene stress={null} />
+      <Column align="center" gap={6} style={{ paddingVertical: 8 }}>
+        <AppText role="heading" variant="value" align="center">
+          {title}
+        </AppText>
+        <Paragraph align="center" style={{ paddingHorizontal: 20, paddingBottom: 4 }}>
+          {message}
+        </Paragraph>
+        {children}
+      </Column>
+    </>
+  );
+}
+
+export function NoScoreHero({
+  dashboard: { isHealthReadable, importProgress, latestSample },
+}: {
+  dashboard: Dashboard;
+}) {
+  if (!isHealthReadable && importProgress !== null) {
+    return (
+      <SleepingScene
+        title="Reading your health data"
+        message="Your score appears as soon as the last few days are in."
+      />
+    );
+  }
+  if (!isHealthReadable) {
+    return (
+      <>
+        <SleepingScene
+          title={NO_HEALTH_DATA_TITLE}
+          message="I can’t see anything in Apple Health yet. Access may be switched off."
+        >
+          <HealthSettingsButton variant="primary" />
+        </SleepingScene>
+        <HealthAccessSteps />
+      </>
+    );
+  }
+  const message = latestSample
+    ? 'There’s no heart rhythm reading yet today. Your score appears with the first one.'
+    : 'Your first score appears the morning after your watch records your heart rhythm.';
+  return (
+    <>
+      <SleepingScene title="Wear your watch overnight" message={message} />
+      {!latestSample && (
+        <ListCard>
+          <ListRow icon={Check} tone="Great" title="Health data connected" />
+          <ListRow icon={Watch} tone="accent" title="Sleep with your watch on" />
+          <ListRow icon={Sunrise} tone="steps" title="Open the app when you wake up" />
+        </ListCard>
+      )}
+    </>
+  );
+}

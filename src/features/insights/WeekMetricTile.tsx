@@ -1,0 +1,50 @@
+import type { LocalDate } from '../../domain/dates/localDate';
+import { formatShortWeekday } from '../../domain/format/formatDate';
+import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
+import { formatMetric, getMetricQuantities } from '../../domain/metrics/formatMetric';
+import { computeMetricAverage, type MetricKey } from '../../domain/metrics/metricStatistics';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSettings } from '../../hooks/useSettings';
+import { MiniBars } from '../../ui/charts/MiniBars';
+import { Sparkline } from '../../ui/charts/Sparkline';
+import { TouchableCard } from '../../ui/layout/Card';
+import { CardHeader } from '../../ui/layout/CardHeader';
+import { Row } from '../../ui/layout/Row';
+import { Caption } from '../../ui/text/Caption';
+import { QuantityText } from '../../ui/text/QuantityText';
+import { METRIC_STYLES } from '../../ui/theme/metricStyles';
+
+interface WeekMetricTileProps {
+  metric: MetricKey;
+  week: readonly DailyMetrics[];
+  today: LocalDate;
+}
+
+export function WeekMetricTile({ metric, week, today }: WeekMetricTileProps) {
+  const navigation = useAppNavigation();
+  const { units } = useSettings();
+  const { name, shortName, icon, tone, chartKind } = METRIC_STYLES[metric];
+  const average = computeMetricAverage(week, metric, today);
+  const Chart = chartKind === 'bars' ? MiniBars : Sparkline;
+  return (
+    <TouchableCard
+      label={`${name}, ${average === null ? 'no 7-day average' : `7-day average ${formatMetric(metric, average, units)}`}`}
+      onPress={() => navigation.navigate('MetricDetail', { metric })}
+      style={{ flexGrow: 1, padding: 14, gap: 5 }}
+    >
+      <CardHeader icon={icon} tone={tone} title={shortName} hasChevron />
+      <QuantityText
+        quantities={getMetricQuantities(metric, average, units)}
+        suffix={average === null ? '' : 'avg'}
+      />
+      <Chart values={week.map(day => day[metric])} tone={tone} height={44} />
+      <Row gap={0}>
+        {week.map(({ date }) => (
+          <Caption key={date} align="center" maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
+            {formatShortWeekday(date).charAt(0)}
+          </Caption>
+        ))}
+      </Row>
+    </TouchableCard>
+  );
+}

@@ -1,0 +1,74 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Watch from 'lucide-react-native/icons/watch';
+import { useState } from 'react';
+
+import { deleteIntakeLog } from '../../actions/intake/deleteIntakeLog';
+import { writeIntakeLog } from '../../actions/intake/writeIntakeLog';
+import { formatTime } from '../../domain/format/formatDate';
+import { INTAKE_METRICS, type IntakeLog } from '../../domain/intake/intakeLog';
+import { formatIntakeAmount, type IntakeUnit } from '../../domain/intake/intakeUnits';
+import { useServices } from '../../hooks/useServices';
+import { useFailureToast } from '../../hooks/useToast';
+import { IconButton } from '../../ui/controls/IconButton';
+import { ListRow } from '../../ui/layout/ListRow';
+import { Row } from '../../ui/layout/Row';
+import { METRIC_STYLES } from '../../ui/theme/metricStyles';
+
+function describeEntry({ atMs, device, syncState }: IntakeLog): string {
+  const time = formatTime(atMs);
+  switch (syncState) {
+    case 'failed':
+      return 'Not saved to Apple Health';
+    case 'pending':
+      return `${time} · not in Apple Health yet`;
+    default:
+      return device === 'watch' ? `${time} · from your watch` : time;
+  }
+}
+
+export function IntakeEntryRow({ log, unit }: { log: IntakeLog; unit: IntakeUnit }) {
+  const services = useServices();
+  const reportFailure = useFailureToast();
+  const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
+  const amountText = formatIntakeAmount(log.amount, unit);
+  const entryName = `${amountText} at ${formatTime(log.atMs)}`;
+  const hasWriteFailed = log.syncState === 'failed';
+
+  function handleRetry() {
+    reportFailure(
+      writeIntakeLog(services, log.id),
+      `Still not saved. Check that Health lets this app write ${log.kind}.`,
+    );
+  }
+
+  function handleDelete() {
+    setHasDeletionFailed(false);
+    deleteIntakeLog(services, log.id).catch(() => {
+      services.haptics.playHaptic('error');
+      setHasDeletionFailed(true);
+    });
+  }
+
+  return (
+    <ListRow
+      icon={log.device === 'watch' ? Watch : METRIC_STYLES[INTAKE_METRICS[log.kind]].icon}
+      tone={log.kind}
+      title={amountText}
+      subtitle={hasDeletionFailed ? 'Couldn’t remove it from Apple Health' : describeEntry(log)}
+      subtitleColor={hasDeletionFailed || hasWriteFailed ? 'Poor' : 'secondary'}
+    >
+      <Row gap={0} style={{ marginRight: -10, marginVertical: -4 }}>
+        {hasWriteFailed && (
+          <IconButton
+            label={`Retry saving ${entryName}`}
+            icon={RotateCw}
+            variant="card"
+            onPress={handleRetry}
+          />
+        )}
+        <IconButton label={`Delete ${entryName}`} icon={Trash2} onPress={handleDelete} />
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,98 @@
+import { useCallback } from 'react';
+
+import type { AppDatabase } from '../../database/AppDatabase';
+import { getOldestDate } from '../../database/historyQueries';
+import { getDailyMetrics } from '../../database/metricQueries';
+import { healthDaysTable, intakeLogsTable } from '../../database/tables';
+import {
+  computeMetricTrend,
+  getMetricTrendInputRange,
+  type MetricPeriod,
+  type MetricTrendQuery,
+} from '../../domain/trends/metricTrend';
+import { formatPeriod } from '../../domain/trends/periods';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useClock';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { usePeriodSelection } from '../../hooks/usePeriodSelection';
+import { PeriodPager } from '../../ui/controls/PeriodPager';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { Card } from '../../ui/layout/Card';
+import { EmptyState } from '../../ui/layout/EmptyState';
+import { Notice } from '../../ui/layout/Notice';
+import { Screen } from '../../ui/layout/Screen';
+import { METRIC_STYLES } from '../../ui/theme/metricStyles';
+import { useTheme } from '../../ui/theme/useTheme';
+import { MetricChart } from './MetricChart';
+import { METRIC_EXPLANATIONS } from './metricExplanations';
+import { MetricStats } from './MetricStats';
+
+const PERIOD_OPTIONS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+] as const;
+
+async function loadMetricDetail(database: AppDatabase, query: MetricTrendQuery) {
+  const [days, ...oldestDates] = await Promise.all([
+    getDailyMetrics(database, getMetricTrendInputRange(query.range)),
+    getOldestDate(database, healthDaysTable),
+    getOldestDate(database, intakeLogsTable),
+  ]);
+  return {
+    trend: computeMetricTrend(days, query),
+    hasEarlier: oldestDates.some(date => date !== null && date < query.range.firstDate),
+  };
+}
+
+export function MetricDetailScreen({ route }: ScreenProps<'MetricDetail'>) {
+  const { metric } = route.params;
+  const { icon, tone } = METRIC_STYLES[metric];
+  const { tones } = useTheme();
+  const today = useToday();
+  const { period, range, selectPeriod, stepPeriod } = usePeriodSelection<MetricPeriod>('week');
+  const detail = useDatabaseQuery(
+    useCallback(
+      database => loadMetricDetail(database, { metric, period, range, today }),
+      [metric, period, range, today],
+    ),
+  );
+  if (!detail) {
+    return null;
+  }
+  const { trend, hasEarlier } = detail;
+  return (
+    <Screen backdropColor={tones[tone].backdrop}>
+      <Card>
+        <SegmentedControl
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={selectPeriod}
+        />
+        <PeriodPager
+          title={formatPeriod(period, range, today)}
+          periodName={period}
+          hasEarlier={hasEarlier}
+          hasLater={range.lastDate < today}
+          onStep={stepPeriod}
+        />
+        {trend.points.some(point => point.value !== null) ? (
+          <MetricChart trend={trend} />
+        ) : (
+          <EmptyState
+            title={`Nothing for this ${trend.period}`}
+            message="Try another period. New data appears here as soon as it’s in Apple Health."
+          />
+        )}
+      </Card>
+      <MetricStats trend={trend} />
+      <Notice
+        icon={icon}
+        tone={tone}
+        title="What this shows"
+        message={METRIC_EXPLANATIONS[metric]}
+      />
+    </Screen>
+  );
+}
