@@ -12,6 +12,10 @@ export class Emitter<Event = void> {
     this.listeners.forEach(listener => listener(event));
   }
 
+  removeListeners(): void {
+    this.listeners.clear();
+  }
+
   hasListeners(): boolean {
     return this.listeners.size > 0;
   }

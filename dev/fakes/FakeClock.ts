@@ -17,4 +17,8 @@ export class FakeClock implements Clock {
     this.nowMs = nowMs;
     this.minutes.emitEvent();
   }
+
+  removeListeners(): void {
+    this.minutes.removeListeners();
+  }
 }

@@ -1,11 +1,6 @@
 import { decodeWatchMessage, type WatchEntry } from '../../contracts/watch';
-import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import type { PhoneState, WatchSession, WatchStatus } from '../../src/services/WatchSession';
-
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+import { Emitter } from './Emitter';
 
 export class FakeWatchSession implements WatchSession {
   readonly publishedStates: PhoneState[] = [];
@@ -13,9 +8,13 @@ export class FakeWatchSession implements WatchSession {
   readonly acknowledgedEntryIds: string[] = [];
 
   private status: WatchStatus = 'appInstalled';
-  private readonly entryListeners = new Set<(entry: WatchEntry) => void>();
-  private readonly stateRequestListeners = new Set<() => void>();
-  private readonly statusListeners = new Set<() => void>();
+  private readonly entries = new Emitter<WatchEntry>();
+  private readonly stateRequests = new Emitter();
+  private readonly statusChanges = new Emitter();
+
+  subscribeToEntries = this.entries.addListener;
+  subscribeToStateRequests = this.stateRequests.addListener;
+  subscribeToStatusChanges = this.statusChanges.addListener;
 
   publishState(state: PhoneState): Promise<void> {
     if (this.status === 'appInstalled') {
@@ -28,20 +27,8 @@ export class FakeWatchSession implements WatchSession {
     this.acknowledgedEntryIds.push(...entryIds);
   }
 
-  subscribeToEntries(listener: (entry: WatchEntry) => void): Unsubscribe {
-    return addListener(this.entryListeners, listener);
-  }
-
-  subscribeToStateRequests(listener: () => void): Unsubscribe {
-    return addListener(this.stateRequestListeners, listener);
-  }
-
   getStatus(): Promise<WatchStatus> {
     return Promise.resolve(this.status);
-  }
-
-  subscribeToStatusChanges(listener: () => void): Unsubscribe {
-    return addListener(this.statusListeners, listener);
   }
 
   /** Delivers `message` from the watch. An invalid one is dropped, as on the phone. */
@@ -50,18 +37,18 @@ export class FakeWatchSession implements WatchSession {
     if (decodedMessage?.type === 'stateRequest') {
       this.requestState();
     } else if (decodedMessage) {
-      this.entryListeners.forEach(listener => listener(decodedMessage));
+      this.entries.emitEvent(decodedMessage);
     }
   }
 
   /** Simulates a session activation or a state request from the watch. */
   requestState(): void {
-    this.stateRequestListeners.forEach(listener => listener());
+    this.stateRequests.emitEvent();
   }
 
   setStatus(status: WatchStatus): void {
     this.status = status;
-    this.statusListeners.forEach(listener => listener());
+    this.statusChanges.emitEvent();
     if (status === 'appInstalled') {
       this.requestState();
     }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { FIXED_REPLY } from '../test/fixedReplyEngine';
-import { REQUEST_BODY,startTestServer } from '../test/startTestServer';
+import { REQUEST_BODY, startTestServer } from '../test/startTestServer';
 
 const HOUR_MS = 3_600_000;
 const [DAY] = REQUEST_BODY.summary.days;

@@ -1,4 +1,4 @@
-import { REQUEST_BODY,startTestServer } from '../test/startTestServer';
+import { REQUEST_BODY, startTestServer } from '../test/startTestServer';
 
 const PRIVATE_VALUES = /How did I sleep|3f0c1a52|56\.4321|2027-01-08|127\.0\.0\.1/;
 
