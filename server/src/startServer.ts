@@ -17,6 +17,14 @@ export async function startServer(engine: CoachEngine): Promise<void> {
   const { PORT, HOST } = readEnvironment(environmentSchema);
   const server = await buildServer({ engine, logStream: process.stdout });
 
+  // A keep-alive connection that is busy when the server closes would otherwise stay open after it.
+  server.addHook('onSend', (_, reply, payload, done) => {
+    if (!server.server.listening) {
+      reply.header('connection', 'close');
+    }
+    done(null, payload);
+  });
+
   // The library's own logger would print an error's message, which can quote a request.
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     server.log[err ? 'fatal' : 'info']({ err, signal }, 'shutting down');
