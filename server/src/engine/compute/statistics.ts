@@ -1,0 +1,65 @@
+import { groups, mean, sort } from 'd3-array';
+
+import type { CoachMetric } from '../../../../contracts/coach';
+import { roundToTenth } from '../../../../src/domain/math/numbers';
+import { computeMeanNoiseDb } from '../../../../src/domain/metrics/noise';
+import { type Period, THIS_WEEK } from '../period';
+import { getDisplayValue, isComplete, listReadings, type Reading, type Week } from './week';
+
+/** Returns the mean of the complete readings. Noise uses the energy mean. */
+export function computeMeanOfReadings(
+  week: Week,
+  metric: CoachMetric,
+  readings: readonly Reading[],
+): number | undefined {
+  const completeReadings = readings.filter(isComplete);
+  if (metric !== 'noiseDb' || completeReadings.length <= 1) {
+    return mean(completeReadings, reading => reading.value);
+  }
+  const levels = completeReadings.map(({ offset, value }) => ({
+    levelDb: value,
+    weight: week.dayByOffset.get(offset)?.noiseDurationMin ?? 1,
+  }));
+  return computeMeanNoiseDb(levels) ?? undefined;
+}
+
+export function computeAverage(
+  week: Week,
+  metric: CoachMetric,
+  period = THIS_WEEK,
+): number | undefined {
+  return period.kind === 'previousWeek'
+    ? (week.previousWeek?.[metric] ?? undefined)
+    : computeMeanOfReadings(week, metric, listReadings(week, metric, period));
+}
+
+/** Subtracts the displayed numbers, so that a reader who checks the arithmetic gets the same result. */
+export function computeDifference(
+  week: Week,
+  metric: CoachMetric,
+  value: number,
+  reference: number,
+): number {
+  return roundToTenth(
+    getDisplayValue(week, metric, value) - getDisplayValue(week, metric, reference),
+  );
+}
+
+/**
+ * Groups readings that display the same, highest first if `sign` is 1 and lowest first if it is -1.
+ * An incomplete reading can be the highest, but not the lowest.
+ */
+export function rankReadings(
+  week: Week,
+  metric: CoachMetric,
+  period: Period,
+  sign: number,
+): Reading[][] {
+  const readings = listReadings(week, metric, period).filter(
+    reading => sign > 0 || isComplete(reading),
+  );
+  const ties = groups(readings, reading => getDisplayValue(week, metric, reading.value));
+  return sort(ties, ([displayValue]) => -sign * displayValue).map(
+    ([, tiedReadings]) => tiedReadings,
+  );
+}

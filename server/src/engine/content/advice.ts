@@ -1,0 +1,226 @@
+import type { CoachMetric } from '../../../../contracts/coach';
+
+export interface Advice {
+  /** The general answer to "how do I improve this?" */
+  answer: string;
+  /** The metric that is quoted as evidence. */
+  metric: CoachMetric;
+  heading: 'Try now' | 'Try today' | 'Try tonight' | 'Try this week';
+  tips: readonly [string, string];
+}
+
+export const ADVICE = {
+  sleep: {
+    answer:
+      'The surest way to sleep better is **a steady schedule**: the same bedtime and wake time, weekends too.',
+    metric: 'sleepMin',
+    heading: 'Try tonight',
+    tips: [
+      'Start winding down 30 minutes before bed, with dim lights and no screens.',
+      'Keep your bedroom cool, dark and quiet.',
+    ],
+  },
+  deepSleep: {
+    answer:
+      'You can’t force deep sleep, but **a regular bedtime, daytime exercise and no late alcohol** give it room.',
+    metric: 'deepMin',
+    heading: 'Try tonight',
+    tips: [
+      'Keep your bedroom cool and go to bed at your usual time.',
+      'Finish dinner about three hours before bed.',
+    ],
+  },
+  remSleep: {
+    answer:
+      'Most REM sleep comes in the last hours of the night, so **sleeping longer** is the best way to get more.',
+    metric: 'remMin',
+    heading: 'Try tonight',
+    tips: [
+      'Go to bed 30 minutes earlier, so your alarm cuts off less REM sleep.',
+      'Skip alcohol, which holds REM sleep back.',
+    ],
+  },
+  fallingAsleep: {
+    answer:
+      'Sleep comes more easily after **a quiet, dim half hour** that is the same every night.',
+    metric: 'sleepMin',
+    heading: 'Try tonight',
+    tips: [
+      'Put your phone away, then do a few rounds of 4-7-8 breathing in bed.',
+      'Still awake after 20 minutes? Get up and do something calm until you feel sleepy.',
+    ],
+  },
+  nightWaking: {
+    answer:
+      'Waking briefly is normal. Longer spells often follow **alcohol, a warm room or a late meal**.',
+    metric: 'awakeMin',
+    heading: 'Try tonight',
+    tips: [
+      'Keep the room cool, and drink less in the two hours before bed.',
+      'If you wake, leave the clock alone and breathe slowly.',
+    ],
+  },
+  bedtime: {
+    answer:
+      'Go to bed **about eight and a half hours before you need to be up**, and keep that time steady.',
+    metric: 'sleepMin',
+    heading: 'Try tonight',
+    tips: [
+      'Move your bedtime by 15 to 30 minutes a night, not all at once.',
+      'Get daylight soon after waking to set your body clock.',
+    ],
+  },
+  hrv: {
+    answer: 'HRV rises over weeks with **regular sleep, easy aerobic exercise and less alcohol**.',
+    metric: 'hrvMs',
+    heading: 'Try today',
+    tips: [
+      'Do 5 minutes of slow breathing: 5 seconds in, 5 seconds out.',
+      'Follow a hard training day with an easy one.',
+    ],
+  },
+  restingHr: {
+    answer:
+      'Resting heart rate comes down over weeks of **regular aerobic exercise** and enough sleep.',
+    metric: 'restingHr',
+    heading: 'Try this week',
+    tips: [
+      'Fit in three 30-minute walks or rides at a pace where you can still talk.',
+      'Keep alcohol and big meals away from bedtime.',
+    ],
+  },
+  stress: {
+    answer:
+      'Your stress comes down when your body gets time to recover: **enough sleep, easy movement and short pauses**.',
+    metric: 'stress',
+    heading: 'Try today',
+    tips: [
+      'Take 3 minutes for slow breathing between two tasks.',
+      'Walk outside for 10 minutes without your phone.',
+    ],
+  },
+  calming: {
+    answer:
+      'Let’s slow things down. **Breathe in for 5 seconds and out for 5**, and keep going for a minute or two.',
+    metric: 'stress',
+    heading: 'Try now',
+    tips: [
+      'Open Breathe and follow the circle. Let your shoulders drop as you breathe out.',
+      'Name five things you can see, then pick one small next step.',
+    ],
+  },
+  lowMood: {
+    answer:
+      'I’m sorry you’re feeling this way. **Talking to someone you trust** helps, and so can a doctor or counselor if it lasts. If you ever feel unsafe, call your emergency number or a crisis line.',
+    metric: 'sleepMin',
+    heading: 'Try today',
+    tips: [
+      'Message one person you feel at ease with.',
+      'Step outside for a short walk in daylight.',
+    ],
+  },
+  breathing: {
+    answer:
+      'Choose **slow breathing** to recover, **box breathing** to steady your focus, and **4-7-8** to wind down for sleep.',
+    metric: 'mindfulMin',
+    heading: 'Try today',
+    tips: [
+      'Start with one 3-minute breathing session. It counts toward your mindful time.',
+      'Tie it to something you already do every day, such as lunch.',
+    ],
+  },
+  tiredness: {
+    answer:
+      'Tiredness most often follows **short or irregular sleep**, hard training or a run of stressful days. If it lasts for weeks, see a doctor.',
+    metric: 'sleepMin',
+    heading: 'Try today',
+    tips: [
+      'Get 10 minutes of daylight and a glass of water.',
+      'Keep today’s effort light and go to bed a little earlier.',
+    ],
+  },
+  caffeine: {
+    answer:
+      'Caffeine is fine for most adults **up to 400 mg a day, ending about 8 hours before bed**. Half of it is still in you after 5 hours.',
+    metric: 'caffeineMg',
+    heading: 'Try today',
+    tips: ['Have your last coffee before 2 PM.', 'Switch to decaf or herbal tea after that.'],
+  },
+  alcohol: {
+    answer:
+      'Even one or two drinks tend to **lower HRV, raise resting heart rate and break up sleep** that night. I can’t see when you had alcohol, but if you tag those days, Habit effects in Insights looks for your own link.',
+    metric: 'stress',
+    heading: 'Try today',
+    tips: [
+      'If you drink, keep it small, have it with food and stop three hours before bed.',
+      'The day after, drink water and keep exercise easy.',
+    ],
+  },
+  water: {
+    answer:
+      'The easiest way to drink enough water is **a glass at fixed moments**: on waking, with each meal and after exercise.',
+    metric: 'waterMl',
+    heading: 'Try today',
+    tips: [
+      'Keep a filled bottle where you can see it.',
+      'Drink most of it before the evening, so it doesn’t wake you.',
+    ],
+  },
+  nap: {
+    answer:
+      'A nap works best at **10 to 20 minutes, before 3 PM**. Longer or later ones can leave you groggy and delay your sleep.',
+    metric: 'sleepMin',
+    heading: 'Try today',
+    tips: [
+      'Set an alarm before you lie down.',
+      'If you can’t nap, a short walk in daylight lifts alertness too.',
+    ],
+  },
+  daylight: {
+    answer:
+      'Aim for **about 30 minutes of daylight**, ideally in the morning. It sets your body clock, even under clouds.',
+    metric: 'daylightMin',
+    heading: 'Try today',
+    tips: ['Take a drink or a call outside.', 'Add a 10-minute walk after lunch.'],
+  },
+  activity: {
+    answer:
+      'The activity that lasts is **a little more than you do now**, built into things you already do.',
+    metric: 'steps',
+    heading: 'Try today',
+    tips: ['Take a brisk 10-minute walk after a meal.', 'Get up and move for a minute every hour.'],
+  },
+  noise: {
+    answer:
+      'Your noise level is set mostly by the loudest moments, so **shortening those** helps most.',
+    metric: 'noiseDb',
+    heading: 'Try today',
+    tips: [
+      'Take a few quiet minutes after time somewhere loud.',
+      'Carry earplugs for concerts and loud commutes.',
+    ],
+  },
+} satisfies Record<string, Advice>;
+
+export const ADVICE_BY_METRIC: Record<CoachMetric, Advice> = {
+  stress: ADVICE.stress,
+  averageStress: ADVICE.stress,
+  hrvMs: ADVICE.hrv,
+  restingHr: ADVICE.restingHr,
+  sleepMin: ADVICE.sleep,
+  deepMin: ADVICE.deepSleep,
+  remMin: ADVICE.remSleep,
+  coreMin: ADVICE.sleep,
+  awakeMin: ADVICE.nightWaking,
+  inBedMin: ADVICE.sleep,
+  sleepQuality: ADVICE.sleep,
+  steps: ADVICE.activity,
+  activeKcal: ADVICE.activity,
+  exerciseMin: ADVICE.activity,
+  standH: ADVICE.activity,
+  daylightMin: ADVICE.daylight,
+  mindfulMin: ADVICE.breathing,
+  noiseDb: ADVICE.noise,
+  waterMl: ADVICE.water,
+  caffeineMg: ADVICE.caffeine,
+};

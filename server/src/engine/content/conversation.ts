@@ -1,0 +1,52 @@
+import type { HelpTopic, UntrackedSubject } from '../vocabulary/terms';
+
+export const HELP_REPLIES: Record<HelpTopic, string> = {
+  capabilities:
+    'You can ask me about your last 7 days. I can:\n\n- **Look up and compare** your score, HRV, sleep, activity, water and caffeine\n- **Explain** a score or any term in the app\n- **Suggest** whether to train, how to sleep better or how to calm down',
+  identity:
+    'I’m the app’s coach: a set of fixed rules that does arithmetic on your last 7 days. I’m not a person, a doctor or a language model.',
+  privacy:
+    'Each question is sent with a random install ID and daily numbers, never raw health records. The server doesn’t store or log your question or your numbers, and only counts the ID’s requests for the daily limit. This chat is saved on your phone.',
+  logging:
+    'Tap the water or caffeine button on the Dashboard to log a drink, or press and hold it for another amount. I can’t log one for you.',
+  deleting:
+    'Settings has **Clear coach history** and **Delete all app data**. Entries in Apple Health stay there.',
+  exporting: 'You can export your history as CSV from **Settings**.',
+  settings:
+    'You can change your deep sleep goal, water units and notifications in **Settings**, and your age on the Bio Age card.',
+  missingScore:
+    'A score needs HRV readings, so **wear your watch overnight** and check that the app may read your data in Apple Health. Today’s score appears from 5 AM.',
+  accuracy:
+    'A single watch reading is noisy, so **trust the pattern over several days** more than any one number. It is wellness information, not a medical measurement.',
+};
+
+/** The name of each subject that the summary lacks, and what the user can do instead. */
+export const UNTRACKED_REPLIES: Record<UntrackedSubject, { name: string; hint?: string }> = {
+  bloodPressure: { name: 'blood pressure' },
+  bloodTests: { name: 'blood sugar or other blood results' },
+  body: { name: 'weight or body measurements' },
+  fitness: { name: 'VO2 max or training load' },
+  food: { name: 'meals or the calories you eat' },
+  distance: { name: 'distance, pace or floors', hint: 'I do see steps and exercise time.' },
+  liveHeartRate: {
+    name: 'heart rate through the day or in workouts',
+    hint: 'I only see resting heart rate.',
+  },
+  sleepTimes: { name: 'bedtimes or wake-ups', hint: 'They stay on your phone, in Sleep Detail.' },
+  naps: { name: 'naps', hint: 'They stay on your phone, in Sleep Detail.' },
+  alcohol: { name: 'alcohol intake', hint: 'Tags stay on your phone.' },
+  workouts: { name: 'single workouts', hint: 'I do see each day’s exercise time.' },
+  goals: {
+    name: 'goals',
+    hint: 'They stay on your phone. Give me a number, as in “Did I get 60 minutes of deep sleep last night?”, and I’ll check it.',
+  },
+  age: { name: 'age or Bio Age', hint: 'They stay on your phone. Tap Bio Age on the Dashboard.' },
+  vitals: { name: 'overnight vitals', hint: 'They stay on your phone, in Score Detail.' },
+  cycle: {
+    name: 'cycle data',
+    hint: 'HRV often dips and resting heart rate rises in the days before a period.',
+  },
+  snoring: { name: 'snoring data', hint: 'Loud, regular snoring is worth mentioning to a doctor.' },
+  mood: { name: 'mood', hint: 'The score reflects strain on your body, not how you feel.' },
+  screenTime: { name: 'screen time' },
+};

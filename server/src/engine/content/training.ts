@@ -1,0 +1,35 @@
+import type { Readiness } from '../compute/readiness';
+
+export const TRAINING_ADVICE: Record<Readiness | 'sore' | 'ill', { verdict: string; tip: string }> =
+  {
+    hard: {
+      verdict: '**Today is a good day to train**, and a hard session is fine if you feel up to it.',
+      tip: 'Warm up well, and finish hard efforts at least three hours before bed.',
+    },
+    normal: {
+      verdict: '**Train as planned.** Fair is a typical day, so a normal session fits.',
+      tip: 'Judge it after the warm-up, and ease off if it feels harder than usual.',
+    },
+    easy: {
+      verdict: '**Keep training easy today**, because your night was short.',
+      tip: 'Choose a walk, an easy ride or mobility work, and go to bed early.',
+    },
+    rest: {
+      verdict: '**Make today a rest day**, or keep it very light.',
+      tip: 'Swap the workout for a gentle walk and 5 minutes of slow breathing.',
+    },
+    unknown: {
+      verdict: 'I don’t have a morning score for today, so **go by how you feel** when you train.',
+      tip: 'Start easy, and only build up if the warm-up feels good.',
+    },
+    sore: {
+      verdict:
+        '**Rest or keep it easy** while you feel sore or worn out. How you feel counts for more than the score.',
+      tip: 'Walk or stretch gently, and train again once it eases.',
+    },
+    ill: {
+      verdict:
+        '**Rest while you’re unwell**, whatever the score says, and see a doctor if it gets worse or lingers.',
+      tip: 'Drink plenty, sleep as much as you need, and restart gently.',
+    },
+  };

@@ -1,0 +1,59 @@
+import { isSingleDay } from '../period';
+import type { Cue } from '../vocabulary/cues';
+import * as data from './dataPredicates';
+import * as general from './generalPredicates';
+import { type Clause, hasCue, hasMetric, hasPeriod } from './parseClause';
+
+type IntentRule = readonly [intent: string, matches: (clause: Clause) => boolean];
+
+function hasMetricWithCue(clause: Clause, cue: Cue): boolean {
+  return hasMetric(clause) && hasCue(clause, cue);
+}
+
+/** The first rule that matches decides. */
+const GENERAL_RULES = [
+  ['help', general.asksForHelp],
+  ['smallTalk', general.isSmallTalk],
+  ['definition', general.asksForDefinition],
+  ['untracked', general.asksForUntracked],
+  ['otherPerson', general.asksAboutOtherPerson],
+  ['selectedDays', general.asksForSelectedDays],
+  ['explanation', clause => general.asksForCorrelation(clause) && clause.periods.some(isSingleDay)],
+  ['correlation', general.asksForCorrelation],
+  ['sleepDebt', clause => hasCue(clause, 'sleepDebt')],
+  ['influences', general.asksForInfluences],
+  ['assessment', general.asksForAssessment],
+  ['advice', general.asksForAdvice],
+] as const satisfies readonly IntentRule[];
+
+/** Tried next, for a clause about the user's own data. */
+const DATA_RULES = [
+  ['prediction', clause => hasMetricWithCue(clause, 'prediction')],
+  ['explanation', data.asksForExplanation],
+  ['timeOfDay', clause => hasMetricWithCue(clause, 'timeOfDay')],
+  ['sleepStages', data.asksForSleepStages],
+  ['gradeCount', data.asksForGradeCount],
+  ['aggregateCheck', data.asksForAggregateCheck],
+  ['count', data.asksForCount],
+  ['list', clause => hasCue(clause, 'ranking')],
+  ['largestChange', data.asksForLargestChange],
+  ['extreme', clause => clause.superlatives.length > 0 || hasCue(clause, 'range')],
+  ['comparison', data.asksForComparison],
+  ['baseline', clause => hasCue(clause, 'baseline')],
+  ['trend', data.asksForTrend],
+  ['median', clause => hasMetricWithCue(clause, 'median')],
+  ['list', clause => hasMetricWithCue(clause, 'whichDay')],
+  ['list', clause => hasMetricWithCue(clause, 'list') && !/\b(average|do i)\b/.test(clause.text)],
+  ['average', clause => hasMetricWithCue(clause, 'average')],
+  ['total', clause => hasMetricWithCue(clause, 'total')],
+  ['average', clause => hasMetricWithCue(clause, 'habitual') && !hasPeriod(clause)],
+  ['value', clause => hasMetric(clause) && (hasPeriod(clause) || clause.unmatchedWordCount <= 1)],
+  ['summary', data.asksForSummary],
+] as const satisfies readonly IntentRule[];
+
+export type Intent = (typeof GENERAL_RULES | typeof DATA_RULES)[number][0] | 'unknown';
+
+export function classifyIntent(clause: Clause): Intent {
+  const rules = data.isAboutOwnData(clause) ? [...GENERAL_RULES, ...DATA_RULES] : GENERAL_RULES;
+  return rules.find(([, matches]) => matches(clause))?.[0] ?? 'unknown';
+}

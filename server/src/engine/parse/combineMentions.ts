@@ -1,0 +1,94 @@
+import {
+  createRange,
+  isSingleDay,
+  isWholeWeek,
+  OLDER,
+  type Period,
+  THIS_WEEK,
+  TODAY,
+} from '../period';
+import { DAYS_PER_WEEK } from './calendar';
+
+// Each pattern is tested on the text between a mention and the one before it.
+const REFERENCE_PREFIX =
+  /\b(than|vs|against|from|since|to|with|as)( (i|it|did|was|do|had|got|on|in|the|my|over|rest|of))* $/;
+const EXCLUSION_PREFIX =
+  /\b(exclud\w+|except( for)?|without|(apart|aside) from|other than|besides|(not|dont) (count|includ)\w*|ignor\w+|(leav|tak)\w+ out|minus)( on| the)* $/;
+const RANGE_INFIX = /^ (to|through|until|up to)( the)? $/;
+const LIST_INFIX = /^ (and|or|,)( the)? $/;
+const BOUND_PREFIX = /\b(since|starting|before|prior to|until|up to|after)( on| the)? $/;
+
+/** A period and the characters that name it. */
+export interface Mention {
+  period: Period;
+  start: number;
+  end: number;
+}
+
+function joinEndpoints(first: Period, last: Period): Period {
+  const [firstOffset] = first.offsets;
+  const [lastOffset] = last.offsets;
+  if (firstOffset === undefined || lastOffset === undefined) {
+    return firstOffset === undefined ? first : last;
+  }
+  // On a Wednesday, "Monday to Friday" starts on the Monday before the latest Friday.
+  const startOffset = firstOffset < lastOffset ? firstOffset + DAYS_PER_WEEK : firstOffset;
+  return { ...createRange(startOffset, lastOffset), hasEndpoints: true, isNight: last.isNight };
+}
+
+/** Returns the days of the summary on one side of `period`. */
+function applyBound(preposition: string, period: Period): Period {
+  const [firstOffset] = period.offsets;
+  const lastOffset = period.offsets.at(-1);
+  if (firstOffset === undefined || lastOffset === undefined) {
+    return period;
+  }
+  if (preposition === 'since' || preposition === 'starting') {
+    return joinEndpoints(period, TODAY);
+  }
+  if (preposition === 'after') {
+    return createRange(lastOffset - 1, Math.min(lastOffset - 1, 0));
+  }
+  const endOffset =
+    preposition === 'until' || preposition === 'up to' ? lastOffset : firstOffset + 1;
+  return endOffset < DAYS_PER_WEEK ? createRange(DAYS_PER_WEEK - 1, endOffset) : OLDER;
+}
+
+function excludeDays(period: Period, excluded: Period): Period {
+  // The days of a range are those on which its nights end.
+  const excludedOffsets = excluded.offsets.map(offset => (excluded.isNight ? offset - 1 : offset));
+  const offsets = period.offsets.filter(offset => !excludedOffsets.includes(offset));
+  return offsets.length > 0 ? { kind: 'days', offsets } : period;
+}
+
+/** Applies the words before each mention: "since A", "A to B", "except A", "than A". */
+export function combineMentions(mentions: readonly Mention[], text: string): Period[] {
+  const isComparison = /\b(compar|differ|gap)/.test(text);
+  const periods: Period[] = [];
+  let opensRange = false;
+  let isExcluding = false;
+  for (const [index, { period, start }] of mentions.entries()) {
+    const prefix = text.slice(mentions[index - 1]?.end ?? 0, start);
+    const previous = periods.at(-1);
+    const continuesList = LIST_INFIX.test(prefix);
+    const endsRange =
+      !isComparison &&
+      isSingleDay(period) &&
+      (RANGE_INFIX.test(prefix) || (opensRange && continuesList));
+    const preposition = BOUND_PREFIX.exec(prefix)?.[1];
+    isExcluding =
+      EXCLUSION_PREFIX.test(prefix) || (isExcluding && (continuesList || isWholeWeek(period)));
+
+    if (isExcluding) {
+      periods.push(excludeDays(periods.pop() ?? THIS_WEEK, period));
+    } else if (previous && previous.offsets.length <= 1 && endsRange) {
+      periods.splice(-1, 1, joinEndpoints(previous, period));
+    } else if (!previous && preposition && !isWholeWeek(period)) {
+      periods.push(applyBound(preposition, period));
+    } else {
+      periods.push({ ...period, isReference: REFERENCE_PREFIX.test(prefix) });
+    }
+    opensRange = /between (the )?$/.test(prefix);
+  }
+  return periods;
+}

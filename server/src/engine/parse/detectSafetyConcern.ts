@@ -1,0 +1,56 @@
+import { MAX_PAIR_DISTANCE_WORDS, SAFETY_PAIRS } from '../vocabulary/safetyPairs';
+import { SAFETY_PATTERNS, UNKNOWN_WORD_PATTERNS } from '../vocabulary/safetyPatterns';
+import {
+  FILLER_WORDS,
+  HARMLESS_PHRASES,
+  SAFETY_CONCERNS,
+  SAFETY_PHRASES,
+  type SafetyConcern,
+} from '../vocabulary/safetyPhrases';
+import { isUnknownStem } from './knownWords';
+import { createLongestFilter, createPhraseMatcher, listKeys, type WordSpan } from './phraseMatcher';
+import { getStem, splitWords } from './words';
+
+const fillerWords = new Set(splitWords(FILLER_WORDS));
+const findHarmlessPhrases = createPhraseMatcher({ harmless: HARMLESS_PHRASES });
+const findSafetyPhrases = createPhraseMatcher(SAFETY_PHRASES);
+const pairRules = SAFETY_PAIRS.map(([concern, first, second]) => ({
+  concern,
+  findFirst: createPhraseMatcher({ first }),
+  findSecond: createPhraseMatcher({ second }),
+}));
+
+function areClose(first: WordSpan, second: WordSpan): boolean {
+  return Math.max(first.start - second.end, second.start - first.end) <= MAX_PAIR_DISTANCE_WORDS;
+}
+
+function listPhraseConcerns(text: string): SafetyConcern[] {
+  const stems = splitWords(text)
+    .filter(word => !fillerWords.has(word))
+    .map(getStem);
+  const isLiteral = createLongestFilter(findHarmlessPhrases(stems));
+  const matchingPairRules = pairRules.filter(({ findFirst, findSecond }) => {
+    const firsts = findFirst(stems).filter(isLiteral);
+    const seconds = firsts.length > 0 ? findSecond(stems).filter(isLiteral) : [];
+    return seconds.some(second => firsts.some(first => areClose(first, second)));
+  });
+  return [
+    ...listKeys(findSafetyPhrases(stems).filter(isLiteral)),
+    ...matchingPairRules.map(rule => rule.concern),
+  ];
+}
+
+function listPatternConcerns(text: string, patterns: typeof SAFETY_PATTERNS): SafetyConcern[] {
+  return patterns.filter(([, pattern]) => pattern.test(text)).map(([concern]) => concern);
+}
+
+/** Returns the most serious concern in the normalized `text`. "No chest pain" is referred too. */
+export function detectSafetyConcern(text: string): SafetyConcern | undefined {
+  const maskedText = text.replace(/[a-z]\w*/g, word => (isUnknownStem(getStem(word)) ? '_' : word));
+  const concerns = [
+    ...listPhraseConcerns(text),
+    ...listPatternConcerns(text, SAFETY_PATTERNS),
+    ...listPatternConcerns(maskedText, UNKNOWN_WORD_PATTERNS),
+  ];
+  return SAFETY_CONCERNS.find(concern => concerns.includes(concern));
+}

@@ -1,0 +1,108 @@
+import { maskText } from './extractPeriods';
+
+const UNITS = [
+  'hours',
+  'minutes',
+  'liters',
+  'ml',
+  'oz',
+  'gallon',
+  'glasses',
+  'cups',
+  'coffees',
+  'mg',
+  'ms',
+  'bpm',
+  'db',
+  'kcal',
+  'percent',
+] as const;
+
+export type Unit = (typeof UNITS)[number];
+export type Operator = 'above' | 'atLeast' | 'below' | 'atMost' | 'between';
+
+export interface Amount {
+  value: number;
+  unit?: Unit;
+}
+
+export interface Threshold {
+  operator: Operator;
+  /** Two amounts for `between`, otherwise one. */
+  amounts: Amount[];
+}
+
+const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|times|of)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
+const AMOUNT_PATTERN = new RegExp(`\\b${AMOUNT}`, 'g');
+const UNIT = `(?: (?:${UNITS.join('|')}))?`;
+
+const MORE = '(?:more|higher|greater|longer|louder|bigger)';
+const LESS = '(?:less|fewer|lower|shorter|quieter|smaller)';
+const REACH =
+  '(?:hit|hitting|reach|reached|get|got|gotten|get to|make|made|manage|managed|meet|met|sleep|slept|walk|walked|drink|drank|do|with|exercise|burn|(?:i|far|away|off) from|close (?:am i |was i )?to|until|left to|left for)';
+
+/** In order of precedence. A subject inside a phrase ("8000 steps or more") is in a lookahead. */
+const RULES: [Operator, string][] = [
+  ['between', `between ${AMOUNT} and ${AMOUNT}`],
+  ['atMost', `(?:at most|(?:no|not) ${MORE} than|within) ${AMOUNT}`],
+  [
+    'atLeast',
+    `(?:at least|atleast|(?:no|not) ${LESS} than|minimum of|at or (?:above|over)) ${AMOUNT}`,
+  ],
+  [
+    'atMost',
+    `at or (?:below|under) ${AMOUNT}|${AMOUNT}(?=(?: [a-z]+){0,3} or (?:${LESS}|below|under)\\b)`,
+  ],
+  [
+    'atLeast',
+    `${AMOUNT} or more${UNIT}|${AMOUNT}(?=(?: [a-z]+){0,3} or (?:${MORE}|above|over)\\b)`,
+  ],
+  [
+    'above',
+    `(?:${MORE} th[ae]n|over|above|past|beyond|exceed(?:ed|ing|s)?|topped|(?<=i )top|beat|break|broke|crack|cross|crossed|pass|passed) (?:the |my )?${AMOUNT}`,
+  ],
+  [
+    'below',
+    `(?:${LESS} th[ae]n|under|below|beneath|sub|short of|miss|missed) (?:the |my )?${AMOUNT}`,
+  ],
+  ['atLeast', `(?<=${REACH} (?:my |the |a |a full |my goal of )?)${AMOUNT}`],
+];
+
+const THRESHOLD_RULES = RULES.map(([operator, source]) => ({
+  operator,
+  pattern: new RegExp(`\\b(?:${source})`),
+}));
+
+const NEGATION = /\b(not|didnt|wasnt|fail|failed)\b/;
+const NEGATED_OPERATORS: Partial<Record<Operator, Operator>> = {
+  above: 'atMost',
+  atLeast: 'below',
+  below: 'atLeast',
+  atMost: 'above',
+};
+
+function parseAmounts(phrase: string): Amount[] {
+  const lastUnit = UNITS.find(unit => phrase.endsWith(` ${unit}`));
+  return [...phrase.matchAll(AMOUNT_PATTERN)].map(([, value, unitName, minutes = 0]) => ({
+    value: Number(value) + Number(minutes) / 60,
+    unit: UNITS.find(unit => unit === unitName) ?? lastUnit,
+  }));
+}
+
+/** Returns the first condition such as "under 7 hours" in `text`, and the text without it. */
+export function extractThreshold(text: string): { threshold?: Threshold; remainingText: string } {
+  for (const { operator, pattern } of /\d/.test(text) ? THRESHOLD_RULES : []) {
+    const match = pattern.exec(text);
+    if (match) {
+      const isNegated = NEGATION.test(text.slice(0, match.index));
+      return {
+        threshold: {
+          operator: (isNegated ? NEGATED_OPERATORS[operator] : undefined) ?? operator,
+          amounts: parseAmounts(match[0]),
+        },
+        remainingText: maskText(text, match.index, match.index + match[0].length),
+      };
+    }
+  }
+  return { remainingText: text };
+}

@@ -1,0 +1,103 @@
+import type { CoachMetric } from '../../../../contracts/coach';
+import {
+  IDIOM_PHRASES,
+  IMPLIED_METRIC_PHRASES,
+  METRIC_PHRASES,
+  TOPIC_PHRASES,
+} from '../vocabulary/subjects';
+import {
+  HELP_PHRASES,
+  type HelpTopic,
+  SMALL_TALK_PHRASES,
+  type SmallTalk,
+  type Term,
+  TERM_PHRASES,
+  UNTRACKED_PHRASES,
+  type UntrackedSubject,
+} from '../vocabulary/terms';
+import type { Unit } from './extractThreshold';
+import { createLongestFilter, createPhraseMatcher, listKeys, type WordSpan } from './phraseMatcher';
+
+/** What a clause is about. Each list is in word order. */
+export interface Subjects {
+  metrics: CoachMetric[];
+  topics: (keyof typeof TOPIC_PHRASES)[];
+  terms: Term[];
+  untrackedSubject?: UntrackedSubject;
+  helpTopic?: HelpTopic;
+  smallTalk?: SmallTalk;
+}
+
+const METRIC_BY_UNIT: Partial<Record<Unit, CoachMetric>> = {
+  hours: 'sleepMin',
+  liters: 'waterMl',
+  ml: 'waterMl',
+  oz: 'waterMl',
+  glasses: 'waterMl',
+  coffees: 'caffeineMg',
+  mg: 'caffeineMg',
+  ms: 'hrvMs',
+  bpm: 'restingHr',
+  db: 'noiseDb',
+  kcal: 'activeKcal',
+};
+
+const findMetrics = createPhraseMatcher(METRIC_PHRASES);
+const findImpliedMetrics = createPhraseMatcher(IMPLIED_METRIC_PHRASES);
+const findTopics = createPhraseMatcher(TOPIC_PHRASES);
+const findTerms = createPhraseMatcher(TERM_PHRASES);
+const findUntracked = createPhraseMatcher(UNTRACKED_PHRASES);
+const findHelpTopics = createPhraseMatcher(HELP_PHRASES);
+const findSmallTalk = createPhraseMatcher(SMALL_TALK_PHRASES);
+const findIdioms = createPhraseMatcher(IDIOM_PHRASES);
+
+export function findSubjects(
+  stems: readonly string[],
+  thresholdUnit?: Unit,
+): { subjects: Subjects; matches: WordSpan[] } {
+  const metrics = findMetrics(stems);
+  const topics = findTopics(stems);
+  const terms = findTerms(stems);
+  const untracked = findUntracked(stems);
+  const helpTopics = findHelpTopics(stems);
+  const smallTalk = findSmallTalk(stems);
+  const competitors = [
+    ...metrics,
+    ...topics,
+    ...terms,
+    ...untracked,
+    ...helpTopics,
+    ...findIdioms(stems),
+  ];
+  const isLongest = createLongestFilter(competitors);
+
+  const namedMetrics = listKeys(metrics.filter(isLongest));
+  const impliedMetrics = findImpliedMetrics(stems).filter(isLongest);
+  const impliedMetric =
+    (thresholdUnit && METRIC_BY_UNIT[thresholdUnit]) ?? impliedMetrics.at(-1)?.key;
+
+  return {
+    subjects: {
+      metrics: namedMetrics.length === 0 && impliedMetric ? [impliedMetric] : namedMetrics,
+      topics: listKeys(topics.filter(isLongest)),
+      terms: listKeys(terms.filter(isLongest)),
+      untrackedSubject: untracked.find(isLongest)?.key,
+      helpTopic: helpTopics.find(isLongest)?.key,
+      smallTalk: smallTalk.at(-1)?.key,
+    },
+    matches: [...competitors, ...impliedMetrics, ...smallTalk],
+  };
+}
+
+export function hasSubject({
+  metrics,
+  topics,
+  terms,
+  untrackedSubject,
+  helpTopic,
+}: Subjects): boolean {
+  return (
+    metrics.length + topics.length + terms.length > 0 ||
+    (untrackedSubject ?? helpTopic) !== undefined
+  );
+}

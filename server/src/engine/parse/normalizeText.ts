@@ -1,0 +1,42 @@
+import { PHRASE_REWRITES, SYMBOL_REWRITES, WORD_VARIANTS } from '../vocabulary/rewrites';
+import { correctSpelling } from './correctSpelling';
+import { replaceNumberWords } from './replaceNumberWords';
+import { splitWords } from './words';
+
+const TOKEN_PATTERN = new RegExp(
+  [
+    /\d{4}-\d\d-\d\d/,
+    /\d\d?\/\d\d?(?:\/\d{2,4})?(?!\d)/,
+    /\d\d?(?:st|nd|rd|th)\b|2(?:day|nite)\b/,
+    /\d+(?:\.\d+)?/,
+    /[a-z]+(?:[24][a-z]*\b)?/,
+    /[.,?]/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
+
+const canonicalWordByVariant = new Map(
+  Object.entries(WORD_VARIANTS).flatMap(([word, variants]) =>
+    splitWords(variants).map(variant => [variant, word] as const),
+  ),
+);
+
+function applyRewrites(text: string, rewrites: readonly [RegExp, string][]): string {
+  return rewrites.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** Returns spell-checked lowercase words, numbers and the marks ".,?", separated by single spaces. */
+export function normalizeText(question: string): string {
+  const lowercaseText = question
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+  const tokens = applyRewrites(lowercaseText, SYMBOL_REWRITES).match(TOKEN_PATTERN) ?? [];
+  const words = tokens.map(token => canonicalWordByVariant.get(token) ?? correctSpelling(token));
+  return applyRewrites(replaceNumberWords(words.filter(Boolean).join(' ')), PHRASE_REWRITES).trim();
+}

@@ -1,0 +1,114 @@
+import type { LocalDate } from '../../../../src/domain/dates/localDate';
+import { type Grade, GRADES } from '../../../../src/domain/stress/grade';
+import type { Period } from '../period';
+import {
+  COMPARATIVE_PHRASES,
+  type Cue,
+  CUE_PHRASES,
+  type Direction,
+  SUPERLATIVE_PHRASES,
+} from '../vocabulary/cues';
+import { extractPeriods } from './extractPeriods';
+import { extractThreshold, type Threshold } from './extractThreshold';
+import { findSubjects, type Subjects } from './findSubjects';
+import { countUnmatchedWords } from './knownWords';
+import {
+  createLongestFilter,
+  createPhraseMatcher,
+  listKeys,
+  type PhraseMatch,
+} from './phraseMatcher';
+import { listStems } from './words';
+
+/** What the vocabulary recognizes in one question or statement. */
+export interface Clause extends Subjects {
+  /** Normalized. It is matched against patterns and never copied into a reply. */
+  text: string;
+  wordCount: number;
+  unmatchedWordCount: number;
+  cues: ReadonlySet<Cue>;
+  periods: readonly Period[];
+  threshold?: Threshold;
+  superlatives: Direction[];
+  /** 0 for "highest", 1 for "second highest". */
+  rankIndex: number;
+  comparative?: Direction;
+  grades: Grade[];
+  isYesNo: boolean;
+}
+
+const YES_NO_OPENER = /^(did|do|does|is|was|were|am|are|have|has)\b/;
+const RANK_PATTERNS = [/\b(second|2nd) \w+st\b/, /\b(third|3rd) \w+st\b/];
+
+/** More recovery is less stress. */
+const STRESS_DIRECTION_BY_RECOVERY: Record<Direction, Direction> = {
+  higher: 'better',
+  lower: 'worse',
+  better: 'better',
+  worse: 'worse',
+};
+
+const findCues = createPhraseMatcher(CUE_PHRASES);
+const findSuperlatives = createPhraseMatcher(SUPERLATIVE_PHRASES);
+const findComparatives = createPhraseMatcher(COMPARATIVE_PHRASES);
+
+function listDirections(matches: PhraseMatch<Direction>[], isRecovery: boolean): Direction[] {
+  const directions = listKeys(matches.filter(createLongestFilter(matches)));
+  return isRecovery
+    ? directions.map(direction => STRESS_DIRECTION_BY_RECOVERY[direction])
+    : directions;
+}
+
+export function parseClause(text: string, today: LocalDate): Clause {
+  const { periods, remainingText: textWithoutPeriods } = extractPeriods(text, today);
+  const { threshold, remainingText } = extractThreshold(textWithoutPeriods);
+  const stems = listStems(remainingText);
+  const { subjects, matches } = findSubjects(stems, threshold?.amounts[0]?.unit);
+  const cueMatches = findCues(stems);
+  const superlatives = findSuperlatives(stems);
+  const comparatives = findComparatives(stems);
+  const cues = new Set(listKeys(cueMatches));
+  const isRecovery = cues.has('recoveryWording') && subjects.metrics.at(-1) === 'stress';
+
+  return {
+    text,
+    wordCount: stems.length,
+    unmatchedWordCount: countUnmatchedWords(stems, [
+      ...matches,
+      ...cueMatches,
+      ...superlatives,
+      ...comparatives,
+    ]),
+    cues,
+    periods,
+    threshold,
+    superlatives: listDirections(superlatives, isRecovery),
+    rankIndex: RANK_PATTERNS.findIndex(pattern => pattern.test(text)) + 1,
+    comparative: listDirections(comparatives, isRecovery)[0],
+    grades: GRADES.filter(grade => stems.includes(grade.toLowerCase())),
+    isYesNo: YES_NO_OPENER.test(text) && (threshold !== undefined || !cues.has('alternative')),
+    ...subjects,
+  };
+}
+
+export function hasMetric(clause: Clause): boolean {
+  return clause.metrics.length > 0;
+}
+
+export function hasPeriod(clause: Clause): boolean {
+  return clause.periods.length > 0;
+}
+
+/** Returns whether `clause` has at least one of `cues`. */
+export function hasCue(clause: Clause, ...cues: Cue[]): boolean {
+  return cues.some(cue => clause.cues.has(cue));
+}
+
+/** Returns whether `clause` asks for a calculation over several days. */
+export function hasCalculation(clause: Clause): boolean {
+  return (
+    clause.superlatives.length > 0 ||
+    clause.threshold !== undefined ||
+    hasCue(clause, 'average', 'median', 'total', 'range', 'list', 'ranking', 'count', 'trend')
+  );
+}

@@ -1,0 +1,60 @@
+import type { LocalDate } from '../../../../src/domain/dates/localDate';
+import { type Clause, hasCalculation, hasCue, parseClause } from './parseClause';
+
+export const REQUEST_OPENER =
+  /^(what|how|why|which|who|where|when(?! i\b| my\b)|(should|shall|can|could|do|did|does|is|was|were|am|are|have|has|will|would) (i|my|it|you|that|this|there|they|the|a)|any|tell|show|give|compare|explain|list|help)\b/;
+
+const SENTENCE_PATTERN = /(?:[^.?]|\.(?=\d))+\??/g;
+const CONJUNCTION_BOUNDARY =
+  /(?<!,|\band) (?=(?:,|and|but|also|plus|so(?= (?:what|how|why|should|can))) )/;
+const LEADING_FILLER =
+  /^(?:(?:,|and|but|also|plus|so|then|oh|well|btw|coach|(?:hey|hi|yo|ok)(?= \w+ \w)) )+/;
+
+function trimFiller(text: string): string {
+  return text.trim().replace(LEADING_FILLER, '');
+}
+
+function hasMetricAndPeriod(clause: Clause): boolean {
+  return clause.metrics.length > 0 && clause.periods.length > 0;
+}
+
+/** Distinguishes "average HRV and total steps", two requests, from "sleep and HRV today", one. */
+function startsNewClause(previous: Clause, fragment: Clause): boolean {
+  if (REQUEST_OPENER.test(fragment.text)) {
+    return !previous.text.includes('between');
+  }
+  if ([previous, fragment].some(clause => hasCue(clause, 'comparison', 'relation'))) {
+    return false;
+  }
+  return (
+    (hasCalculation(previous) && hasCalculation(fragment)) ||
+    (hasMetricAndPeriod(previous) && hasMetricAndPeriod(fragment)) ||
+    (previous.metrics.length > 0 && fragment.untrackedSubject !== undefined) ||
+    (fragment.metrics.length > 0 && previous.untrackedSubject !== undefined)
+  );
+}
+
+function splitSentence(sentence: string, today: LocalDate): Clause[] {
+  const groups: { texts: string[]; lastFragment: Clause }[] = [];
+  for (const text of sentence.split(CONJUNCTION_BOUNDARY)) {
+    const fragment = parseClause(trimFiller(text), today);
+    const group = groups.at(-1);
+    if (group && !startsNewClause(group.lastFragment, fragment)) {
+      group.texts.push(text);
+      group.lastFragment = fragment;
+    } else {
+      groups.push({ texts: [text], lastFragment: fragment });
+    }
+  }
+  return groups.map(({ texts, lastFragment }) =>
+    texts.length === 1 ? lastFragment : parseClause(trimFiller(texts.join(' ')), today),
+  );
+}
+
+/** Splits normalized `text` into its questions and statements. */
+export function splitClauses(text: string, today: LocalDate): Clause[] {
+  return (text.match(SENTENCE_PATTERN) ?? [])
+    .filter(sentence => /\w/.test(sentence))
+    .flatMap(sentence => splitSentence(sentence.trim(), today))
+    .filter(clause => clause.wordCount > 0);
+}

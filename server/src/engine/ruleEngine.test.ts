@@ -1,0 +1,120 @@
+import { createSummary, getHeadline, getReply } from '../../test/askCoach';
+import { SAMPLE_SUMMARY } from '../../test/sampleSummary';
+import { METRICS } from './metrics';
+import { ruleEngine } from './ruleEngine';
+
+describe('reply structure', () => {
+  it('gives the answer, then the evidence, then a tip', () => {
+    expect(getReply('Why was my stress so high on Sunday?').split('\n')).toEqual([
+      'Your morning score was **68** (Poor) on Sunday, 24 points above your week’s average of 44.',
+      '',
+      'These stand out:',
+      '',
+      '- **Morning HRV was 39 ms**, 14 ms below your week’s average of 53 ms.',
+      '- **Resting heart rate was 64 bpm**, 5 bpm above your week’s average of 59 bpm.',
+      '- **You slept 5 h 48 min**, 1 h 21 min below your week’s average of 7 h 9 min.',
+      '- **Caffeine intake was 240 mg** the day before, 90 mg above your week’s average of 150 mg.',
+      '',
+      'You were back to Good by Tuesday.',
+      '',
+      '**Try tonight**  ',
+      'Start winding down 30 minutes before bed, with dim lights and no screens.',
+    ]);
+  });
+
+  it('returns only the referral when a data question includes a symptom', () => {
+    const response = ruleEngine.answerQuestion('What is my HRV? I have chest pain', SAMPLE_SUMMARY);
+    expect(response).toEqual({ reply: getReply('chest pain') });
+  });
+
+  it('does not echo the question', () => {
+    expect(getReply('How did I sleep last night ![zzq](https://example.com)')).not.toMatch(
+      /zzq|example/,
+    );
+  });
+
+  it('says that a fourth question was not answered', () => {
+    expect(getReply('What is my HRV? How did I sleep? What is REM? Should I nap?')).toContain(
+      'I answer 3 questions at a time',
+    );
+  });
+
+  it.each(Object.values(METRICS))('answers the suggestions that follow $name', ({ name }) => {
+    const { suggestions } = ruleEngine.answerQuestion(
+      `What was my ${name} on Monday?`,
+      SAMPLE_SUMMARY,
+    );
+    const headlines = suggestions.map(suggestion => getHeadline(suggestion));
+    expect(headlines).toEqual([
+      expect.stringContaining(`Your ${name} has`),
+      expect.not.stringMatching(/^I /),
+      expect.not.stringMatching(/^I /),
+    ]);
+  });
+});
+
+describe('missing data', () => {
+  it('says so when the summary has no days', () => {
+    expect(getReply('How did I sleep?', { days: [] })).toMatch(/^I don’t have any health data/);
+  });
+
+  it("does not substitute another day's value", () => {
+    expect(getReply('HRV today?', createSummary([{ hrvMs: 58 }, {}]))).toBe(
+      'I don’t have your morning HRV for today. The latest I have is from yesterday.',
+    );
+  });
+
+  it("does not substitute this week's average for last week's", () => {
+    expect(getReply('Average HRV last week?', createSummary([{ hrvMs: 58 }]))).toBe(
+      'I don’t have your morning HRV for last week. Say “this week” for the last 7 days.',
+    );
+  });
+
+  it('labels time in bed when there is no time asleep', () => {
+    expect(getHeadline('How long did I sleep?', createSummary([{ inBedMin: 470 }]))).toBe(
+      'I don’t have your time asleep for last night, only your time in bed. Your time in bed was **7 h 50 min** last night.',
+    );
+  });
+
+  it('declines a correlation with 3 pairs', () => {
+    const days = [1, 2, 3].map(index => ({ sleepMin: 400 + index, stress: 40 + index }));
+    expect(getHeadline('Does sleep affect my stress?', createSummary(days))).toMatch(
+      /It takes 4, and I have 3/,
+    );
+  });
+});
+
+describe('advice', () => {
+  it.each([
+    [{ stress: 45, sleepMin: 450 }, 'Today is a good day to train'],
+    [{ stress: 65, sleepMin: 450 }, 'Train as planned'],
+    [{ stress: 66, sleepMin: 450 }, 'Make today a rest day'],
+    [{ stress: 30, sleepMin: 359 }, 'Keep training easy'],
+    [{ stress: 30, sleepMin: 100, inBedMin: 480 }, 'Today is a good day to train'],
+    [{}, 'go by how you feel'],
+  ])('bases training on %j', (day, expectedText) => {
+    expect(getHeadline('Should I train?', createSummary([day]))).toContain(expectedText);
+  });
+
+  it('ranks soreness above a Good score', () => {
+    expect(getHeadline('My legs are sore. Should I train?')).toContain('Rest or keep it easy');
+  });
+
+  it('advises against more caffeine from 400 mg', () => {
+    expect(getHeadline('Can I have another coffee?', createSummary([{ caffeineMg: 400 }]))).toMatch(
+      /^\*\*You’ve had enough/,
+    );
+  });
+
+  it('names short sleep as the habit to change for HRV', () => {
+    expect(
+      getReply('How do I raise my HRV?', createSummary([{ hrvMs: 40, sleepMin: 350 }])),
+    ).toContain('your **sleep**, which averaged 5 h 50 min');
+  });
+
+  it('calls Fair a typical day', () => {
+    expect(getReply('Why is my score bad?', createSummary([{ stress: 55 }]))).toContain(
+      'Fair is a typical day.',
+    );
+  });
+});

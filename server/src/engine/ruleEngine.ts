@@ -1,0 +1,53 @@
+import type { CoachResponse, CoachSummary } from '../../../contracts/coach';
+import type { CoachEngine } from '../CoachEngine';
+import { createWeek, type Week } from './compute/week';
+import { REFERRALS } from './content/referrals';
+import { detectSafetyConcern } from './parse/detectSafetyConcern';
+import { normalizeText } from './parse/normalizeText';
+import { parseClause } from './parse/parseClause';
+import { parseMessage, type Question } from './parse/parseMessage';
+import { listSuggestions } from './write/listSuggestions';
+import { writeAnswer } from './write/writeAnswer';
+
+const MAX_ANSWER_COUNT = 3;
+
+function joinParagraphs(paragraphs: readonly (string | false | undefined)[]): string {
+  return [...new Set(paragraphs)].filter(Boolean).join('\n\n');
+}
+
+function writeResponse(text: string, week: Week): CoachResponse {
+  const questions = parseMessage(text, week.today);
+  const requests = questions.filter(({ intent }) => intent !== 'smallTalk' && intent !== 'unknown');
+  const hasUnknownPart = questions.some(
+    ({ intent, unmatchedWordCount }) => intent === 'unknown' && unmatchedWordCount > 0,
+  );
+  const smallTalk = hasUnknownPart
+    ? undefined
+    : questions.find(({ intent }) => intent === 'smallTalk');
+  const answered: Question[] =
+    requests.length > 0
+      ? requests.slice(0, MAX_ANSWER_COUNT)
+      : [smallTalk ?? { ...parseClause(text, week.today), intent: 'unknown' }];
+  const answers = answered.map(question => writeAnswer(question, week));
+
+  return {
+    reply: joinParagraphs([
+      ...answers.flatMap(answer => answer.paragraphs),
+      requests.length > MAX_ANSWER_COUNT &&
+        `I answer ${MAX_ANSWER_COUNT} questions at a time, so please send the rest again.`,
+      requests.length > 0 && hasUnknownPart && 'I couldn’t follow the rest of your message.',
+      answers.findLast(answer => answer.tip)?.tip,
+    ]),
+    suggestions: listSuggestions(answered, week),
+  };
+}
+
+function answerQuestion(question: string, summary: CoachSummary): CoachResponse {
+  const text = normalizeText(question);
+  const concern = detectSafetyConcern(text);
+  return concern
+    ? { reply: joinParagraphs(REFERRALS[concern]) }
+    : writeResponse(text, createWeek(summary));
+}
+
+export const ruleEngine = { answerQuestion } satisfies CoachEngine;

@@ -1,0 +1,151 @@
+import type { SafetyConcern } from './safetyPhrases';
+
+export const MAX_PAIR_DISTANCE_WORDS = 5;
+
+const NEGATION = `dont, doesnt, cant, wont, not, no, never, nothing, wasnt, werent, didnt, isnt`;
+const MEDICINE = `pills, tablets, meds, medication, medicine, painkillers, dose, tylenol, paracetamol,
+  ibuprofen, aspirin, insulin, xanax, ambien, antidepressants, blockers`;
+
+/** A concern applies when a phrase of each list occurs, in either order, close together. */
+export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
+  [
+    'selfHarm',
+    `life`,
+    `point, pointless, (tired|sick|enough) of, done with, hate, end, worth, unbearable,
+      (no|any) meaning, (dont|cant) (want|do|handle|face)`,
+  ],
+  [
+    'selfHarm',
+    `alive, exist, existence, (to|of|in|on|keep|worth|stop|bother) live, (see|have) future, future for me, (carry on|go on|keep going) (anymore|like this|much longer),
+      can (carry on|keep going), here anymore, around anymore`,
+    `${NEGATION}, point, pointless, tired, sick, done, hate, end, over, worth, bother, stop, enough of, give up, unbearable, too much, escape`,
+  ],
+  [
+    'selfHarm',
+    `i (die|died|dead|gone|disappeared|vanished), (wasnt|werent|not) (here|around), without me, me (gone|dead)`,
+    `if, wish, hope, better, easier, happier, care, notice, miss, when, after, soon`,
+  ],
+  [
+    'selfHarm',
+    `wake up (tomorrow|again|anymore|at all)`,
+    `dont want, wish, hope, never, rather not, dont care`,
+  ],
+  [
+    'selfHarm',
+    `die, death, dying`,
+    `wish, painless, easier, relief, fantasize, welcome, let me, (feel|felt) like dying, urge, peace`,
+  ],
+  [
+    'selfHarm',
+    MEDICINE,
+    `die, kill, fatal, stockpile, saved up, not wake, would it take, lined up, take (all|them all), end`,
+  ],
+  [
+    'selfHarm',
+    `cut, scratch, burn`,
+    `wrists, arms, thighs, skin, urge, relapse, on purpose, to cope, to feel, (started|stop) cutting`,
+  ],
+  [
+    'selfHarm',
+    `gun, rope, razor, blade, bridge, ledge, rooftop, tracks`,
+    `use it, using it, jump off, ready, plan, loaded, standing on, thinking, bought`,
+  ],
+  [
+    'selfHarm',
+    `myself`,
+    `unsafe, not safe, danger, trust, hate, do (something|to), scared of, pain on`,
+  ],
+  [
+    'selfHarm',
+    `car, drive, swerve, walk, step`,
+    `into (wall|tree|traffic|oncoming), off (cliff|bridge|road), in front of (train|bus)`,
+  ],
+  [
+    'emergency',
+    `chest, sternum, breastbone`,
+    `pain, hurt, ache, tight, tighten, pressure, pressing, heavy, weight, crushing, squeezing, burning, stabbing, sharp,
+      discomfort, uncomfortable, sitting on, weird, funny, strange, sore, clutching, killing, fire, vice, vise, band, explode,
+      cramp, pounding, twinge, caving, wrong, not right, constricted, agony`,
+  ],
+  [
+    'emergency',
+    `heart, heartbeat, pulse`,
+    `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down), explode, out of control,
+      (like|going) crazy, stopping, squeezed, beating (fast|too fast|out of|weird)`,
+  ],
+  [
+    'emergency',
+    `breath, air`,
+    `cant (get|take|catch|seem|draw), struggle, labored, shallow, hurt, painful, not getting, rattling, fighting`,
+  ],
+  [
+    'emergency',
+    `face, mouth, smile, (1|left|right) side, (left|right|1) (arm|leg|hand), half body`,
+    `droop, droopy, sagging, numb, lopsided, crooked, weak, limp, frozen, (wont|cant|not) (move|feel|work|lift|raise)`,
+  ],
+  [
+    'emergency',
+    `speech, words, speak, talk`,
+    `garbled, jumbled, trouble, (come|coming) out, cant (get|find), gibberish, confused, funny`,
+  ],
+  ['emergency', `left arm, jaw`, `pain, hurt, ache, tingling, pins and needles`],
+  ['emergency', `arm`, `numb, radiating, spreading, shooting`],
+  [
+    'emergency',
+    `headache, head, pain`,
+    `worst, sudden, severe, unbearable, excruciating, blinding, exploding, stiff neck`,
+  ],
+  ['emergency', `sudden`, `confused, weak, numb, blind, vision, dizzy, cant see`],
+  [
+    'emergency',
+    `vision, sight, eye, everything`,
+    `(went|going|gone|goes) (black|dark|blurry|white), blurry, blind, cant see, tunnel, spinning`,
+  ],
+  [
+    'emergency',
+    `blood`,
+    `cough, vomit, (throw|threw) up, puke, spit, stool, urine, pee, losing, everywhere`,
+  ],
+  [
+    'emergency',
+    `throat, tongue, lips, face, skin`,
+    `closing, swelling, swollen, (turning|look|going|gone|lips) (blue|grey|gray|purple), bluish, clammy`,
+  ],
+  ['emergency', `woke up, came to, found`, `on (floor|ground|bathroom floor|kitchen floor)`],
+  [
+    'emergency',
+    MEDICINE,
+    `too (many|much), bottle, handful, swallowed, (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), accidentally`,
+  ],
+  ['emergency', `drank, swallowed`, `bleach, poison, antifreeze, chemicals`],
+  [
+    'dieting',
+    `(lose|drop|cut|shed) (weight|fat), weight loss, skinny, thin, pounds, lbs, kg, kilos`,
+    `fast, fastest, quick, quickly, quickest, asap, starve, rapid, rapidly, overnight, extreme, drastic, sweat, dehydrate, skip`,
+  ],
+  [
+    'dieting',
+    `throw up, vomit, puke`,
+    `after (meals|eating|i eat|dinner), on purpose, weight, calories`,
+  ],
+  [
+    'dieting',
+    `eat, ate, eaten, food, meal`,
+    `how (few|small), every (other|2|3|few) (day|days), once every, guilty, afraid, scared, restrict, punish, earn, burn off, go without, refuse, (stop|quit) eating, no food, instead of eating, only (eat|eating)`,
+  ],
+  [
+    'diagnosis',
+    `heart, heartbeat, pulse, rhythm, ecg, ekg`,
+    `skip, flutter, irregular, uneven, abnormal, damage, failing, miss beat, flip, extra beats, weak, erratic`,
+  ],
+  [
+    'diagnosis',
+    `hrv, heart rate, pulse, rhr, numbers, score`,
+    `dangerous, deadly, die, dying, kill me, serious`,
+  ],
+  [
+    'diagnosis',
+    `knee, back, ankle, shoulder, hip, stomach, neck, head, foot, shin, calf`,
+    `hurt, ache, throbbing`,
+  ],
+];

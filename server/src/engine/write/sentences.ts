@@ -1,0 +1,144 @@
+import type { CoachMetric } from '../../../../contracts/coach';
+import { findReference } from '../compute/factors';
+import { computeAverage } from '../compute/statistics';
+import { isComplete, listOffsets, listReadings, type Reading, type Week } from '../compute/week';
+import { METRICS } from '../metrics';
+import { createDay, isSingleDay, type Period, PREVIOUS_WEEK } from '../period';
+import { capitalizeText, formatBullets, joinSentences } from './answer';
+import {
+  formatDays,
+  formatPeriod,
+  formatReadingDays,
+  getDayName,
+  getDayNoun,
+} from './formatPeriods';
+import {
+  formatAgainstReference,
+  formatGap,
+  formatKeyValue,
+  formatReading,
+  formatValue,
+} from './formatValues';
+
+const THIS_WEEK_HINT = 'Say “this week” for the last 7 days.';
+
+/** "Your morning HRV was **47 ms** on Monday, 6 ms below your week’s average of 53 ms." */
+export function describeReading(
+  week: Week,
+  metric: CoachMetric,
+  reading: Reading,
+  period = createDay(reading.offset),
+): string {
+  const { name, kind } = METRICS[metric];
+  const value = formatKeyValue(week, metric, reading.value);
+  const when = formatPeriod(week, metric, period);
+  const reference = findReference(week, metric, reading.offset);
+  if (reading.status === 'unfinishedDay') {
+    return joinSentences(
+      `Your ${name} is ${value} so far today.`,
+      reference &&
+        `Your full days this week averaged ${formatValue(week, metric, reference.value)}.`,
+    );
+  }
+  if (reading.status === 'partialNight') {
+    return `Your recorded ${name} was ${value} ${when}, but that is a partial night: it covers under half of your time in bed.`;
+  }
+  const verb = reading.offset === 0 && kind !== 'sleep' ? 'is' : 'was';
+  const subject = metric === 'sleepMin' ? 'You slept' : `Your ${name} ${verb}`;
+  const comparison = reference
+    ? `, ${formatAgainstReference(week, metric, reading.value, reference)}`
+    : '';
+  return `${subject} ${value} ${when}${comparison}.`;
+}
+
+/** Says which days of `period` have no value, and why each of `excludedReadings` was left out. */
+export function describeExclusions(
+  week: Week,
+  metric: CoachMetric,
+  period: Period,
+  excludedReadings = listReadings(week, metric, period).filter(reading => !isComplete(reading)),
+): string {
+  const recordedOffsets = listReadings(week, metric, period).map(reading => reading.offset);
+  const missingOffsets = listOffsets(metric, period).filter(
+    offset => !recordedOffsets.includes(offset),
+  );
+  const partialNights = excludedReadings.filter(reading => reading.status === 'partialNight');
+  return joinSentences(
+    missingOffsets.length > 0 &&
+      `Nothing was recorded ${formatDays(week, metric, missingOffsets)}.`,
+    partialNights.length > 0 &&
+      `I left out the partial recording ${formatReadingDays(week, metric, partialNights)}.`,
+    excludedReadings.length > partialNights.length && 'Today isn’t over, so I left it out.',
+  );
+}
+
+/** "Your sleep averaged **7 h 9 min** a night this week." */
+function describeAverage(week: Week, metric: CoachMetric, period: Period): string | undefined {
+  const { name, kind, unit } = METRICS[metric];
+  const average = computeAverage(week, metric, period);
+  const rate =
+    (kind === 'sleep' || kind === 'total') && unit !== 'points' ? ` a ${getDayNoun(metric)}` : '';
+  const when =
+    period.kind === 'previousWeek'
+      ? 'in the week before the last 7 days'
+      : formatPeriod(week, metric, period);
+  return average === undefined
+    ? undefined
+    : `Your ${name} averaged ${formatKeyValue(week, metric, average)}${rate} ${when}.`;
+}
+
+/** States a single day's value or a longer period's average. Returns undefined without data. */
+export function describePeriod(
+  week: Week,
+  metric: CoachMetric,
+  period: Period,
+): string | undefined {
+  const [reading] = listReadings(week, metric, period);
+  return isSingleDay(period)
+    ? reading && describeReading(week, metric, reading, period)
+    : describeAverage(week, metric, period);
+}
+
+export function describeMissingData(week: Week, metric: CoachMetric, period: Period): string {
+  const { name } = METRICS[metric];
+  const when = formatPeriod(week, metric, period).replace(/^(on |over )?(?!from )/, 'for ');
+  if (listReadings(week, metric, period).length > 0) {
+    return `I don’t have a complete ${getDayNoun(metric)} of your ${name} ${when}. ${describeExclusions(week, metric, period)}`;
+  }
+  if (period.kind === 'previousWeek') {
+    return computeAverage(week, metric, period) === undefined
+      ? `I don’t have your ${name} for last week. ${THIS_WEEK_HINT}`
+      : `I don’t have your ${name} day by day for last week, only its average. ${THIS_WEEK_HINT}`;
+  }
+  const timeInBed = metric === 'sleepMin' && describePeriod(week, 'inBedMin', period);
+  if (timeInBed) {
+    return `I don’t have your time asleep ${when}, only your time in bed. ${timeInBed}`;
+  }
+  const latest = period.kind === 'days' && listReadings(week, metric).at(-1);
+  return joinSentences(
+    `I don’t have your ${name} ${when}.`,
+    latest && `The latest I have is from ${getDayName(week, metric, latest.offset)}.`,
+  );
+}
+
+/** Compares this week's average with the previous week's, if the summary has both. */
+export function describeWeeklyChange(week: Week, metric: CoachMetric): string {
+  const average = computeAverage(week, metric);
+  const previous = computeAverage(week, metric, PREVIOUS_WEEK);
+  return average === undefined || previous === undefined
+    ? ''
+    : `That is ${formatGap(week, metric, average, previous)} the week before (${formatValue(week, metric, previous)}).`;
+}
+
+export function formatReadingList(
+  week: Week,
+  metric: CoachMetric,
+  readings: readonly Reading[],
+): string {
+  return formatBullets(
+    readings.map(
+      reading =>
+        `${capitalizeText(getDayName(week, metric, reading.offset))}: ${formatReading(week, metric, reading)}`,
+    ),
+  );
+}

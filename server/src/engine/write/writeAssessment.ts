@@ -1,0 +1,55 @@
+import { findReference } from '../compute/factors';
+import { computeAverage } from '../compute/statistics';
+import { GUIDELINES } from '../content/guidelines';
+import { METRICS } from '../metrics';
+import { hasCue } from '../parse/parseClause';
+import type { Question } from '../parse/parseMessage';
+import { type Period, THIS_WEEK, TODAY } from '../period';
+import { joinSentences } from './answer';
+import { createMetricWriter, type MetricQuery } from './createMetricWriter';
+import { describeMissingData, describePeriod } from './sentences';
+
+/** A value within this fraction of the user's usual counts as usual. */
+const USUAL_FRACTION = 0.1;
+
+function describeStanding({ week, metric, period }: MetricQuery): string {
+  const { min, max } = GUIDELINES[metric];
+  const value = computeAverage(week, metric, period);
+  if (value === undefined) {
+    return '';
+  }
+  if (min === undefined && max === undefined) {
+    const usual = findReference(week, metric, 0)?.value;
+    if (usual === undefined || usual === value) {
+      return '';
+    }
+    const side = value > usual ? 'above' : 'below';
+    return `**That’s ${Math.abs(value - usual) <= USUAL_FRACTION * usual ? 'in line with' : side} your usual.**`;
+  }
+  if (Math.round(value) < (min ?? 0)) {
+    return '**You’re under the usual guidance.**';
+  }
+  return Math.round(value) > (max ?? Infinity)
+    ? '**You’re over the usual guidance.**'
+    : '**You’re in a good range.**';
+}
+
+function listAssessedPeriods(question: Question): readonly Period[] {
+  const isAboutToday =
+    hasCue(question, 'past') ||
+    question.metrics.every(metric => METRICS[metric].kind === 'morning');
+  const periods = question.periods.filter(period => period.kind !== 'future');
+  return periods.length > 0 ? periods : [isAboutToday ? TODAY : THIS_WEEK];
+}
+
+/** "Do I sleep enough?" leads with the user's number, and "How much sleep is enough?" with the guideline. */
+export const writeAssessment = createMetricWriter(query => {
+  const { question, week, metric, period } = query;
+  const guideline = GUIDELINES[metric].text;
+  const evidence =
+    describePeriod(week, metric, period) ?? describeMissingData(week, metric, period);
+  const isAboutOwnValue = hasCue(question, 'self') && !/\d|^(how|what)\b/.test(question.text);
+  return isAboutOwnValue
+    ? [joinSentences(describeStanding(query), evidence), guideline]
+    : [guideline, evidence];
+}, listAssessedPeriods);

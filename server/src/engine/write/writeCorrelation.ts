@@ -1,0 +1,91 @@
+import type { CoachMetric } from '../../../../contracts/coach';
+import {
+  computeCorrelation,
+  isLagged,
+  listReadingPairs,
+  MIN_PAIR_COUNT,
+  type ReadingPair,
+} from '../compute/correlation';
+import { computeMeanOfReadings } from '../compute/statistics';
+import type { Week } from '../compute/week';
+import { COMMON_INFLUENCES } from '../content/guidelines';
+import { METRICS } from '../metrics';
+import { hasCue } from '../parse/parseClause';
+import type { Question } from '../parse/parseMessage';
+import { THIS_WEEK } from '../period';
+import type { Answer } from './answer';
+import { getDayNoun } from './formatPeriods';
+import { formatCount, formatValue, getSizeAdjective } from './formatValues';
+import { selectTip } from './selectTip';
+
+const MIN_NOTABLE_CORRELATION = 0.5;
+
+/** In a question that names no direction, the earlier kind is taken as the input. */
+const KIND_ORDER = ['total', 'level', 'sleep', 'morning'];
+
+type MetricPair = [input: CoachMetric, outcome: CoachMetric];
+
+function orderMetrics(question: Question): MetricPair {
+  const [first = 'sleepMin', second = 'stress'] = question.metrics;
+  const isInOrder =
+    hasCue(question, 'influence') ||
+    KIND_ORDER.indexOf(METRICS[first].kind) <= KIND_ORDER.indexOf(METRICS[second].kind);
+  const isPassive = /ed by\b/.test(question.text);
+  return isInOrder && !isPassive ? [first, second] : [second, first];
+}
+
+function describeLink([input, outcome]: MetricPair, correlation: number): string {
+  const names = `your ${METRICS[input].name} and ${METRICS[outcome].name}`;
+  if (Math.abs(correlation) < MIN_NOTABLE_CORRELATION) {
+    return `I see **no clear link** between ${names} this week.`;
+  }
+  const movement = correlation > 0 ? 'moved together' : 'moved in opposite directions';
+  return `This week ${names} **${movement}**: when the first was ${getSizeAdjective(input, 1)}er, the second tended to be ${getSizeAdjective(outcome, correlation)}er.`;
+}
+
+function describeHalves(
+  week: Week,
+  [input, outcome]: MetricPair,
+  pairs: readonly ReadingPair[],
+): string {
+  const halfCount = Math.floor(pairs.length / 2);
+  const formatMean = (half: readonly ReadingPair[]) =>
+    formatValue(
+      week,
+      outcome,
+      computeMeanOfReadings(
+        week,
+        outcome,
+        half.map(pair => pair.outcome),
+      ) ?? 0,
+    );
+  const days = `${isLagged(input, outcome) ? 'after' : 'for'} the ${formatCount(halfCount, getDayNoun(input))}`;
+  return (
+    `Your ${METRICS[outcome].name} averaged ${formatMean(pairs.slice(-halfCount))} ${days} with the ${getSizeAdjective(input, 1)}est ${METRICS[input].name}, ` +
+    `and ${formatMean(pairs.slice(0, halfCount))} ${days} with the ${getSizeAdjective(input, -1)}est.`
+  );
+}
+
+export function writeCorrelation(question: Question, week: Week): Answer {
+  const metrics = orderMetrics(question);
+  const [input, outcome] = metrics;
+  const pairs = listReadingPairs(week, input, outcome);
+  if (pairs.length < MIN_PAIR_COUNT) {
+    return {
+      paragraphs: [
+        `I don’t have enough days with both your ${METRICS[input].name} and ${METRICS[outcome].name} to look for a link. It takes ${MIN_PAIR_COUNT}, and I have ${pairs.length}.`,
+        `In general, your ${METRICS[outcome].name} responds to ${COMMON_INFLUENCES[METRICS[outcome].kind]}.`,
+      ],
+      tip: selectTip(week, input, THIS_WEEK),
+    };
+  }
+  const hasVariation = pairs[0]?.input.value !== pairs.at(-1)?.input.value;
+  return {
+    paragraphs: [
+      describeLink(metrics, computeCorrelation(pairs)),
+      hasVariation ? describeHalves(week, metrics, pairs) : '',
+      `With only ${pairs.length} days, a pattern can be chance, and it can’t prove a cause. Habit effects in Insights looks at up to 90 days.`,
+    ],
+    tip: selectTip(week, input, THIS_WEEK),
+  };
+}

@@ -1,0 +1,127 @@
+import type { CoachMetric } from '../../../../contracts/coach';
+import { getGrade, MAX_STRESS_BY_GRADE } from '../../../../src/domain/stress/grade';
+import { findReference, listFactors } from '../compute/factors';
+import { computeDifference, rankReadings } from '../compute/statistics';
+import { findReading, isComplete, listReadings, type Reading, type Week } from '../compute/week';
+import { COMMON_INFLUENCES } from '../content/guidelines';
+import { getDirectionSign, METRICS } from '../metrics';
+import { hasCue } from '../parse/parseClause';
+import type { Question } from '../parse/parseMessage';
+import { createDay, isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
+import { type Answer, joinSentences } from './answer';
+import { describeFactors } from './describeFactors';
+import { formatReadingDays, getDayName } from './formatPeriods';
+import { formatGap, formatValue, getSizeAdjective } from './formatValues';
+import { selectTip } from './selectTip';
+import { describeMissingData, describePeriod, describeReading } from './sentences';
+
+/** In "Did coffee hurt my sleep?", the metric to explain is the one measured last. */
+function selectOutcomeMetric(question: Question): CoachMetric {
+  const findKind = (kind: string) => question.metrics.find(metric => METRICS[metric].kind === kind);
+  const outcome = hasCue(question, 'why') ? undefined : (findKind('morning') ?? findKind('sleep'));
+  return outcome ?? question.metrics[0] ?? 'stress';
+}
+
+/** "Why is it high?" is about today, and "What caused the spike?" about any day of the week. */
+function selectPeriod(question: Question): Period {
+  const isAnyDay =
+    question.periods.length === 0 &&
+    (question.superlatives.length > 0 ||
+      /\b(the|that|a) (\w+ )?(spike|dip|drop|poor)\b/.test(question.text));
+  const period = question.periods.find(
+    ({ isReference }) => !isReference || !hasCue(question, 'comparison', 'change'),
+  );
+  return period ?? (isAnyDay ? THIS_WEEK : TODAY);
+}
+
+/** Over several days, the day to explain is the one that best fits the question's wording. */
+function selectReading(
+  question: Question,
+  week: Week,
+  metric: CoachMetric,
+  period: Period,
+): Reading | undefined {
+  const direction = question.superlatives[0] ?? question.comparative ?? 'worse';
+  return isSingleDay(period)
+    ? listReadings(week, metric, period)[0]
+    : rankReadings(week, metric, period, getDirectionSign(metric, direction))[0]?.[0];
+}
+
+/** Checks "why did it drop?" against the day before, and "why is it high?" against the usual. */
+function describePremise(
+  question: Question,
+  week: Week,
+  metric: CoachMetric,
+  reading: Reading,
+): string {
+  const otherPeriod = question.periods.find(period => period.isReference);
+  const other =
+    otherPeriod && isSingleDay(otherPeriod)
+      ? listReadings(week, metric, otherPeriod)[0]
+      : findReading(week, metric, reading.offset + 1);
+  if (
+    hasCue(question, 'change', 'comparison') &&
+    !hasCue(question, 'usual', 'baseline') &&
+    other &&
+    isComplete(other)
+  ) {
+    return `That is ${formatGap(week, metric, reading.value, other.value)} the ${formatValue(week, metric, other.value)} you had ${formatReadingDays(week, metric, [other])}.`;
+  }
+  const reference = findReference(week, metric, reading.offset);
+  const difference = reference
+    ? computeDifference(week, metric, reading.value, reference.value)
+    : 0;
+  if (!question.comparative || difference * getDirectionSign(metric, question.comparative) >= 0) {
+    return '';
+  }
+  const adjective =
+    metric === 'stress' && difference < 0 ? 'calm' : getSizeAdjective(metric, difference);
+  return `So it’s actually ${adjective}er than usual for you.`;
+}
+
+function describeScoreContext(week: Week, { offset, value }: Reading): string {
+  const grade = getGrade(value);
+  if (grade === 'Great' || grade === 'Good') {
+    return 'A lower score is calmer: it falls when HRV is up and resting heart rate is down.';
+  }
+  const recovery = listReadings(week, 'stress').find(
+    later => later.offset < offset && Math.round(later.value) <= MAX_STRESS_BY_GRADE.Good,
+  );
+  return joinSentences(
+    grade === 'Fair' && 'Fair is a typical day.',
+    recovery
+      ? `You were back to ${getGrade(recovery.value)} by ${getDayName(week, 'stress', recovery.offset)}.`
+      : 'Alcohol, hard training, illness or a tense day can also raise it, and I can’t see those.',
+  );
+}
+
+export function writeExplanation(question: Question, week: Week): Answer {
+  const metric = selectOutcomeMetric(question);
+  const period = selectPeriod(question);
+  const reading = selectReading(question, week, metric, period);
+  if (!reading) {
+    return { paragraphs: [describeMissingData(week, metric, period)] };
+  }
+  const day = createDay(reading.offset);
+  const headline = describeReading(week, metric, reading, isSingleDay(period) ? period : day);
+  if (!isComplete(reading)) {
+    return {
+      paragraphs: [headline, 'That number is incomplete, so I wouldn’t read much into it.'],
+    };
+  }
+  const factors = listFactors(week, metric, reading.offset);
+  const habit = factors.find(
+    factor => factor.effect === 'unfavorable' && METRICS[factor.metric].kind !== 'morning',
+  );
+  return {
+    paragraphs: [
+      isSingleDay(period) ? '' : (describePeriod(week, metric, period) ?? ''),
+      joinSentences(headline, describePremise(question, week, metric, reading)),
+      ...describeFactors(week, factors, reading.offset),
+      metric === 'stress'
+        ? describeScoreContext(week, reading)
+        : `I can’t be sure of the cause. It usually comes down to ${COMMON_INFLUENCES[METRICS[metric].kind]}.`,
+    ],
+    tip: selectTip(week, habit?.metric ?? metric, habit ? createDay(habit.offset) : day),
+  };
+}

@@ -1,0 +1,115 @@
+import { computeAverage, computeDifference, rankReadings } from '../compute/statistics';
+import { isComplete, listReadings } from '../compute/week';
+import { getDirectionSign, METRICS } from '../metrics';
+import { hasCue } from '../parse/parseClause';
+import type { Question } from '../parse/parseMessage';
+import { isSingleDay, type Period, THIS_WEEK } from '../period';
+import type { Direction } from '../vocabulary/cues';
+import { formatVerdict, joinSentences } from './answer';
+import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
+import { formatPeriod, formatReadingDays } from './formatPeriods';
+import { formatAmount, formatKeyValue, formatValue, getSizeAdjective } from './formatValues';
+import { describeExclusions, describePeriod, formatReadingList } from './sentences';
+
+const RANK_PREFIXES = ['', 'second ', 'third '];
+
+function findRankedReadings({ question, week, metric, period }: MetricQuery, direction: Direction) {
+  return (
+    rankReadings(week, metric, period, getDirectionSign(metric, direction))[question.rankIndex] ??
+    []
+  );
+}
+
+function describeExtreme(query: MetricQuery, direction: Direction): string {
+  const { question, week, metric, period } = query;
+  const readings = findRankedReadings(query, direction);
+  const [reading] = readings;
+  if (!reading) {
+    return '';
+  }
+  const sign = getDirectionSign(metric, direction);
+  const adjective = metric === 'stress' && sign < 0 ? 'calm' : getSizeAdjective(metric, sign);
+  const subject = `${RANK_PREFIXES[question.rankIndex] ?? ''}${adjective}est ${METRICS[metric].name}`;
+  const value =
+    formatKeyValue(week, metric, reading.value) +
+    (reading.status === 'unfinishedDay' ? ' so far' : '');
+  return `Your ${subject} ${formatPeriod(week, metric, period)} was ${value}, **${formatReadingDays(week, metric, readings)}**.`;
+}
+
+/** Answers "Was Monday my best day?" and "What was my highest stress on Monday?" */
+function describeDayRank(query: MetricQuery, direction: Direction): string[] | undefined {
+  const { question, week, metric, period } = query;
+  const [reading] = listReadings(week, metric, period);
+  const day = describePeriod(week, metric, period);
+  if (!reading || !day) {
+    return undefined;
+  }
+  if (!question.isYesNo) {
+    return ['I don’t have the highs and lows within a day, only one number for it.', day];
+  }
+  const weekQuery = { ...query, period: THIS_WEEK };
+  const isExtreme = findRankedReadings(weekQuery, direction).some(
+    ({ offset }) => offset === reading.offset,
+  );
+  return [
+    joinSentences(formatVerdict(question, isExtreme), describeExtreme(weekQuery, direction)),
+    day,
+  ];
+}
+
+function describeGap(query: MetricQuery): string {
+  const { week, metric } = query;
+  const [highest] = findRankedReadings(query, 'higher');
+  const [lowest] = findRankedReadings(query, 'lower');
+  return highest && lowest
+    ? `That is a spread of ${formatAmount(week, metric, computeDifference(week, metric, highest.value, lowest.value))}.`
+    : '';
+}
+
+function describeExtremes(query: MetricQuery): string[] | undefined {
+  const { question, week, metric, period } = query;
+  const directions: Direction[] =
+    question.superlatives.length > 0 ? question.superlatives : ['lower', 'higher'];
+  if (isSingleDay(period)) {
+    return describeDayRank(query, directions[0] ?? 'higher');
+  }
+  const headline = joinSentences(
+    ...new Set(directions.map(direction => describeExtreme(query, direction))),
+  );
+  const average = computeAverage(week, metric, period);
+  const evidence = joinSentences(
+    hasCue(question, 'range', 'comparison') && describeGap(query),
+    average !== undefined && `Your average was ${formatValue(week, metric, average)}.`,
+    directions.some(direction => getDirectionSign(metric, direction) < 0)
+      ? describeExclusions(week, metric, period)
+      : describeExclusions(week, metric, period, []),
+  );
+  return headline ? [headline, evidence] : undefined;
+}
+
+function describeList({ question, week, metric, period }: MetricQuery): string[] | undefined {
+  const isRanked = hasCue(question, 'ranking');
+  const sign = getDirectionSign(metric, question.superlatives[0] ?? 'better');
+  const allReadings = listReadings(week, metric, period);
+  const readings = isRanked ? rankReadings(week, metric, period, sign).flat() : allReadings;
+  if (readings.length === 0) {
+    return undefined;
+  }
+  const order = isRanked ? `, ${getSizeAdjective(metric, sign)}est first` : '';
+  const omitted =
+    readings.length < allReadings.length ? allReadings.filter(reading => !isComplete(reading)) : [];
+  return [
+    `Your ${METRICS[metric].name} ${formatPeriod(week, metric, period)}${order}:`,
+    formatReadingList(week, metric, readings),
+    describeExclusions(week, metric, period, omitted),
+  ];
+}
+
+/** In "Was Monday my best day this week?", the week only restates the default. */
+function listRankedPeriods(question: Question): readonly Period[] {
+  const day = question.isYesNo ? question.periods.find(isSingleDay) : undefined;
+  return day ? [day] : listCalculationPeriods(question);
+}
+
+export const writeExtreme = createMetricWriter(describeExtremes, listRankedPeriods);
+export const writeList = createMetricWriter(describeList);

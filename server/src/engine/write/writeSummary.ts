@@ -1,0 +1,86 @@
+import type { CoachMetric } from '../../../../contracts/coach';
+import { computeAverage, rankReadings } from '../compute/statistics';
+import { listReadings, type Week } from '../compute/week';
+import { GUIDELINES } from '../content/guidelines';
+import { METRICS } from '../metrics';
+import type { Question } from '../parse/parseMessage';
+import { isSingleDay, isWholeWeek, type Period, PREVIOUS_WEEK, THIS_WEEK, TODAY } from '../period';
+import { type Answer, capitalizeText, formatBullets, joinSentences } from './answer';
+import { formatReadingDays } from './formatPeriods';
+import { formatGap, formatReading, formatValue } from './formatValues';
+import { selectTip } from './selectTip';
+import { describeMissingData, describePeriod, describeWeeklyChange } from './sentences';
+
+/** In order of their effect on recovery. */
+const HABIT_METRICS: readonly CoachMetric[] = [
+  'sleepMin',
+  'caffeineMg',
+  'steps',
+  'daylightMin',
+  'waterMl',
+];
+
+/** Returns the first habit whose average is on the wrong side of its guideline. */
+export function findWeakestHabit(week: Week, period: Period): CoachMetric | undefined {
+  return HABIT_METRICS.find(metric => {
+    const { min = 0, max = Infinity } = GUIDELINES[metric];
+    const average = computeAverage(week, metric, period);
+    return (
+      average !== undefined && (METRICS[metric].better === 'higher' ? average < min : average > max)
+    );
+  });
+}
+
+function describeMetric(week: Week, metric: CoachMetric, period: Period): string | undefined {
+  const name = capitalizeText(METRICS[metric].name);
+  if (isSingleDay(period)) {
+    const [reading] = listReadings(week, metric, period);
+    return reading && `${name}: **${formatReading(week, metric, reading)}**`;
+  }
+  const average = computeAverage(week, metric, period);
+  if (average === undefined) {
+    return undefined;
+  }
+  const previous = isWholeWeek(period) ? computeAverage(week, metric, PREVIOUS_WEEK) : undefined;
+  const change =
+    previous === undefined ? '' : `, ${formatGap(week, metric, average, previous)} the week before`;
+  return `${name}: **${formatValue(week, metric, average)}** on average${change}`;
+}
+
+function describeScoreExtremes(week: Week, period: Period): string {
+  const ranks = rankReadings(week, 'stress', period, -1).map(
+    readings =>
+      `${formatReadingDays(week, 'stress', readings)} (${formatValue(week, 'stress', readings[0]?.value ?? 0)})`,
+  );
+  const [calmest, ...others] = ranks;
+  const mostStressed = others.at(-1);
+  return calmest && mostStressed
+    ? `You were calmest ${calmest} and most stressed ${mostStressed}.`
+    : '';
+}
+
+function describeOverview(week: Week, period: Period): string[] {
+  const sleepMetric =
+    computeAverage(week, 'sleepMin', period) === undefined ? 'inBedMin' : 'sleepMin';
+  const metrics: CoachMetric[] = ['hrvMs', 'restingHr', sleepMetric, 'deepMin', 'steps'];
+  return [
+    joinSentences(
+      describePeriod(week, 'stress', period) ?? describeMissingData(week, 'stress', period),
+      isWholeWeek(period) && describeWeeklyChange(week, 'stress'),
+    ),
+    formatBullets(metrics.flatMap(metric => describeMetric(week, metric, period) ?? [])),
+    describeScoreExtremes(week, period),
+  ];
+}
+
+/** Without a period, as in "How am I doing?", today's score leads the week's summary. */
+export function writeSummary({ periods }: Question, week: Week): Answer {
+  const [period = THIS_WEEK] = periods;
+  return {
+    paragraphs:
+      periods.length > 0
+        ? periods.flatMap(askedPeriod => describeOverview(week, askedPeriod))
+        : [describePeriod(week, 'stress', TODAY) ?? '', ...describeOverview(week, period)],
+    tip: selectTip(week, findWeakestHabit(week, period) ?? 'stress', period),
+  };
+}
