@@ -17,7 +17,7 @@ import { generateNight } from './generateNight';
 export const DEFAULT_SEED = 1;
 
 const HRV_INTERVAL_MIN = 120;
-const ALWAYS_WORN_DAY_COUNT = 10;
+const ALWAYS_WORN_DAY_COUNT = 30;
 
 function generateHeartSamples({ date, strain, sleep, random }: DayProfile): FakeSample[] {
   const hrvSamples = range(

@@ -32,7 +32,7 @@ function suspendSyncAfter(batchCount: number) {
 
 export const FIRST_LAUNCH_SCENARIO: Scenario = { isFirstLaunch: true, dateCount: 400 };
 
-const AFTERNOON: Scenario = { time: [14, 15], sampleEdits: [setTodayStress(52)] };
+const AFTERNOON: Scenario = { time: [14, 15] };
 
 export const SCENARIOS = {
   'first-launch': FIRST_LAUNCH_SCENARIO,

@@ -1,5 +1,4 @@
 import { Button } from '../ui/controls/Button';
-import { Column } from '../ui/layout/Column';
 import { MascotHeading } from '../ui/layout/MascotHeading';
 import { Screen } from '../ui/layout/Screen';
 import { getMascotAppearance } from '../ui/mascot/mascotAppearance';
@@ -17,13 +16,11 @@ export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps) {
       backdropColor={useTheme().tones.sleep.backdrop}
       footer={<Button label="Try again" onPress={onRetry} />}
     >
-      <Column isFlexible style={{ justifyContent: 'center' }}>
-        <MascotHeading
-          appearance={{ ...getMascotAppearance(null), expression: 'grimacing' }}
-          title={title}
-          message={message}
-        />
-      </Column>
+      <MascotHeading
+        appearance={{ ...getMascotAppearance(null), expression: 'grimacing' }}
+        title={title}
+        message={message}
+      />
     </Screen>
   );
 }

@@ -1,17 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Toast, ToastContext } from '../hooks/useToast';
 import { Button } from '../ui/controls/Button';
 import { AppText } from '../ui/text/AppText';
 import { DARK_THEME, LIGHT_THEME } from '../ui/theme/themes';
-import { CARD_RADIUS, SCREEN_MARGIN } from '../ui/theme/tokens';
+import { PILL_RADIUS, SCREEN_MARGIN, TOUCH_TARGET } from '../ui/theme/tokens';
 import { ThemeOverrideContext, useTheme } from '../ui/theme/useTheme';
 
 const TOAST_DURATION_MS = 6000;
-const TAB_BAR_CLEARANCE = 62;
 
 function ToastView({
   toast: { message, action },
@@ -21,7 +20,7 @@ function ToastView({
   onDismiss: () => void;
 }) {
   const inverseTheme = useTheme().isDark ? LIGHT_THEME : DARK_THEME;
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const top = useSafeAreaInsets().top + 4;
 
   function handleAction() {
     onDismiss();
@@ -31,10 +30,15 @@ function ToastView({
   return (
     <ThemeOverrideContext value={inverseTheme}>
       <Animated.View
-        entering={FadeInDown.duration(200)}
-        style={[styles.toast, { bottom, backgroundColor: inverseTheme.card }]}
+        entering={FadeInUp.duration(200)}
+        style={[styles.toast, { top, backgroundColor: inverseTheme.card }]}
       >
-        <AppText role="alert" variant="callout" weight="semibold" style={styles.message}>
+        <AppText
+          role="alert"
+          variant="callout"
+          weight="semibold"
+          style={[styles.message, !action && styles.messageWithoutAction]}
+        >
           {message}
         </AppText>
         {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
@@ -43,7 +47,7 @@ function ToastView({
   );
 }
 
-/** Shows the latest toast above the tab bar. */
+/** Shows the latest toast at the top, where it covers neither the drink buttons nor Back. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
@@ -66,12 +70,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    left: SCREEN_MARGIN + TOUCH_TARGET,
+    right: SCREEN_MARGIN + TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: CARD_RADIUS,
+    borderRadius: PILL_RADIUS,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
-  message: { flex: 1, paddingVertical: 16, paddingHorizontal: 18 },
+  message: { flex: 1, paddingVertical: 14, paddingLeft: 18 },
+  messageWithoutAction: { paddingRight: 18, textAlign: 'center' },
 });

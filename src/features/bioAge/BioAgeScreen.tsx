@@ -90,9 +90,7 @@ export function BioAgeScreen() {
       {bioAge ? (
         <>
           <Column accessible align="center" gap={2}>
-            <AppText variant="hero" isTabular>
-              {formatNumber(bioAge.estimatedAge, 1)}
-            </AppText>
+            <AppText variant="hero">{formatNumber(bioAge.estimatedAge, 1)}</AppText>
             <Badge
               variant="body"
               tone={tone}

@@ -8,11 +8,11 @@ import { MS_PER_MINUTE } from '../../domain/dates/time';
 import { formatTime } from '../../domain/format/formatDate';
 import { useClock } from '../../hooks/useClock';
 import { Button } from '../../ui/controls/Button';
-import { Row } from '../../ui/layout/Row';
+import { getMascotAppearance } from '../../ui/mascot/mascotAppearance';
 import { AppText } from '../../ui/text/AppText';
-import { Caption } from '../../ui/text/Caption';
 import { CARD_RADIUS } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
+import { CoachBubble } from './CoachBubble';
 import { TypingIndicator } from './TypingIndicator';
 
 const FAILURE_TEXTS = {
@@ -43,9 +43,9 @@ function FailureText({ failure }: { failure: CoachFailure }) {
       : FAILURE_TEXTS[failure.reason],
   );
   return (
-    <Caption role="alert" color="Poor" align="right" style={{ flex: 1 }}>
+    <AppText role="alert" variant="callout">
       {text}
-    </Caption>
+    </AppText>
   );
 }
 
@@ -71,7 +71,7 @@ export function QuestionMessage({
       </View>
       {state === 'sending' && <TypingIndicator />}
       {failure && (
-        <Row gap={12}>
+        <CoachBubble appearance={getMascotAppearance(null)}>
           <FailureText failure={failure} />
           <Button
             variant="secondary"
@@ -80,7 +80,7 @@ export function QuestionMessage({
             isDisabled={!canRetry}
             onPress={onRetry}
           />
-        </Row>
+        </CoachBubble>
       )}
     </>
   );

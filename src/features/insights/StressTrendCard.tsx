@@ -71,7 +71,7 @@ export function StressTrendCard() {
       ) : (
         <EmptyState
           title={`No readings for this ${trend.period}`}
-          message="Wear your watch and it takes one every few hours."
+          message="While you wear your watch, it takes a reading every few hours."
         />
       )}
     </Card>

@@ -100,6 +100,7 @@ export function StressTrendChart({ trend, scores, today }: StressTrendChartProps
         marker={{
           pointIndex: points.findIndex(point => point.x === calmest?.pointIndex),
           tone: 'Great',
+          label: 'Calmest',
         }}
       />
       {isDay && <MorningScoreButton score={findScore(range.lastDate)} />}

@@ -25,7 +25,8 @@ export function WeekMetricTile({ metric, week, today }: WeekMetricTileProps) {
   const { units } = useSettings();
   const { name, shortName, icon, tone, chartKind } = METRIC_STYLES[metric];
   const average = computeMetricAverage(week, metric, today);
-  const Chart = chartKind === 'bars' ? MiniBars : Sparkline;
+  const values = week.map(day => day[metric]);
+  const Chart = chartKind === 'area' && average !== null ? Sparkline : MiniBars;
   return (
     <TouchableCard
       label={`${name}, ${average === null ? 'no 7-day average' : `7-day average ${formatMetric(metric, average, units)}`}`}
@@ -37,7 +38,7 @@ export function WeekMetricTile({ metric, week, today }: WeekMetricTileProps) {
         quantities={getMetricQuantities(metric, average, units)}
         suffix={average === null ? '' : 'avg'}
       />
-      <Chart values={week.map(day => day[metric])} tone={tone} height={44} />
+      <Chart values={values} tone={tone} height={44} />
       <Row gap={0}>
         {week.map(({ date }) => (
           <Caption key={date} align="center" maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>

@@ -28,7 +28,7 @@ export function createStressAxes(trend: StressTrend) {
       trend.period === 'day'
         ? createHourTicks(trend)
         : createDateTicks(trend.points.map(point => point.date)),
-    yRange: { min: Math.min(...values) - 10, max: Math.max(...values) + 4 },
+    yRange: { min: Math.min(...values) - 14, max: Math.max(...values) + 4 },
     yTicks: GRADE_BOUNDARIES.map(stress => ({ position: stress, label: String(stress) })),
   };
 }

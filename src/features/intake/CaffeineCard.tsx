@@ -47,7 +47,7 @@ export function CaffeineCard({ days, today }: { days: readonly DailyMetrics[]; t
   const selectionText = selectedPoint
     ? `${formatTime(selectedPoint.atMs)} · ${formatNumber(selectedPoint.value)} mg`
     : '';
-  const bedtimeText = `${isUsualBedtime ? 'Usually' : 'Assumed'} ${formatTime(bedtimeMs)}`;
+  const bedtimeText = `${isUsualBedtime ? 'Your usual' : 'Assuming'} ${formatTime(bedtimeMs)}`;
 
   return (
     <Card>

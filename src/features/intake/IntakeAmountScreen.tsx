@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { getStartOfDate } from '../../domain/dates/localDate';
 import { MS_PER_MINUTE } from '../../domain/dates/time';
 import { formatTime } from '../../domain/format/formatDate';
+import { INTAKE_METRICS } from '../../domain/intake/intakeLog';
 import {
   formatIntakeAmount,
   getIntakeQuantity,
@@ -20,9 +21,11 @@ import { Button } from '../../ui/controls/Button';
 import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Stepper } from '../../ui/controls/Stepper';
+import { IconBadge } from '../../ui/layout/IconBadge';
 import { Row } from '../../ui/layout/Row';
 import { Separator } from '../../ui/layout/Separator';
 import { AppText } from '../../ui/text/AppText';
+import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 import { SCREEN_MARGIN } from '../../ui/theme/tokens';
 import { AmountField } from './AmountField';
 import { AMOUNT_OPTIONS } from './amountOptions';
@@ -83,8 +86,9 @@ export function IntakeAmountScreen({ navigation, route }: ScreenProps<'IntakeAmo
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Row justify="space-between">
-        <AppText role="heading" variant="value">
+      <Row gap={12}>
+        <IconBadge icon={METRIC_STYLES[INTAKE_METRICS[kind]].icon} tone={kind} shape="circle" />
+        <AppText role="heading" variant="value" style={{ flex: 1 }}>
           Add {kind}
         </AppText>
         <IconButton label="Close" icon={X} variant="control" onPress={() => navigation.goBack()} />

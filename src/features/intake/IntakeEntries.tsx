@@ -34,14 +34,18 @@ interface IntakeEntriesProps {
 export function IntakeEntries({ kind, logs, days, today }: IntakeEntriesProps) {
   const unit = getIntakeUnit(kind, useSettings().units);
   const logsByDate = group([...logs].reverse(), log => log.date);
-  return [...new Set([today, ...logsByDate.keys()])].map(date => {
+  const otherAmountByDate = new Map(days.map(day => [day.date, day[OTHER_AMOUNT_FIELDS[kind]]]));
+  const dates = [...new Set([...otherAmountByDate.keys(), ...logsByDate.keys()])].sort().reverse();
+  return dates.map(date => {
     const dateLogs = logsByDate.get(date) ?? [];
-    const otherAmount = days.find(day => day.date === date)?.[OTHER_AMOUNT_FIELDS[kind]] ?? null;
+    const otherAmount = otherAmountByDate.get(date) ?? null;
     if (dateLogs.length === 0 && otherAmount === null) {
       return (
-        <Card key={date}>
-          <EmptyState title={`No ${kind} yet today`} message={EMPTY_MESSAGES[kind]} />
-        </Card>
+        date === today && (
+          <Card key={date}>
+            <EmptyState title={`No ${kind} yet today`} message={EMPTY_MESSAGES[kind]} />
+          </Card>
+        )
       );
     }
     return (
@@ -56,7 +60,7 @@ export function IntakeEntries({ kind, logs, days, today }: IntakeEntriesProps) {
               icon={Heart}
               tone="hrv"
               title={formatIntakeAmount(otherAmount, unit)}
-              subtitle="Other entries in Apple Health"
+              subtitle="From other apps"
             />
           )}
         </ListCard>

@@ -33,8 +33,8 @@ export const AMOUNT_OPTIONS: Record<IntakeUnit, AmountOptions> = {
       { name: 'Cola', amount: 35 },
       { name: 'Tea', amount: 45 },
       { name: 'Espresso', amount: 65 },
-      { name: 'Energy drink', amount: 80 },
-      { name: 'Filter coffee', amount: 95 },
+      { name: 'Coffee', amount: 80 },
+      { name: 'Energy drink', amount: 160 },
     ],
   },
 };

@@ -8,7 +8,7 @@ import { ChartHeadline } from '../../ui/charts/ChartHeadline';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { Badge } from '../../ui/text/Badge';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
-import { createMetricAxes } from './metricAxes';
+import { createChartLayout } from './chartLayout';
 
 const POSITION_LABELS = {
   below: 'Below your usual',
@@ -53,7 +53,7 @@ function getRemark(
 
 export function MetricChart({ trend }: { trend: MetricTrend }) {
   const { metric, range, points, usualRange } = trend;
-  const { name, tone, chartKind } = METRIC_STYLES[metric];
+  const { name, tone } = METRIC_STYLES[metric];
   const { units } = useSettings();
   const selection = useChartSelection(`${range.firstDate}/${range.lastDate}`);
   const headline = getHeadline(trend, selection.selectedIndex);
@@ -69,14 +69,13 @@ export function MetricChart({ trend }: { trend: MetricTrend }) {
         ) : null}
       </ChartHeadline>
       <SeriesChart
-        {...createMetricAxes(trend, units)}
-        kind={chartKind}
+        {...createChartLayout(trend, units)}
         tone={tone}
         height={200}
         label={`${name} chart, ${formatDateRange(range)}`}
         selection={selection}
         selectionText={`${headline.title}, ${formatMetric(metric, headline.value, units)}`}
-        points={points.map(({ value }, x) => ({ x, value }))}
+        points={points.map(({ value, isComplete }, x) => ({ x, value, isIncomplete: !isComplete }))}
         band={usualRange}
       />
     </>

@@ -14,7 +14,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
     <StepLayout stepNumber={1} footer={<Button label="Get started" onPress={onContinue} />}>
       <MascotHeading
         appearance={SMILING_MASCOT}
-        title="Wake up knowing"
+        title="Know your stress"
         message="Your heart rhythm shows how well you recovered. I turn it into one clear score."
       />
       <ListCard>

@@ -19,8 +19,8 @@ function describeRank({ higherScoreCount, scoreCount }: ScoreRank): string {
     return 'Too few earlier days to compare';
   }
   return higherScoreCount === 0
-    ? `None of the ${scoreCount} days before was higher`
-    : `Calmer than ${higherScoreCount} of the ${scoreCount} days before`;
+    ? `The highest in ${scoreCount + 1} days`
+    : `Calmer than ${higherScoreCount} of ${scoreCount} recent days`;
 }
 
 export function ScoreSummary({

@@ -21,9 +21,7 @@ export function SettingsScreen() {
       <ConnectionSettings />
       <GroupLabel>Your data</GroupLabel>
       <DataSettings />
-      <Caption align="center">
-        Stress Recovery gives wellness information, not medical advice.
-      </Caption>
+      <Caption align="center">Wellness information, not medical advice.</Caption>
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GradientFill } from '../../ui/layout/GradientFill';
 import { Stars } from '../../ui/layout/Stars';
 import { DARK_THEME, type Theme } from '../../ui/theme/themes';
-import { useTheme } from '../../ui/theme/useTheme';
 
 export const NIGHT_SKY_TOP_COLOR = '#15174A';
 
-const HORIZON_COLOR = '#34378F';
-const SKY_HEIGHT = 290;
+const HORIZON_COLOR = '#3B3E9E';
+const SKY_HEIGHT = 350;
 
 /** For content that sits on the sky, in either appearance. */
 export const NIGHT_SKY_THEME: Theme = {
@@ -19,14 +18,18 @@ export const NIGHT_SKY_THEME: Theme = {
 
 export function NightSky() {
   return (
-    <>
-      <View style={{ height: SKY_HEIGHT }}>
-        <GradientFill startColor={NIGHT_SKY_TOP_COLOR} endColor={HORIZON_COLOR} />
-      </View>
-      <View style={{ flex: 1 }}>
-        <GradientFill startColor={HORIZON_COLOR} endColor={useTheme().background} />
-      </View>
+    <View style={styles.sky}>
+      <GradientFill startColor={NIGHT_SKY_TOP_COLOR} endColor={HORIZON_COLOR} />
       <Stars height={SKY_HEIGHT} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sky: {
+    height: SKY_HEIGHT,
+    borderBottomLeftRadius: 48,
+    borderBottomRightRadius: 48,
+    overflow: 'hidden',
+  },
+});

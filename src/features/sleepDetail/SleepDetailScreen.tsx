@@ -2,6 +2,7 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import { useCallback } from 'react';
+import { View } from 'react-native';
 
 import type { AppDatabase } from '../../database/AppDatabase';
 import { getOldestDate } from '../../database/historyQueries';
@@ -63,13 +64,15 @@ export function SleepDetailScreen({ navigation, route }: ScreenProps<'SleepDetai
   return (
     <Screen backdropColor={NIGHT_SKY_TOP_COLOR} backdrop={<NightSky />}>
       <ThemeOverrideContext value={NIGHT_SKY_THEME}>
-        <PeriodPager
-          title={formatNight(date, today)}
-          periodName="night"
-          hasEarlier={hasEarlierNight}
-          hasLater={date < today}
-          onStep={direction => navigation.setParams({ date: shiftDate(date, direction) })}
-        />
+        <View style={{ marginHorizontal: 56, marginTop: -6 }}>
+          <PeriodPager
+            title={formatNight(date, today)}
+            periodName="night"
+            hasEarlier={hasEarlierNight}
+            hasLater={date < today}
+            onStep={direction => navigation.setParams({ date: shiftDate(date, direction) })}
+          />
+        </View>
         {night && <SleepSummary night={night} quality={quality} days={days} />}
       </ThemeOverrideContext>
       {sleep && !night?.mainSleep && !night?.inBed && (

@@ -1,8 +1,10 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import { useId } from 'react';
-import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { ChartPoint, ChartScales } from './chartTypes';
+
+const COLUMN_WIDTH = 8;
 
 interface AreaSeriesProps {
   points: readonly ChartPoint[];
@@ -47,9 +49,23 @@ export function AreaSeries({
       />
       {points.map(({ x, value }, index) => {
         const isIsolated = !hasValue(index - 1) && !hasValue(index + 1);
-        return value !== null && (hasDots || isIsolated) ? (
-          <Circle key={x} cx={getX(x)} cy={getY(value)} r={3.5} fill={color} />
-        ) : null;
+        if (value === null || !(hasDots || isIsolated)) {
+          return null;
+        }
+        return (
+          <G key={x}>
+            {isIsolated && (
+              <Rect
+                x={getX(x) - COLUMN_WIDTH / 2}
+                y={getY(value)}
+                width={COLUMN_WIDTH}
+                height={baselineY - getY(value)}
+                fill={`url(#${gradientId})`}
+              />
+            )}
+            <Circle cx={getX(x)} cy={getY(value)} r={COLUMN_WIDTH / 2} fill={color} />
+          </G>
+        );
       })}
     </>
   );

@@ -19,11 +19,12 @@ export function BarSeries({
   selectedIndex,
 }: BarSeriesProps) {
   const barWidth = Math.min(MAX_BAR_WIDTH, (0.66 * plotWidth) / points.length);
-  return points.map(({ x, value }, index) => {
+  return points.map(({ x, value, isIncomplete }, index) => {
     if (value === null) {
       return null;
     }
     const barHeight = Math.max(MIN_BAR_HEIGHT, baselineY - getY(value));
+    const isEmphasized = selectedIndex === null ? !isIncomplete : selectedIndex === index;
     return (
       <Rect
         key={x}
@@ -33,7 +34,7 @@ export function BarSeries({
         height={barHeight}
         rx={Math.min(6, barWidth / 2)}
         fill={color}
-        opacity={selectedIndex === null || selectedIndex === index ? 1 : 0.35}
+        opacity={isEmphasized ? 1 : 0.38}
       />
     );
   });

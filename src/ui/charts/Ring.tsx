@@ -29,9 +29,8 @@ export function Ring({ fraction, tone, size, label, children }: RingProps) {
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
-  const trackEdgeColor = theme.isDark
-    ? mixColors(tint, 'black', 0.45)
-    : mixColors(muted, fill, 0.12);
+  const trackColor = mixColors(tint, muted, 0.6);
+  const trackShadowColor = mixColors(trackColor, 'black', theme.isDark ? 0.4 : 0.1);
 
   const animatedFraction = useAnimatedFraction(Math.min(fraction, 1));
   const animatedProps = useAnimatedProps(() => ({
@@ -54,10 +53,8 @@ export function Ring({ fraction, tone, size, label, children }: RingProps) {
             r={center}
             gradientUnits="userSpaceOnUse"
           >
-            <Stop offset={0.75} stopColor={trackEdgeColor} />
-            <Stop offset={0.85} stopColor={tint} />
-            <Stop offset={0.9} stopColor={tint} />
-            <Stop offset={1} stopColor={trackEdgeColor} />
+            <Stop offset={0.93} stopColor={trackColor} />
+            <Stop offset={1} stopColor={trackShadowColor} />
           </RadialGradient>
           <LinearGradient id={strokeId} x1={1} y1={0} x2={0.2} y2={0.6}>
             <Stop offset={0} stopColor={highlight} />

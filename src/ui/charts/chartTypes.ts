@@ -2,6 +2,8 @@ export interface ChartPoint {
   x: number;
   /** Null leaves a gap. */
   value: number | null;
+  /** Draws a lighter bar. */
+  isIncomplete?: boolean;
 }
 
 export interface AxisTick {

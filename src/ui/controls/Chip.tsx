@@ -35,7 +35,7 @@ export function Chip({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, colors]}
+      style={[styles.chip, colors, role !== 'button' && styles.option]}
     >
       {ChipIcon && <ChipIcon color={getTextColor(theme, textColor)} size={16} />}
       <AppText variant="callout" weight="semibold" color={textColor}>
@@ -49,11 +49,13 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
+    gap: 5,
     maxWidth: '100%',
     borderWidth: 1,
     borderRadius: TOUCH_TARGET / 2,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 6,
   },
+  option: { flexGrow: 1 },
 });

@@ -66,5 +66,5 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: 76, alignItems: 'center' },
+  value: { minWidth: 76, paddingHorizontal: 4, alignItems: 'center' },
 });

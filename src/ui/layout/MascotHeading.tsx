@@ -17,9 +17,14 @@ export function MascotHeading({ appearance, title, message }: MascotHeadingProps
     <Column
       align="center"
       gap={8}
-      style={{ paddingHorizontal: 12, paddingVertical: isCompact ? 2 : 16 }}
+      style={{
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingHorizontal: 12,
+        paddingVertical: isCompact ? 2 : 16,
+      }}
     >
-      <Mascot appearance={appearance} size={isCompact ? 124 : 192} isAnimated />
+      <Mascot appearance={appearance} size={isCompact ? 124 : 220} isAnimated />
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

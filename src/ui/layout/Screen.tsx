@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
+  interpolateColor,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
@@ -53,8 +54,15 @@ export function Screen({ children, backdropColor, backdrop, refreshControl, foot
       scheduleOnRN(setIsBackdropVisible, isVisible);
     }
   });
+  // A custom backdrop keeps its color behind the header, whose title is tinted for it.
+  const scrolledBarColor = backdrop ? topColor : background;
   const barStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollY.get(), [0, CONTENT_TOP_PADDING], [0, 1], 'clamp'),
+    backgroundColor: interpolateColor(
+      scrollY.get(),
+      [0, BACKDROP_HEIGHT],
+      [topColor, scrolledBarColor],
+    ),
   }));
 
   return (
@@ -81,9 +89,7 @@ export function Screen({ children, backdropColor, backdrop, refreshControl, foot
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
       ) : null}
-      <Animated.View
-        style={[styles.top, styles.bar, { height: topInset, backgroundColor: topColor }, barStyle]}
-      />
+      <Animated.View style={[styles.top, styles.bar, { height: topInset }, barStyle]} />
     </View>
   );
 }

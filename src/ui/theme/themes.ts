@@ -77,11 +77,10 @@ function findReadableShade(fill: string, backgrounds: readonly string[], isDark:
 
 function createTone(fill: string, { isDark, card, background }: Palette): Tone {
   const tint = mixColors(card, fill, isDark ? 0.2 : 0.15);
-  const backdrop = isDark
-    ? mixColors(background, fill, 0.2)
-    : Color(mixColors(card, fill, Color(fill).isLight() ? 0.29 : 0.2))
-        .saturate(0.22)
-        .hex();
+  const backdropFraction = !isDark && Color(fill).isLight() ? 0.29 : 0.2;
+  const backdrop = Color(mixColors(isDark ? background : card, fill, backdropFraction))
+    .saturate(isDark ? 0.45 : 0.22)
+    .hex();
   return {
     fill,
     highlight: mixColors(fill, 'white', 0.38),

@@ -2,6 +2,9 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { getLocalHour } from '../../../domain/dates/time';
+import { isInRange } from '../../../domain/math/numbers';
+import { useClock } from '../../../hooks/useClock';
 import { Stars } from '../../../ui/layout/Stars';
 import { mixColors, type ToneName } from '../../../ui/theme/themes';
 import { SCREEN_MARGIN } from '../../../ui/theme/tokens';
@@ -14,13 +17,20 @@ const FAR_HILLS =
 const NEAR_HILLS = 'M0 178c46-20 92-10 142 6s112 14 160-8c32-15 62-20 88-16V250H0z';
 const GROUND = `M0 226C62 204 126 194 195 194s133 10 195 32V${HEIGHT}H0z`;
 const CLOUD = 'M9 32a9 9 0 0 1 0-18h4a9 9 0 0 1 11-5 13 13 0 0 1 24 5h9a9 9 0 0 1 0 18z';
+const MOON = 'M56 28a22 22 0 1 0 16 30 19 19 0 0 1-16-30z';
+const DAYLIGHT_HOURS = { min: 5, max: 19 };
 
-function DaySky() {
+function LightSky() {
+  const isDaytime = isInRange(useClock(getLocalHour), DAYLIGHT_HOURS);
   return (
     <>
       <Svg width={100} height={100} style={styles.sun}>
         <Circle cx={50} cy={50} r={46} fill="white" opacity={0.3} />
-        <Circle cx={50} cy={50} r={24} fill="#FFFBE6" />
+        {isDaytime ? (
+          <Circle cx={50} cy={50} r={24} fill="#FFFBE6" />
+        ) : (
+          <Path d={MOON} fill="white" />
+        )}
       </Svg>
       <Svg width={66} height={32} style={styles.cloud}>
         <Path d={CLOUD} fill="white" opacity={0.85} />
@@ -37,7 +47,7 @@ export function Landscape({ tone }: { tone: ToneName }) {
   const groundColor = mixColors(background, backdrop, isDark ? 0.8 : 0.95);
   return (
     <View style={styles.landscape}>
-      {isDark || tone === 'sleep' ? <Stars height={120} /> : <DaySky />}
+      {isDark || tone === 'sleep' ? <Stars height={120} /> : <LightSky />}
       <Svg
         width="100%"
         height={HEIGHT}

@@ -40,17 +40,17 @@ function createYTicks(
   );
 }
 
-export function createMetricAxes(trend: MetricTrend, waterUnits: WaterUnits) {
-  const { points, usualRange, metric } = trend;
+export function createChartLayout(trend: MetricTrend, waterUnits: WaterUnits) {
+  const { points, usualRange, metric, period } = trend;
+  const kind = period === 'year' ? 'area' : METRIC_STYLES[metric].chartKind;
   const values = [
     ...points.flatMap(point => point.value ?? []),
     ...(usualRange ? [usualRange.min, usualRange.max] : []),
   ];
   const yRange =
-    METRIC_STYLES[metric].chartKind === 'bars'
-      ? { min: 0, max: 1.08 * Math.max(1, ...values) }
-      : getPaddedRange(values);
+    kind === 'bars' ? { min: 0, max: 1.08 * Math.max(1, ...values) } : getPaddedRange(values);
   return {
+    kind,
     xRange: getIndexRange(points.length),
     xTicks: createXTicks(trend),
     yRange,
