@@ -1,4 +1,12 @@
-import { getLocalDate, getRangeBefore, getTimeOnDate, getTimeRange, listDates } from './localDate';
+import {
+  countDaysBetween,
+  getLocalDate,
+  getRangeBefore,
+  getTimeOnDate,
+  getTimeRange,
+  listDates,
+  shiftDate,
+} from './localDate';
 import { MS_PER_HOUR } from './time';
 
 describe('getLocalDate', () => {
@@ -23,6 +31,29 @@ describe('getTimeRange', () => {
 describe('getTimeOnDate', () => {
   it('returns wall-clock time on the date on which clocks go back', () => {
     expect(getTimeOnDate('2026-11-01', 5)).toBe(Date.parse('2026-11-01T05:00:00-06:00'));
+  });
+
+  it('counts negative minutes back from a date that has no midnight', () => {
+    setTimeZone('America/Santiago');
+
+    expect(getTimeOnDate('2026-09-06', 0, -60)).toBe(Date.parse('2026-09-05T23:00:00-04:00'));
+  });
+});
+
+describe('shiftDate', () => {
+  it.each([
+    ['2026-11-01', 1, '2026-11-02'],
+    ['2026-03-09', -1, '2026-03-08'],
+    ['2028-02-28', 1, '2028-02-29'],
+    ['2027-01-01', -1, '2026-12-31'],
+  ])('shifts %s by %d to %s', (date, dayCount, expectedDate) => {
+    expect(shiftDate(date, dayCount)).toBe(expectedDate);
+  });
+});
+
+describe('countDaysBetween', () => {
+  it('counts the 23-hour date as one day', () => {
+    expect(countDaysBetween('2026-03-07', '2026-03-09')).toBe(2);
   });
 });
 

@@ -1,10 +1,10 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { set } from 'date-fns/set';
 
-import type { TimeRange } from './time';
+import { MS_PER_HOUR, type TimeRange } from './time';
+
+/** `Date.parse` reads a date without a time as UTC, where every day has 24 hours. */
+const MS_PER_UTC_DAY = 24 * MS_PER_HOUR;
 
 /** A calendar date in the device's time zone, as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
@@ -23,17 +23,17 @@ export function getStartOfDate(date: LocalDate): number {
   return parseISO(date).getTime();
 }
 
-/** Returns the epoch milliseconds of a wall-clock time on `date`. */
+/** Returns the epoch milliseconds of a wall-clock time on `date`. `minutes` can be negative. */
 export function getTimeOnDate(date: LocalDate, hours: number, minutes = 0): number {
-  return set(parseISO(date), { hours, minutes }).getTime();
+  return parseISO(date).setHours(hours, minutes);
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(addDays(parseISO(date), dayCount).getTime());
+  return new Date(Date.parse(date) + dayCount * MS_PER_UTC_DAY).toISOString().slice(0, date.length);
 }
 
 export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {
-  return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / MS_PER_UTC_DAY;
 }
 
 /** Returns the `dateCount` dates that end with `lastDate`. */

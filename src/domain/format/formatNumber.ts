@@ -18,7 +18,9 @@ export interface Quantity {
 export function formatNumber(value: number, fractionDigits: FractionDigits = 0): string {
   // Hermes rounds halves to even, while grades and the coach round them up.
   const scale = 10 ** fractionDigits;
-  return NUMBER_FORMATS[fractionDigits].format(Math.round(value * scale) / scale);
+  const roundedValue = Math.round(value * scale) / scale;
+  // Intl formats negative zero with its sign.
+  return NUMBER_FORMATS[fractionDigits].format(roundedValue === 0 ? 0 : roundedValue);
 }
 
 /** Formats a difference: "+3", "−1.7", or "0" without a sign. */
@@ -32,7 +34,7 @@ export function formatSignedNumber(value: number, fractionDigits: FractionDigits
 
 /** Formats `count` with a regular noun: "1 point", "14 points". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${formatNumber(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${singularNoun}${Math.round(count) === 1 ? '' : 's'}`;
 }
 
 /** Returns a dash without the unit for null. */
