@@ -1,8 +1,9 @@
 import type { DailyMetrics } from '../metrics/dailyMetrics';
 import { isPartialSleep } from '../sleep/sleepNight';
+import { SHORT_SLEEP_MIN } from '../sleep/sleepQuality';
 import { getGrade, type Grade } from '../stress/grade';
 
-const SHORT_SLEEP_MIN = 6 * 60;
+const WORKOUT_MIN = 30;
 const REBOUND_POINTS = 10;
 
 interface PromptContext {
@@ -44,6 +45,16 @@ function hadShortNight({ day }: PromptContext): boolean {
   return day.sleepMin !== null && day.sleepMin < SHORT_SLEEP_MIN && !isPartialSleep(day);
 }
 
+function hadWorkout({ day }: PromptContext): boolean {
+  return (day.exerciseMin ?? 0) >= WORKOUT_MIN;
+}
+
+/** Cycling and swimming add exercise minutes without steps. */
+function isSedentary(context: PromptContext): boolean {
+  const { steps } = context.day;
+  return steps !== null && steps < 3000 && !hadWorkout(context);
+}
+
 /** These come before the grade's own prompt. */
 const LEADING_RULES: PromptRule[] = [
   {
@@ -71,13 +82,9 @@ const FOLLOWING_RULES: PromptRule[] = [
     isRelevant: ({ day }) => (day.caffeineMg ?? 0) >= 240,
     prompt: 'That’s plenty of caffeine. Water next?',
   },
+  { isRelevant: hadWorkout, prompt: 'Good workout. Rest is when it pays off.' },
   {
-    isRelevant: ({ day }) => (day.exerciseMin ?? 0) >= 30,
-    prompt: 'Good workout. Rest is when it pays off.',
-  },
-  {
-    isRelevant: ({ day, hour }) =>
-      hour >= 14 && hour < 21 && day.steps !== null && day.steps < 3000,
+    isRelevant: context => context.hour >= 14 && context.hour < 21 && isSedentary(context),
     prompt: 'We’ve barely moved. Ten minutes outside?',
   },
   {

@@ -7,7 +7,10 @@ export function getNightLabel(night: SleepNight, quality: SleepQuality | null): 
   if (quality) {
     return `Quality ${quality.score} · ${quality.label}`;
   }
-  return night.mainSleep ? 'Partly recorded' : 'Time in bed';
+  if (night.mainSleep) {
+    return 'Partly recorded';
+  }
+  return night.inBed ? 'Time in bed' : 'Naps only';
 }
 
 /** Returns null unless the night is partial. */

@@ -3,6 +3,7 @@ import { median, sum } from 'd3-array';
 import { filterByDateRange, getRangeBefore, type LocalDate } from '../dates/localDate';
 import { MS_PER_MINUTE } from '../dates/time';
 import { clampToRange } from '../math/numbers';
+import { computeClockOffset, computeMedianBedtime } from './bedtime';
 import {
   getSleepTotals,
   isPartialSleep,
@@ -12,6 +13,7 @@ import {
 } from './sleepNight';
 
 export const USUAL_SLEEP_NIGHT_COUNT = 14;
+export const SHORT_SLEEP_MIN = 6 * 60;
 
 const MIN_USUAL_SLEEP_NIGHT_COUNT = 3;
 
@@ -54,7 +56,7 @@ export function computeUsualSleepValue(
   const values = filterByDateRange(days, getRangeBefore(date, USUAL_SLEEP_NIGHT_COUNT))
     .filter(day => !isPartialSleep(day))
     .flatMap(day => day[field] ?? []);
-  const medianValue = median(values);
+  const medianValue = field === 'bedtimeMinute' ? computeMedianBedtime(values) : median(values);
   return medianValue === undefined || values.length < MIN_USUAL_SLEEP_NIGHT_COUNT
     ? null
     : Math.round(medianValue);
@@ -92,6 +94,15 @@ function scorePart(
   return { name, measuredMin, points: Math.round(fraction * maxPoints), maxPoints };
 }
 
+/** Consistency and interruptions alone give 50 points, so a short night has its own label. */
+function getQualityLabel(score: number, durationMin: number): string {
+  const label = QUALITY_LABELS.find(({ minScore }) => score >= minScore)?.label;
+  if (label === undefined) {
+    return 'Rough';
+  }
+  return durationMin < SHORT_SLEEP_MIN ? 'Short' : label;
+}
+
 /** Returns null without a main sleep, and for a partial one. `days` covers the 14 previous nights. */
 export function computeSleepQuality(
   night: SleepNight,
@@ -106,13 +117,14 @@ export function computeSleepQuality(
     scorePart('duration', mainSleep.durationMin),
     scorePart(
       'consistency',
-      usualBedtimeMinute === null ? null : mainSleep.startMinute - usualBedtimeMinute,
+      usualBedtimeMinute === null
+        ? null
+        : computeClockOffset(mainSleep.startMinute, usualBedtimeMinute),
     ),
     scorePart('interruptions', getInterruptionMinutes(mainSleep)),
   ].filter(part => part !== null);
   const score = Math.round(
     (100 * sum(parts, part => part.points)) / sum(parts, part => part.maxPoints),
   );
-  const label = QUALITY_LABELS.find(({ minScore }) => score >= minScore)?.label ?? 'Rough';
-  return { score, label, parts };
+  return { score, label: getQualityLabel(score, mainSleep.durationMin), parts };
 }
