@@ -95,8 +95,8 @@ export function computeUsualRange(
     : { min, max };
 }
 
-/** Returns time in bed when it covers more than twice as many of `days` as time asleep does. */
+/** Returns time in bed when it covers more than twice as many of `days` as complete sleep does. */
 export function selectSleepMetric(days: readonly DailyMetrics[]): 'sleepMin' | 'inBedMin' {
-  const sleepCount = getDatedValues(days, 'sleepMin').length;
+  const sleepCount = days.filter(day => day.sleepMin !== null && !isPartialSleep(day)).length;
   return getDatedValues(days, 'inBedMin').length > 2 * sleepCount ? 'inBedMin' : 'sleepMin';
 }
