@@ -11,7 +11,7 @@ import {
 } from '../dates/time';
 import type { QuantitySample, SleepSample } from '../health/samples';
 import type { Settings } from '../settings/settings';
-import type { SleepNight } from '../sleep/sleepNight';
+import type { SleepNight, SleepSession } from '../sleep/sleepNight';
 import { getGrade } from '../stress/grade';
 import type { StressSample } from '../stress/stressSample';
 import type { NudgeContext } from './nudgeLog';
@@ -20,6 +20,7 @@ export const NUDGE_COOLDOWN_MS = 4 * MS_PER_HOUR;
 
 const MAX_SAMPLE_AGE_MS = 2 * MS_PER_HOUR;
 const MIN_WORKOUT_MIN = 10;
+const MAX_EARLY_WAKE_MIN = 3 * 60;
 
 const CONTEXT_HOURS = [
   { context: 'morning', startHour: 5, endHour: 11 },
@@ -60,13 +61,19 @@ export function isAfterExercise(atMs: number, exerciseSamples: readonly Quantity
   );
 }
 
+/** Time in bed counts as sleep, because many people have no other record of the night. */
 export function isDuringRecordedSleep(atMs: number, sleepSamples: readonly SleepSample[]): boolean {
   return sleepSamples.some(sample => sample.value !== 'awake' && containsTime(sample, atMs));
 }
 
+function getEndMinute({ startMinute, startMs, endMs }: SleepSession): number {
+  return startMinute + (endMs - startMs) / MS_PER_MINUTE;
+}
+
 /**
  * The watch delivers a night only after it ends. Until then, a sample between the usual bedtime
- * and the usual wake time of `recentNights` counts as taken asleep.
+ * and the usual wake time of `recentNights` counts as taken asleep. A session that ends more than
+ * 3 hours before the usual wake time is only the first part of a split night.
  */
 export function isDuringUnrecordedSleep(
   sample: Pick<StressSample, 'atMs' | 'date'>,
@@ -74,15 +81,15 @@ export function isDuringUnrecordedSleep(
 ): boolean {
   const sessions = recentNights.flatMap(night => night.mainSleep ?? night.inBed ?? []);
   const bedtimeMinute = median(sessions, session => session.startMinute);
-  const wakeMinute = median(
-    sessions,
-    ({ startMinute, startMs, endMs }) => startMinute + (endMs - startMs) / MS_PER_MINUTE,
-  );
+  const wakeMinute = median(sessions, getEndMinute);
   if (bedtimeMinute === undefined || wakeMinute === undefined) {
     return false;
   }
   const minute = getMinuteOfDay(sample.atMs);
-  const isLastNightRecorded = sessions.some(session => session.date === sample.date);
+  const isLastNightRecorded = sessions.some(
+    session =>
+      session.date === sample.date && getEndMinute(session) >= wakeMinute - MAX_EARLY_WAKE_MIN,
+  );
   const isInLastNight = !isLastNightRecorded && minute >= bedtimeMinute && minute < wakeMinute;
   const isInNextNight = minute - MINUTES_PER_DAY >= bedtimeMinute;
   return isInLastNight || isInNextNight;

@@ -21,6 +21,8 @@ import type { NotificationText } from './nudgeTexts';
 
 const DAYS_PER_WEEK = 7;
 const TIP_COUNT = 2;
+const RECOMMENDED_SLEEP_MIN = 7 * 60;
+const SHORT_NIGHTS_TIP = 'Your nights ran short. Try getting to bed 30 minutes earlier.';
 
 interface TipRule {
   metric: MetricKey;
@@ -32,8 +34,13 @@ interface TipRule {
 const TIP_RULES: TipRule[] = [
   {
     metric: 'sleepMin',
-    isRelevant: average => average < 420,
-    tip: 'Your nights ran short. Try getting to bed 30 minutes earlier.',
+    isRelevant: average => average < RECOMMENDED_SLEEP_MIN,
+    tip: SHORT_NIGHTS_TIP,
+  },
+  {
+    metric: 'inBedMin',
+    isRelevant: average => average < RECOMMENDED_SLEEP_MIN,
+    tip: SHORT_NIGHTS_TIP,
   },
   {
     metric: 'hrvMs',
@@ -68,7 +75,7 @@ const TIP_RULES: TipRule[] = [
   },
   {
     metric: 'sleepMin',
-    isRelevant: average => average >= 420,
+    isRelevant: average => average >= RECOMMENDED_SLEEP_MIN,
     tip: 'Your sleep is in a good place. Keep the same bedtime at the weekend.',
   },
 ];
@@ -129,8 +136,10 @@ export function buildWeeklySummary(
     );
   }
 
+  // A tip from the other sleep metric could contradict the reported average.
+  const unreportedMetric = sleepMetric === 'sleepMin' ? 'inBedMin' : 'sleepMin';
   const relevantTips = TIP_RULES.filter(({ metric, isRelevant }) => {
-    const average = getAverage(metric);
+    const average = metric === unreportedMetric ? null : getAverage(metric);
     return average !== null && isRelevant(average, getPreviousAverage(metric));
   }).map(rule => rule.tip);
   const tipLines = [...relevantTips, ...GENERAL_TIPS].slice(0, TIP_COUNT).map(tip => `• ${tip}`);
