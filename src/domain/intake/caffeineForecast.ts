@@ -22,6 +22,7 @@ export interface CaffeineForecast {
   bedtimeMs: number;
   /** False when there are too few nights, and 23:00 is assumed. */
   isUsualBedtime: boolean;
+  /** Once bedtime has passed this is `currentMg`, so that a later drink counts. */
   bedtimeMg: number;
   /** The latest time at which another cup leaves at most BEDTIME_LIMIT_MG; null if that has passed. */
   lastCupAtMs: number | null;
@@ -56,11 +57,12 @@ export function computeCaffeineForecast(
   const todayBedtimeMs = getTimeOnDate(today, 0, bedtimeMinute);
   const bedtimeMs =
     todayBedtimeMs > nowMs ? todayBedtimeMs : getTimeOnDate(tomorrow, 0, bedtimeMinute);
+  const sleepStartMs = Math.max(bedtimeMs, nowMs);
 
   const doses = days.flatMap(day => day.caffeineDoses);
   const curveRange = {
     startMs: getStartOfDate(today),
-    endMs: Math.max(bedtimeMs, nowMs) + 2 * MS_PER_HOUR,
+    endMs: sleepStartMs + 2 * MS_PER_HOUR,
   };
   const doseTimes = doses.map(dose => dose.atMs).filter(atMs => containsTime(curveRange, atMs));
   const curveTimes = new Set([
@@ -68,7 +70,7 @@ export function computeCaffeineForecast(
     ...doseTimes,
     bedtimeMs,
   ]);
-  const bedtimeMg = computeCaffeineMg(doses, bedtimeMs);
+  const bedtimeMg = computeCaffeineMg(doses, sleepStartMs);
   return {
     curve: sort(curveTimes).map(atMs => ({ atMs, value: computeCaffeineMg(doses, atMs) })),
     currentMg: computeCaffeineMg(doses, nowMs),

@@ -32,16 +32,20 @@ export function formatIntakeAmount(storedAmount: number, unit: IntakeUnit): stri
   return joinQuantities([getIntakeQuantity(storedAmount, unit)]);
 }
 
-/** Adds `displayStep`, in `unit`, to `storedAmount`. The result is between one step and the limit. */
+/**
+ * Adds `displayStep`, in `unit`, to `storedAmount`, up to the limit. A decrement stops at one step,
+ * and leaves a smaller amount unchanged. A `storedAmount` of 0 is an empty field.
+ */
 export function stepIntakeAmount(
   storedAmount: number,
   displayStep: number,
   kind: IntakeKind,
   unit: IntakeUnit,
 ): number {
-  const displayAmount = Math.max(
-    Math.abs(displayStep),
-    convertToDisplayAmount(storedAmount, unit) + displayStep,
-  );
+  const currentAmount = convertToDisplayAmount(storedAmount, unit);
+  if (storedAmount > 0 && currentAmount < -displayStep) {
+    return storedAmount;
+  }
+  const displayAmount = Math.max(Math.abs(displayStep), currentAmount + displayStep);
   return Math.min(convertToStoredAmount(displayAmount, unit), MAX_INTAKE_AMOUNT[kind]);
 }

@@ -10,11 +10,23 @@ const MIN_DISPLAY_AMOUNT: Record<IntakeUnit, number> = { ml: 1, mg: 1, oz: 0.1 }
 // in every locale, and any other separator is the decimal separator.
 const AMOUNT_PATTERN = /^([1-9]\d{0,2}(?:[.,]\d{3})+|\d*)(?:[.,](\d*))?$/;
 
-/** Converts the digits and separators of the Arabic and Persian keypads to ASCII. */
+/** The digit 0 in Arabic, Persian, Devanagari, Bengali, Thai, Tibetan and Burmese. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xf20, 0x1040];
+const ARABIC_SEPARATOR_PATTERN = /[\u066b\u066c]/g;
+
+function convertDigitToAscii(character: string): string {
+  const digit = ZERO_CODE_POINTS.map(zero => character.charCodeAt(0) - zero).find(
+    offset => offset >= 0 && offset <= 9,
+  );
+  return digit === undefined ? character : String(digit);
+}
+
+/** NFKC converts the full-width digits and separators of East Asian keyboards. */
 function convertToAscii(text: string): string {
   return text
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/[\u066b\u066c]/g, '.');
+    .normalize('NFKC')
+    .replace(/\D/g, convertDigitToAscii)
+    .replace(ARABIC_SEPARATOR_PATTERN, '.');
 }
 
 function parseLocalizedNumber(text: string): number | null {
