@@ -1,4 +1,4 @@
-import { sort, sum } from 'd3-array';
+import { group, sort, sum } from 'd3-array';
 import jStat from 'jstat';
 
 import { shiftDate } from '../dates/localDate';
@@ -57,10 +57,11 @@ export function computeHabitEffects({ days, scores, taggedDays }: HabitInput): H
     scores.map(score => [shiftDate(score.date, -1), score.stress]),
   );
   const comparisons = listHabitExposures(days, taggedDays).map(({ habit, isPresentOn }) => {
+    const daysByPresence = group(days, isPresentOn);
     const getScores = (isPresent: boolean) =>
-      days
-        .filter(day => isPresentOn(day) === isPresent)
-        .flatMap(day => nextMorningStressByDate.get(day.date) ?? []);
+      (daysByPresence.get(isPresent) ?? []).flatMap(
+        day => nextMorningStressByDate.get(day.date) ?? [],
+      );
     const scoresWith = getScores(true);
     const scoresWithout = getScores(false);
     return {

@@ -1,8 +1,7 @@
-import { median } from 'd3-array';
-
 import { type LocalDate, shiftDate } from '../dates/localDate';
 import { getLocalHour } from '../dates/time';
 import type { DailyMetrics } from '../metrics/dailyMetrics';
+import { computeClockOffset, computeMedianBedtime } from '../sleep/bedtime';
 import { isPartialSleep } from '../sleep/sleepNight';
 import { HABIT_TAGS, type HabitTag, type TaggedDay } from './habitTags';
 
@@ -66,14 +65,16 @@ function createBedtimeExposure(days: readonly DailyMetrics[]): HabitExposure {
   const bedtimeByDate = new Map<LocalDate, number | null>(
     days.filter(day => !isPartialSleep(day)).map(day => [day.date, day.bedtimeMinute]),
   );
-  const usualBedtimeMinute = median(bedtimeByDate.values());
+  const usualBedtimeMinute = computeMedianBedtime(
+    [...bedtimeByDate.values()].filter(minute => minute !== null),
+  );
   return {
     habit: 'earlyBedtime',
     isPresentOn: ({ date }) => {
       const bedtimeMinute = bedtimeByDate.get(shiftDate(date, 1)) ?? null;
       return bedtimeMinute === null || usualBedtimeMinute === undefined
         ? null
-        : bedtimeMinute <= usualBedtimeMinute - EARLY_BEDTIME_MARGIN_MIN;
+        : computeClockOffset(bedtimeMinute, usualBedtimeMinute) <= -EARLY_BEDTIME_MARGIN_MIN;
     },
   };
 }

@@ -11,6 +11,15 @@ const MIN_ALERT_NIGHT_COUNT = 14;
 const MIN_ALERT_VITAL_COUNT = 2;
 const RANGE_STANDARD_DEVIATIONS = 2;
 
+/** Keeps the range of a constant vital open, so that a negligible change is not an outlier. */
+const MIN_RANGE_MARGINS: Record<VitalKey, number> = {
+  hrvMs: 2,
+  heartRate: 1,
+  respiratoryRate: 0.25,
+  wristTemperatureC: 0.1,
+  oxygenPercent: 0.5,
+};
+
 const UNFAVORABLE_POSITIONS: Record<VitalKey, RangePosition> = {
   hrvMs: 'below',
   heartRate: 'above',
@@ -42,7 +51,7 @@ function assessVital(
   ) {
     return { ...assessment, usual: null };
   }
-  const margin = RANGE_STANDARD_DEVIATIONS * standardDeviation;
+  const margin = Math.max(RANGE_STANDARD_DEVIATIONS * standardDeviation, MIN_RANGE_MARGINS[key]);
   const range = { min: meanValue - margin, max: meanValue + margin };
   return {
     ...assessment,
