@@ -29,7 +29,7 @@ interface DayRecords {
 
 type Cell = string | number | boolean | null | undefined;
 
-type CsvRow = Record<string, Cell> & { record: string; date: string };
+type CsvRow = Record<string, Cell> & { record: string; date: string; time?: string };
 
 const DAY_COLUMNS: Record<string, (records: DayRecords) => Cell> = {
   morning_stress: ({ score }) => score?.stress,
@@ -136,7 +136,8 @@ export function buildHistoryCsv(history: ExportedHistory): string {
       data: sort(
         rows,
         row => row.date,
-        row => row.time ?? '',
+        // The text of `time` is out of order when the UTC offset changes within a date.
+        row => (row.time === undefined ? 0 : Date.parse(row.time)),
       ),
     },
     { escapeFormulae: true },
