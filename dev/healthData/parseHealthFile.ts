@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod/v3';
 
 import type { FakeSample, NumericSampleType } from '../fakes/fakeSamples';
@@ -44,15 +43,18 @@ const STAND_HOUR_VALUES = {
   HKCategoryValueAppleStandHourIdle: 'idle',
 } as const;
 
+const TIME_ERROR_MESSAGE = 'Expected an ISO 8601 time such as 2027-01-08T06:12:00-06:00';
+
 const timeSchema = z
   .string()
-  .transform(text => parseISO(text).getTime())
-  .refine(Number.isFinite, 'Expected an ISO 8601 time');
+  .datetime({ offset: true, local: true, message: TIME_ERROR_MESSAGE })
+  .transform(Date.parse)
+  .refine(Number.isFinite, TIME_ERROR_MESSAGE);
 
 const typeSchema = z.object({ type: z.string() });
 
 const sampleSchema = z
-  .object({ start: timeSchema, end: timeSchema, source: z.string() })
+  .object({ start: timeSchema, end: timeSchema, source: z.string().trim().toLowerCase().min(1) })
   .transform(({ start, end, source }) => ({ startMs: start, endMs: end, sourceId: source }));
 
 const quantitySchema = z.object({ value: z.number(), unit: z.string() });
