@@ -43,7 +43,7 @@ describe('the vitals card for simulated users', () => {
   });
 
   it.each([14, 60])(
-    'appears by the second night of an illness for at least 90%, after %d healthy nights',
+    'appears by the second night of an illness for at least 9 in 10 users, after %d healthy nights',
     healthyNightCount => {
       const drawNormal = randomNormal.source(randomLcg(SEED))();
       const dates = listDates(getRangeEndingOn(TODAY, healthyNightCount + 2));
