@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 
 import appConfig from '../../app.json';
@@ -5,6 +6,7 @@ import {
   CONFIGURATION_NAMES,
   getBuildPhaseFilePaths,
   getBuildSettings,
+  getObject,
   getTarget,
   listSwiftFiles,
   readIosFile,
@@ -59,6 +61,25 @@ describe('phone target sources', () => {
     expect(readIosFile('StressRecovery/ReactNativeHost.swift')).toContain(
       `withModuleName: "${appConfig.name}"`,
     );
+  });
+});
+
+describe('phone target build phases', () => {
+  it('fails a Release build with the HTTP COACH_URL of .env.example', () => {
+    const { shellPath, shellScript } = target.buildPhases
+      .map(getObject)
+      .find(phase => phase.name === 'Check COACH_URL');
+    const env = {
+      PATH: process.env.PATH,
+      SRCROOT: resolveIosPath('.'),
+      CONFIGURATION: 'Release',
+      ENVFILE: '.env.example',
+    };
+
+    expect(spawnSync(shellPath, ['-c', shellScript], { encoding: 'utf8', env })).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('requires an https:// COACH_URL'),
+    });
   });
 });
 
