@@ -33,6 +33,8 @@ export function StackNavigator() {
         headerTitleStyle: { fontFamily: FONTS.bold, fontSize: 17 },
         headerBackButtonDisplayMode: 'minimal',
         statusBarStyle: 'auto',
+        // The full-screen back swipe of iOS 26 competes with chart scrubbing. The edge swipe remains.
+        fullScreenGestureEnabled: false,
       }}
     >
       {onboardingCompleted ? (

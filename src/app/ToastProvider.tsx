@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { type Toast, ToastContext } from '../hooks/useToast';
 import { Button } from '../ui/controls/Button';
@@ -62,12 +63,20 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <View style={styles.anchor}>
+          {/* Native modals cover the root view. The prop keeps VoiceOver from being trapped here. */}
+          <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+            <ToastView toast={toast} onDismiss={() => setToast(null)} />
+          </FullWindowOverlay>
+        </View>
+      )}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', top: 0, left: 0, right: 0 },
   toast: {
     position: 'absolute',
     left: SCREEN_MARGIN + TOUCH_TARGET,

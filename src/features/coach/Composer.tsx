@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
@@ -5,6 +6,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { MAX_QUESTION_LENGTH } from '../../../contracts/coach';
 import { formatNumber } from '../../domain/format/formatNumber';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Card } from '../../ui/layout/Card';
 import { Column } from '../../ui/layout/Column';
@@ -23,6 +25,7 @@ import { useTheme } from '../../ui/theme/useTheme';
 import type { CoachConversation } from './useCoachConversation';
 
 const COUNTER_START_LENGTH = MAX_QUESTION_LENGTH - 200;
+const OFFLINE_NOTICE = 'Offline — coach needs a connection';
 
 export function Composer({
   conversation: { isOnline, canSend, askQuestion },
@@ -35,6 +38,7 @@ export function Composer({
   const { length } = text.trim();
   const isTooLong = length > MAX_QUESTION_LENGTH;
   const isSendEnabled = canSend && length > 0 && !isTooLong;
+  useAnnouncement(useIsFocused() && !isOnline ? OFFLINE_NOTICE : null);
 
   async function sendText() {
     if (!isSendEnabled) {
@@ -50,7 +54,7 @@ export function Composer({
     <Column gap={6} style={styles.composer}>
       {!isOnline && (
         <Row role="alert" justify="center">
-          <Badge label="Offline — coach needs a connection" tone="Fair" icon={WifiOff} />
+          <Badge label={OFFLINE_NOTICE} tone="Fair" icon={WifiOff} />
         </Row>
       )}
       {length >= COUNTER_START_LENGTH && (

@@ -6,6 +6,7 @@ import type { CoachFailure, CoachMessage } from '../../domain/coach/coachMessage
 import { getLocalDate } from '../../domain/dates/localDate';
 import { MS_PER_MINUTE } from '../../domain/dates/time';
 import { formatTime } from '../../domain/format/formatDate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClock } from '../../hooks/useClock';
 import { Button } from '../../ui/controls/Button';
 import { getMascotAppearance } from '../../ui/mascot/mascotAppearance';
@@ -20,6 +21,12 @@ const FAILURE_TEXTS = {
   network: 'Couldn’t reach the coach.',
   server: 'The coach couldn’t answer just now.',
   interrupted: 'The app closed before the reply came.',
+};
+
+const STATE_ANNOUNCEMENTS = {
+  sending: null,
+  done: 'The coach replied',
+  error: 'The coach didn’t reply',
 };
 
 function describeDailyLimit(resetAtMs: number | null, nowMs: number): string {
@@ -62,6 +69,7 @@ export function QuestionMessage({
   onRetry,
 }: QuestionMessageProps) {
   const { accent } = useTheme();
+  useAnnouncement(STATE_ANNOUNCEMENTS[state]);
   return (
     <>
       <View style={[styles.bubble, { backgroundColor: accent }]}>

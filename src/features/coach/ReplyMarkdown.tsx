@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import type { TextStyle } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import { type MarkedStyles, Renderer, useMarkdown } from 'react-native-marked';
 
-import { FONTS, TEXT_STYLES } from '../../ui/theme/tokens';
+import { FONTS, MAX_FONT_SCALES, TEXT_STYLES } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 
 /** Drops images and HTML and shows links as text, so that a reply causes no network request. */
@@ -21,6 +21,19 @@ class TextOnlyRenderer extends Renderer {
 
   override link(children: string | ReactNode[], _href: string, styles?: TextStyle): ReactNode {
     return this.text(children, styles);
+  }
+
+  override text(children: string | ReactNode[], styles?: TextStyle): ReactNode {
+    return (
+      <Text
+        key={this.getKey()}
+        selectable
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+        style={styles}
+      >
+        {children}
+      </Text>
+    );
   }
 }
 

@@ -24,6 +24,8 @@ import { SyncNotice } from './SyncNotice';
 import { VitalsAlertCard } from './VitalsAlertCard';
 
 export function DashboardScreen() {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
   const services = useServices();
   const today = useToday();
   const scoreDate = useClock(getScoreDate);
@@ -31,21 +33,24 @@ export function DashboardScreen() {
     useCallback(database => loadDashboard(database, today, scoreDate), [today, scoreDate]),
   );
   const score = dashboard?.score ?? null;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  // Only a pull shows the RefreshControl, which moves the content when it is started from code.
+  const [refreshTrigger, setRefreshTrigger] = useState<'pull' | 'retry' | null>(null);
 
-  function handleRefresh() {
-    setIsRefreshing(true);
-    void syncHealthData(services, { isRefresh: true }).then(() => setIsRefreshing(false));
+  function startRefresh(trigger: 'pull' | 'retry') {
+    setRefreshTrigger(trigger);
+    void syncHealthData(services, { isRefresh: true }).then(() => setRefreshTrigger(null));
   }
 
   return (
     <Screen
-      backdropColor={useTheme().tones[getSceneTone(score?.stress ?? null)].backdrop}
+      backdropColor={theme.tones[getSceneTone(score?.stress ?? null)].backdrop}
       refreshControl={
         <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          progressViewOffset={useSafeAreaInsets().top}
+          refreshing={refreshTrigger === 'pull'}
+          onRefresh={() => startRefresh('pull')}
+          progressViewOffset={insets.top}
+          tintColor={theme.secondaryText}
+          style={{ zIndex: 1 }}
         />
       }
     >
@@ -57,7 +62,11 @@ export function DashboardScreen() {
           ) : (
             <NoScoreHero dashboard={dashboard} />
           )}
-          <SyncNotice dashboard={dashboard} isRetrying={isRefreshing} onRetry={handleRefresh} />
+          <SyncNotice
+            dashboard={dashboard}
+            isRetrying={refreshTrigger !== null}
+            onRetry={() => startRefresh('retry')}
+          />
           {score && <BreatheBanner stress={score.stress} />}
           <VitalsAlertCard dashboard={dashboard} />
           <DebriefCard dashboard={dashboard} />

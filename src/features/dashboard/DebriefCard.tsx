@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import { getQuantities } from '../../domain/format/formatNumber';
+import { getQuantities, joinQuantities } from '../../domain/format/formatNumber';
 import { describeBaseline } from '../../domain/stress/scoreLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
@@ -24,8 +24,29 @@ export function DebriefCard({
   }
   const { prefix, comparison, suffix } = debrief;
   const title = score.date === today ? 'Your morning debrief' : 'Yesterday’s debrief';
+  const stats = [
+    {
+      label: 'HRV',
+      quantities: getQuantities(score.hrvMs, 'ms'),
+      note: describeBaseline(score, 'baselineHrv'),
+    },
+    {
+      label: 'Resting HR',
+      quantities: getQuantities(score.restingHr, 'bpm'),
+      note: describeBaseline(score, 'baselineRestingHr'),
+    },
+    {
+      label: 'Deep sleep',
+      quantities: getQuantities(deepMin, 'min'),
+      note: `Goal ${deepSleepGoalMin}`,
+    },
+  ];
+  const spokenStats = stats.map(({ label, quantities, note }) =>
+    [label, joinQuantities(quantities), note].join(', '),
+  );
   return (
     <TouchableCard
+      aria-valuetext={spokenStats.join('. ')}
       label={`${title}. ${prefix}${comparison}${suffix}`}
       onPress={() => navigation.navigate('ScoreDetail', { date: score.date })}
     >
@@ -37,21 +58,9 @@ export function DebriefCard({
       </AppText>
       <Separator />
       <Row isWrapping align="flex-start">
-        <Stat
-          label="HRV"
-          quantities={getQuantities(score.hrvMs, 'ms')}
-          note={describeBaseline(score, 'baselineHrv')}
-        />
-        <Stat
-          label="Resting HR"
-          quantities={getQuantities(score.restingHr, 'bpm')}
-          note={describeBaseline(score, 'baselineRestingHr')}
-        />
-        <Stat
-          label="Deep sleep"
-          quantities={getQuantities(deepMin, 'min')}
-          note={`Goal ${deepSleepGoalMin}`}
-        />
+        {stats.map(stat => (
+          <Stat key={stat.label} {...stat} />
+        ))}
       </Row>
     </TouchableCard>
   );

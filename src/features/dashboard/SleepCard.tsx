@@ -28,18 +28,14 @@ export function SleepCard({
   const nightLabel = night && session ? getNightLabel(night, sleepQuality) : null;
   const partialNote = night && describePartialNight(night);
   const spokenValue = session ? formatDuration(session.durationMin) : 'no data';
+  const timeText = session ? formatTimeRange(session) : undefined;
   return (
     <TouchableCard
+      aria-valuetext={timeText}
       label={[title, spokenValue, nightLabel, partialNote].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('SleepDetail', { date: scoreDate })}
     >
-      <CardHeader
-        icon={Moon}
-        tone="sleep"
-        title={title}
-        detail={session && formatTimeRange(session)}
-        hasChevron
-      />
+      <CardHeader icon={Moon} tone="sleep" title={title} detail={timeText} hasChevron />
       <Row isWrapping justify="space-between">
         <QuantityText
           quantities={session ? getDurationQuantities(session.durationMin) : getQuantities(null)}

@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput } from 'react-native';
 
 import type { IntakeUnit } from '../../domain/intake/intakeUnits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { StepButton } from '../../ui/controls/StepButton';
 import { Column } from '../../ui/layout/Column';
 import { Row } from '../../ui/layout/Row';
@@ -24,6 +25,7 @@ interface AmountFieldProps {
 
 export function AmountField({ text, unit, errorMessage, onChangeText, onStep }: AmountFieldProps) {
   const theme = useTheme();
+  useAnnouncement(errorMessage);
   return (
     <Column gap={6}>
       <Row justify="center" gap={14}>

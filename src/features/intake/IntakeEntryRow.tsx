@@ -8,6 +8,7 @@ import { writeIntakeLog } from '../../actions/intake/writeIntakeLog';
 import { formatTime } from '../../domain/format/formatDate';
 import { INTAKE_METRICS, type IntakeLog } from '../../domain/intake/intakeLog';
 import { formatIntakeAmount, type IntakeUnit } from '../../domain/intake/intakeUnits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useFailureToast } from '../../hooks/useToast';
 import { IconButton } from '../../ui/controls/IconButton';
@@ -34,6 +35,8 @@ export function IntakeEntryRow({ log, unit }: { log: IntakeLog; unit: IntakeUnit
   const amountText = formatIntakeAmount(log.amount, unit);
   const entryName = `${amountText} at ${formatTime(log.atMs)}`;
   const hasWriteFailed = log.syncState === 'failed';
+  const deletionError = hasDeletionFailed ? 'Couldn’t remove it from Apple Health' : null;
+  useAnnouncement(deletionError);
 
   function handleRetry() {
     reportFailure(
@@ -55,7 +58,7 @@ export function IntakeEntryRow({ log, unit }: { log: IntakeLog; unit: IntakeUnit
       icon={log.device === 'watch' ? Watch : METRIC_STYLES[INTAKE_METRICS[log.kind]].icon}
       tone={log.kind}
       title={amountText}
-      subtitle={hasDeletionFailed ? 'Couldn’t remove it from Apple Health' : describeEntry(log)}
+      subtitle={deletionError ?? describeEntry(log)}
       subtitleColor={hasDeletionFailed || hasWriteFailed ? 'Poor' : 'secondary'}
     >
       <Row gap={0} style={{ marginRight: -10, marginVertical: -4 }}>

@@ -1,15 +1,6 @@
 import { useCallback } from 'react';
 
-import type { AppDatabase } from '../../database/AppDatabase';
-import { getOldestDate } from '../../database/historyQueries';
-import { getDailyMetrics } from '../../database/metricQueries';
-import { healthDaysTable, intakeLogsTable } from '../../database/tables';
-import {
-  computeMetricTrend,
-  getMetricTrendInputRange,
-  type MetricPeriod,
-  type MetricTrendQuery,
-} from '../../domain/trends/metricTrend';
+import type { MetricPeriod } from '../../domain/trends/metricTrend';
 import { formatPeriod } from '../../domain/trends/periods';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
@@ -23,6 +14,7 @@ import { Notice } from '../../ui/layout/Notice';
 import { Screen } from '../../ui/layout/Screen';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 import { useTheme } from '../../ui/theme/useTheme';
+import { loadMetricDetail } from './loadMetricDetail';
 import { MetricChart } from './MetricChart';
 import { METRIC_EXPLANATIONS } from './metricExplanations';
 import { MetricStats } from './MetricStats';
@@ -32,18 +24,6 @@ const PERIOD_OPTIONS = [
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
 ] as const;
-
-async function loadMetricDetail(database: AppDatabase, query: MetricTrendQuery) {
-  const [days, ...oldestDates] = await Promise.all([
-    getDailyMetrics(database, getMetricTrendInputRange(query.range)),
-    getOldestDate(database, healthDaysTable),
-    getOldestDate(database, intakeLogsTable),
-  ]);
-  return {
-    trend: computeMetricTrend(days, query),
-    hasEarlier: oldestDates.some(date => date !== null && date < query.range.firstDate),
-  };
-}
 
 export function MetricDetailScreen({ route }: ScreenProps<'MetricDetail'>) {
   const { metric } = route.params;

@@ -54,7 +54,7 @@ export function NotificationSettings() {
   function renderSwitch(setting: NotificationSetting, label: string) {
     return (
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={pendingValues[setting] ?? isEnabled(setting)}
         trackColor={{ true: tones.Great.fill, false: tones.neutral.muted }}
         onValueChange={value =>

@@ -35,6 +35,8 @@ export function ChartLabel({ label, x, y, centerWithin, isEmphasized }: ChartLab
       y={y + FONT_SIZE * 0.35}
       textAnchor={centerWithin === undefined ? 'start' : 'middle'}
       fontFamily={isEmphasized ? FONTS.bold : FONTS.medium}
+      // On iOS, react-native-svg prefers the weight to the one in the font's name.
+      fontWeight={isEmphasized ? '700' : '500'}
       fontSize={FONT_SIZE}
       fill={isEmphasized ? theme.text : theme.secondaryText}
     >

@@ -59,6 +59,7 @@ export function ScrubbableChart({
     }
   }
 
+  // `disableReanimated` keeps the callbacks, which call ordinary functions, off the UI thread.
   // A mostly vertical drag fails the pan, so that the screen still scrolls.
   const panGesture = usePanGesture({
     disableReanimated: true,

@@ -44,6 +44,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             label={option.label}
+            accessibilityHint={label}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

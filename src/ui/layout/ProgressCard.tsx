@@ -23,7 +23,7 @@ export function ProgressCard({ title, progress }: { title: string; progress: num
         aria-valuemax={100}
         aria-valuenow={percent}
       >
-        <ActivityIndicator aria-hidden color={accent} />
+        <ActivityIndicator color={accent} />
         <AppText variant="callout" weight="semibold" style={{ flex: 1 }}>
           {title}
         </AppText>
