@@ -22,7 +22,8 @@ export function enablePersistence(fakes: FakeServices): void {
         ...definition,
         dbName,
         useWebWorker: false,
-        useIncrementalIndexedDB: true,
+        // The incremental adapter logs a blocked deletion when it first creates the database.
+        useIncrementalIndexedDB: false,
         extraLokiOptions: { autosaveInterval: AUTOSAVE_INTERVAL_MS },
       }),
     );

@@ -62,12 +62,14 @@ export function ScrubbableChart({
   // `disableReanimated` keeps the callbacks, which call ordinary functions, off the UI thread.
   // A mostly vertical drag fails the pan, so that the screen still scrolls.
   const panGesture = usePanGesture({
+    testID: 'chart-pan',
     disableReanimated: true,
     activeOffsetX: [-6, 6],
     failOffsetY: [-12, 12],
     onUpdate: event => selectIndex(findIndexAt(event.x, width)),
   });
   const tapGesture = useTapGesture({
+    testID: 'chart-tap',
     disableReanimated: true,
     onActivate: event => {
       const index = findIndexAt(event.x, width) ?? null;

@@ -15,7 +15,7 @@ import { type ChartDescription, type ChartSelection, ScrubbableChart } from './S
 const TOP_INSET = 8;
 const X_AXIS_HEIGHT = 24;
 const Y_LABEL_GAP = 8;
-const MARKER_LABEL_OFFSET = 19;
+const MARKER_LABEL_OFFSET = 21;
 
 interface SeriesChartProps extends ChartDescription {
   kind: 'area' | 'dottedArea' | 'bars';
@@ -154,6 +154,7 @@ export function SeriesChart({
             y={markerPosition.y + (marker.isLabelAbove ? -1 : 1) * MARKER_LABEL_OFFSET}
             centerWithin={plotWidth}
             isEmphasized
+            backgroundColor={theme.tones[marker.tone].tint}
           />
         ) : null}
         {selectedPosition && (
