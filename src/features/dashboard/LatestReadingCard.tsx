@@ -11,6 +11,7 @@ import { TouchableCard } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
 import { Column } from '../../ui/layout/Column';
 import { Row } from '../../ui/layout/Row';
+import { useIsLargeText } from '../../ui/layout/useIsLargeText';
 import { Caption } from '../../ui/text/Caption';
 import { QuantityText } from '../../ui/text/QuantityText';
 import type { Dashboard } from './loadDashboard';
@@ -21,6 +22,7 @@ export function LatestReadingCard({
   dashboard: Dashboard;
 }) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const ageText = useClock(nowMs => (latestSample ? formatTimeAgo(latestSample.atMs, nowMs) : ''));
   if (!latestSample) {
     return null;
@@ -38,7 +40,7 @@ export function LatestReadingCard({
           <QuantityText quantities={getQuantities(stress, `stress · ${getGrade(stress)}`)} />
           <Caption>{detail}</Caption>
         </Column>
-        {recentStress.length > 1 && (
+        {recentStress.length > 1 && !isLargeText && (
           <View style={{ width: '46%' }}>
             <Sparkline values={recentStress} tone="accent" height={66} />
           </View>

@@ -1,6 +1,5 @@
 import { group } from 'd3-array';
 import Heart from 'lucide-react-native/icons/heart';
-import { Fragment } from 'react';
 
 import type { LocalDate } from '../../domain/dates/localDate';
 import { formatRelativeDate } from '../../domain/format/formatDate';
@@ -30,41 +29,51 @@ interface IntakeEntriesProps {
   today: LocalDate;
 }
 
-/** Today's entries, then each earlier date that has one, newest first. */
+/** Today's entries, then the earlier ones, newest first. */
 export function IntakeEntries({ kind, logs, days, today }: IntakeEntriesProps) {
   const unit = getIntakeUnit(kind, useSettings().units);
   const logsByDate = group([...logs].reverse(), log => log.date);
   const otherAmountByDate = new Map(days.map(day => [day.date, day[OTHER_AMOUNT_FIELDS[kind]]]));
-  const dates = [...new Set([...otherAmountByDate.keys(), ...logsByDate.keys()])].sort().reverse();
-  return dates.map(date => {
-    const dateLogs = logsByDate.get(date) ?? [];
+
+  function renderRows(date: LocalDate) {
+    const dateText = date === today ? null : formatRelativeDate(date, today);
+    const rows = (logsByDate.get(date) ?? []).map(log => (
+      <IntakeEntryRow key={log.id} log={log} unit={unit} dateText={dateText} />
+    ));
     const otherAmount = otherAmountByDate.get(date) ?? null;
-    if (dateLogs.length === 0 && otherAmount === null) {
-      return (
-        date === today && (
-          <Card key={date}>
-            <EmptyState title={`No ${kind} yet today`} message={EMPTY_MESSAGES[kind]} />
-          </Card>
-        )
+    if (otherAmount !== null) {
+      const subtitle = dateText ? `${dateText} · from other apps` : 'From other apps';
+      rows.push(
+        <ListRow
+          key={date}
+          icon={Heart}
+          tone="hrv"
+          title={formatIntakeAmount(otherAmount, unit)}
+          subtitle={subtitle}
+        />,
       );
     }
-    return (
-      <Fragment key={date}>
-        {date !== today && <GroupLabel>{formatRelativeDate(date, today)}</GroupLabel>}
-        <ListCard>
-          {dateLogs.map(log => (
-            <IntakeEntryRow key={log.id} log={log} unit={unit} />
-          ))}
-          {otherAmount !== null && (
-            <ListRow
-              icon={Heart}
-              tone="hrv"
-              title={formatIntakeAmount(otherAmount, unit)}
-              subtitle="From other apps"
-            />
-          )}
-        </ListCard>
-      </Fragment>
-    );
-  });
+    return rows;
+  }
+
+  const dates = [...new Set([...otherAmountByDate.keys(), ...logsByDate.keys()])].sort().reverse();
+  const todayRows = renderRows(today);
+  const earlierRows = dates.filter(date => date !== today).flatMap(renderRows);
+  return (
+    <>
+      {todayRows.length > 0 ? (
+        <ListCard>{todayRows}</ListCard>
+      ) : (
+        <Card>
+          <EmptyState title={`No ${kind} yet today`} message={EMPTY_MESSAGES[kind]} />
+        </Card>
+      )}
+      {earlierRows.length > 0 && (
+        <>
+          <GroupLabel>Earlier</GroupLabel>
+          <ListCard>{earlierRows}</ListCard>
+        </>
+      )}
+    </>
+  );
 }

@@ -16,11 +16,11 @@ import { ListRow } from '../../ui/layout/ListRow';
 import { Row } from '../../ui/layout/Row';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 
-function describeEntry({ atMs, device, syncState }: IntakeLog): string {
-  const time = formatTime(atMs);
+function describeEntry({ atMs, device, syncState }: IntakeLog, dateText: string | null): string {
+  const time = dateText ? `${dateText}, ${formatTime(atMs)}` : formatTime(atMs);
   switch (syncState) {
     case 'failed':
-      return 'Not saved to Apple Health';
+      return dateText ? `${dateText} · not saved to Apple Health` : 'Not saved to Apple Health';
     case 'pending':
       return `${time} · not in Apple Health yet`;
     default:
@@ -28,7 +28,14 @@ function describeEntry({ atMs, device, syncState }: IntakeLog): string {
   }
 }
 
-export function IntakeEntryRow({ log, unit }: { log: IntakeLog; unit: IntakeUnit }) {
+interface IntakeEntryRowProps {
+  log: IntakeLog;
+  unit: IntakeUnit;
+  /** Null for today. */
+  dateText: string | null;
+}
+
+export function IntakeEntryRow({ log, unit, dateText }: IntakeEntryRowProps) {
   const services = useServices();
   const reportFailure = useFailureToast();
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
@@ -58,7 +65,7 @@ export function IntakeEntryRow({ log, unit }: { log: IntakeLog; unit: IntakeUnit
       icon={log.device === 'watch' ? Watch : METRIC_STYLES[INTAKE_METRICS[log.kind]].icon}
       tone={log.kind}
       title={amountText}
-      subtitle={deletionError ?? describeEntry(log)}
+      subtitle={deletionError ?? describeEntry(log, dateText)}
       subtitleColor={hasDeletionFailed || hasWriteFailed ? 'Poor' : 'secondary'}
     >
       <Row gap={0} style={{ marginRight: -10, marginVertical: -4 }}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GradientFill } from '../../ui/layout/GradientFill';
 import { Stars } from '../../ui/layout/Stars';
@@ -8,6 +8,8 @@ export const NIGHT_SKY_TOP_COLOR = '#15174A';
 
 const HORIZON_COLOR = '#3B3E9E';
 const SKY_HEIGHT = 350;
+/** The part of SKY_HEIGHT that holds text, and so grows with the text size. */
+const SUMMARY_HEIGHT = 140;
 
 /** For content that sits on the sky, in either appearance. */
 export const NIGHT_SKY_THEME: Theme = {
@@ -17,17 +19,17 @@ export const NIGHT_SKY_THEME: Theme = {
 };
 
 export function NightSky() {
+  const height = SKY_HEIGHT + SUMMARY_HEIGHT * (useWindowDimensions().fontScale - 1);
   return (
-    <View style={styles.sky}>
+    <View style={[styles.sky, { height }]}>
       <GradientFill startColor={NIGHT_SKY_TOP_COLOR} endColor={HORIZON_COLOR} />
-      <Stars height={SKY_HEIGHT} />
+      <Stars height={height} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   sky: {
-    height: SKY_HEIGHT,
     borderBottomLeftRadius: 48,
     borderBottomRightRadius: 48,
     overflow: 'hidden',

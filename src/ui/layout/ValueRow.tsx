@@ -29,7 +29,12 @@ export function ValueRow({ title, detail, valueText, isMuted, children }: ValueR
         {isMuted ? (
           <Caption align="right">{valueText}</Caption>
         ) : (
-          <AppText variant="callout" weight="bold" style={{ flexShrink: 0 }}>
+          <AppText
+            variant="callout"
+            weight="bold"
+            align="right"
+            style={{ flexShrink: 0, maxWidth: '60%' }}
+          >
             {valueText}
           </AppText>
         )}
