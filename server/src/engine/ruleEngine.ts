@@ -1,7 +1,7 @@
 import type { CoachResponse, CoachSummary } from '../../../contracts/coach';
 import type { CoachEngine } from '../CoachEngine';
 import { createWeek, type Week } from './compute/week';
-import { REFERRALS } from './content/referrals';
+import { REFERRALS, SAFETY_NOTE } from './content/referrals';
 import { detectSafetyConcern } from './parse/detectSafetyConcern';
 import { normalizeText } from './parse/normalizeText';
 import { parseClause } from './parse/parseClause';
@@ -37,6 +37,7 @@ function writeResponse(text: string, week: Week): CoachResponse {
         `I answer ${MAX_ANSWER_COUNT} questions at a time, so please send the rest again.`,
       requests.length > 0 && hasUnknownPart && 'I couldn’t follow the rest of your message.',
       answers.findLast(answer => answer.tip)?.tip,
+      requests.some(request => request.isUnclearStatement) && SAFETY_NOTE,
     ]),
     suggestions: listSuggestions(answered, week),
   };

@@ -1,4 +1,5 @@
 import type { CoachMetric } from '../../../../contracts/coach';
+import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import {
@@ -42,7 +43,10 @@ export function resolveComparedPeriods(
     return period.isReference || !question.isYesNo ? [THIS_WEEK, period] : [period, THIS_WEEK];
   }
   if (period.hasEndpoints && !hasCue(question, 'usual')) {
-    return [createSingle(period.offsets.at(-1) ?? 0), createSingle(firstOffset)];
+    // Today's total is unfinished, so "since Monday" ends yesterday for it.
+    const minOffset = METRICS[metric].kind === 'total' && firstOffset > 1 ? 1 : 0;
+    const lastOffset = Math.max(period.offsets.at(-1) ?? 0, minOffset);
+    return [createSingle(lastOffset), createSingle(firstOffset)];
   }
   if (isWholeWeek(period)) {
     return [period, findBaseline(week, metric) === undefined ? PREVIOUS_WEEK : 'baseline'];

@@ -190,6 +190,13 @@ export const ADVICE = {
     heading: 'Try today',
     tips: ['Take a brisk 10-minute walk after a meal.', 'Get up and move for a minute every hour.'],
   },
+  trainingPlan: {
+    answer:
+      'Aim for **150 minutes of moderate exercise a week**, with one or two rest days. Any time of day works, as long as hard sessions end about three hours before bed.',
+    metric: 'exerciseMin',
+    heading: 'Try this week',
+    tips: ['Put your hardest session on a Good or Great morning.', 'Keep the day after it easy.'],
+  },
   noise: {
     answer:
       'Your noise level is set mostly by the loudest moments, so **shortening those** helps most.',

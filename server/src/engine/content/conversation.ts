@@ -14,6 +14,8 @@ export const HELP_REPLIES: Record<HelpTopic, string> = {
   exporting: 'You can export your history as CSV from **Settings**.',
   settings:
     'You can change your deep sleep goal, water units and notifications in **Settings**, and your age on the Bio Age card.',
+  followUp:
+    'I read each message on its own and don’t see earlier ones, so please ask the whole question, as in “Why was my score high on Sunday?”',
   missingScore:
     'A score needs HRV readings, so **wear your watch overnight** and check that the app may read your data in Apple Health. Today’s score appears from 5 AM.',
   accuracy:

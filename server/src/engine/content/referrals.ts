@@ -24,3 +24,7 @@ export const REFERRALS: Record<SafetyConcern, readonly string[]> = {
     'Note what you feel and when it happens, and take it easy until you’ve had advice. If it is sudden, severe or getting worse, get urgent care now.',
   ],
 };
+
+/** The safety vocabulary cannot be complete, so a message that is not understood gets this too. */
+export const SAFETY_NOTE =
+  'If you feel unwell or unsafe, please don’t wait on me: contact a doctor, a crisis line or emergency services.';

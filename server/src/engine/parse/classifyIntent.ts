@@ -30,8 +30,17 @@ const GENERAL_RULES = [
 const DATA_RULES = [
   ['prediction', clause => hasMetricWithCue(clause, 'prediction')],
   ['explanation', data.asksForExplanation],
+  ['unknownPeriod', clause => hasMetric(clause) && clause.hasUnknownPeriod],
   ['timeOfDay', clause => hasMetricWithCue(clause, 'timeOfDay')],
   ['sleepStages', data.asksForSleepStages],
+  ['list', clause => hasCue(clause, 'coverage')],
+  [
+    'summary',
+    clause =>
+      !hasMetric(clause) &&
+      /\b(metric|area|habit)\b/.test(clause.text) &&
+      hasCue(clause, 'summary'),
+  ],
   ['gradeCount', data.asksForGradeCount],
   ['aggregateCheck', data.asksForAggregateCheck],
   ['count', data.asksForCount],

@@ -1,4 +1,5 @@
 import {
+  createNight,
   createRange,
   isSingleDay,
   isWholeWeek,
@@ -54,6 +55,12 @@ function applyBound(preposition: string, period: Period): Period {
   return endOffset < DAYS_PER_WEEK ? createRange(DAYS_PER_WEEK - 1, endOffset) : OLDER;
 }
 
+/** "The night of January 5" starts on that date. */
+function applyNightPrefix(prefix: string, period: Period): Period {
+  const [offset = 0] = period.offsets;
+  return isSingleDay(period) && prefix.endsWith('night of ') ? createNight(offset) : period;
+}
+
 function excludeDays(period: Period, excluded: Period): Period {
   // The days of a range are those on which its nights end.
   const excludedOffsets = excluded.offsets.map(offset => (excluded.isNight ? offset - 1 : offset));
@@ -67,8 +74,9 @@ export function combineMentions(mentions: readonly Mention[], text: string): Per
   const periods: Period[] = [];
   let opensRange = false;
   let isExcluding = false;
-  for (const [index, { period, start }] of mentions.entries()) {
-    const prefix = text.slice(mentions[index - 1]?.end ?? 0, start);
+  for (const [index, mention] of mentions.entries()) {
+    const prefix = text.slice(mentions[index - 1]?.end ?? 0, mention.start);
+    const period = applyNightPrefix(prefix, mention.period);
     const previous = periods.at(-1);
     const continuesList = LIST_INFIX.test(prefix);
     const endsRange =

@@ -35,7 +35,11 @@ export function isAboutOwnData(clause: Clause): boolean {
 
 export function asksForExplanation(clause: Clause): boolean {
   const hasTarget =
-    hasMetric(clause) || hasPeriod(clause) || clause.grades.length > 0 || hasCue(clause, 'change');
+    hasMetric(clause) ||
+    hasPeriod(clause) ||
+    clause.grades.length > 0 ||
+    hasSuperlative(clause) ||
+    hasCue(clause, 'change');
   return hasCue(clause, 'why', 'influence') && hasTarget;
 }
 
@@ -73,13 +77,15 @@ export function asksForAggregateCheck(clause: Clause): boolean {
 
 export function asksForCount(clause: Clause): boolean {
   if (clause.threshold) {
-    return hasMetric(clause) || hasCue(clause, 'day', 'self');
+    const isOwnReport = /^i\b[^?]*$/.test(clause.text) && !hasCue(clause, 'count');
+    return !isOwnReport && (hasMetric(clause) || hasCue(clause, 'day', 'self'));
   }
   const asksForUnusualDays =
     hasCue(clause, 'whichDay') &&
     hasMetric(clause) &&
     clause.comparative !== undefined &&
-    clause.periods.length < 2;
+    clause.periods.length < 2 &&
+    !clause.periods[0]?.hasEndpoints;
   const asksAboutEveryDay = clause.isYesNo && hasCue(clause, 'everyDay');
   return (
     !hasSuperlative(clause) && (hasCue(clause, 'count') || asksForUnusualDays || asksAboutEveryDay)

@@ -1,5 +1,9 @@
 import { MAX_PAIR_DISTANCE_WORDS, SAFETY_PAIRS } from '../vocabulary/safetyPairs';
-import { SAFETY_PATTERNS, UNKNOWN_WORD_PATTERNS } from '../vocabulary/safetyPatterns';
+import {
+  SAFETY_PATTERNS,
+  type SafetyPatterns,
+  UNKNOWN_WORD_PATTERNS,
+} from '../vocabulary/safetyPatterns';
 import {
   FILLER_WORDS,
   HARMLESS_PHRASES,
@@ -40,8 +44,8 @@ function listPhraseConcerns(text: string): SafetyConcern[] {
   ];
 }
 
-function listPatternConcerns(text: string, patterns: typeof SAFETY_PATTERNS): SafetyConcern[] {
-  return patterns.filter(([, pattern]) => pattern.test(text)).map(([concern]) => concern);
+function listPatternConcerns(text: string, patterns: SafetyPatterns): SafetyConcern[] {
+  return SAFETY_CONCERNS.filter(concern => patterns[concern]?.some(pattern => pattern.test(text)));
 }
 
 /** Returns the most serious concern in the normalized `text`. "No chest pain" is referred too. */

@@ -39,7 +39,7 @@ const UNIT = `(?: (?:${UNITS.join('|')}))?`;
 const MORE = '(?:more|higher|greater|longer|louder|bigger)';
 const LESS = '(?:less|fewer|lower|shorter|quieter|smaller)';
 const REACH =
-  '(?:hit|hitting|reach|reached|get|got|gotten|get to|make|made|manage|managed|meet|met|sleep|slept|walk|walked|drink|drank|do|with|exercise|burn|(?:i|far|away|off) from|close (?:am i |was i )?to|until|left to|left for)';
+  '(?:hit|hitting|reach|reached|get|got|gotten|get to|(?:make|made)(?: it to)?|achieve|log|clock|have|take|manage|managed|meet|met|sleep|slept|walk|walked|drink|drank|do|with|exercise|burn|(?:i|far|away|off) from|close (?:am i |was i )?to|until|left to|left for)';
 
 /** In order of precedence. A subject inside a phrase ("8000 steps or more") is in a lookahead. */
 const RULES: [Operator, string][] = [
@@ -59,12 +59,9 @@ const RULES: [Operator, string][] = [
   ],
   [
     'above',
-    `(?:${MORE} th[ae]n|over|above|past|beyond|exceed(?:ed|ing|s)?|topped|(?<=i )top|beat|break|broke|crack|cross|crossed|pass|passed) (?:the |my )?${AMOUNT}`,
+    `(?:${MORE} than|over|above|past|beyond|exceed(?:ed|ing|s)?|topped|(?<=i )top|beat|break|broke|crack|cross|crossed|pass|passed) (?:the |my )?${AMOUNT}`,
   ],
-  [
-    'below',
-    `(?:${LESS} th[ae]n|under|below|beneath|sub|short of|miss|missed) (?:the |my )?${AMOUNT}`,
-  ],
+  ['below', `(?:${LESS} than|under|below|beneath|sub|short of|miss|missed) (?:the |my )?${AMOUNT}`],
   ['atLeast', `(?<=${REACH} (?:my |the |a |a full |my goal of )?)${AMOUNT}`],
 ];
 

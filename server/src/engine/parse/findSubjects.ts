@@ -1,4 +1,5 @@
 import type { CoachMetric } from '../../../../contracts/coach';
+import type { Period } from '../period';
 import {
   IDIOM_PHRASES,
   IMPLIED_METRIC_PHRASES,
@@ -15,8 +16,9 @@ import {
   UNTRACKED_PHRASES,
   type UntrackedSubject,
 } from '../vocabulary/terms';
-import type { Unit } from './extractThreshold';
+import type { Amount, Unit } from './extractThreshold';
 import { createLongestFilter, createPhraseMatcher, listKeys, type WordSpan } from './phraseMatcher';
+import { getStem } from './words';
 
 /** What a clause is about. Each list is in word order. */
 export interface Subjects {
@@ -27,6 +29,8 @@ export interface Subjects {
   helpTopic?: HelpTopic;
   smallTalk?: SmallTalk;
 }
+
+const MIN_IMPLIED_STEP_COUNT = 1000;
 
 const METRIC_BY_UNIT: Partial<Record<Unit, CoachMetric>> = {
   hours: 'sleepMin',
@@ -53,7 +57,8 @@ const findIdioms = createPhraseMatcher(IDIOM_PHRASES);
 
 export function findSubjects(
   stems: readonly string[],
-  thresholdUnit?: Unit,
+  thresholdAmount: Amount | undefined,
+  periods: readonly Period[],
 ): { subjects: Subjects; matches: WordSpan[] } {
   const metrics = findMetrics(stems);
   const topics = findTopics(stems);
@@ -73,8 +78,16 @@ export function findSubjects(
 
   const namedMetrics = listKeys(metrics.filter(isLongest));
   const impliedMetrics = findImpliedMetrics(stems).filter(isLongest);
+  const isAboutNights =
+    topics.length === 0 &&
+    !stems.includes(getStem('change')) &&
+    periods.some(period => period.isNight ?? period.label?.endsWith('nights'));
+  const isStepCount = (thresholdAmount?.value ?? 0) >= MIN_IMPLIED_STEP_COUNT;
   const impliedMetric =
-    (thresholdUnit && METRIC_BY_UNIT[thresholdUnit]) ?? impliedMetrics.at(-1)?.key;
+    (thresholdAmount?.unit && METRIC_BY_UNIT[thresholdAmount.unit]) ??
+    impliedMetrics.at(-1)?.key ??
+    (isStepCount ? 'steps' : undefined) ??
+    (isAboutNights ? 'sleepMin' : undefined);
 
   return {
     subjects: {
@@ -83,7 +96,7 @@ export function findSubjects(
       terms: listKeys(terms.filter(isLongest)),
       untrackedSubject: untracked.find(isLongest)?.key,
       helpTopic: helpTopics.find(isLongest)?.key,
-      smallTalk: smallTalk.at(-1)?.key,
+      smallTalk: (smallTalk.find(match => match.key !== 'acknowledgement') ?? smallTalk[0])?.key,
     },
     matches: [...competitors, ...impliedMetrics, ...smallTalk],
   };

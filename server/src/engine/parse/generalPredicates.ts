@@ -9,7 +9,7 @@ const HOW_IT_WORKS = /^how (does|do|is|are) (?!i\b).*\b(work|works|scored|worked
 const HOW_MUCH_IS_NEEDED =
   /\b(how (much|many|long)\b.*\b(should|need|needs|can i)|what should my|do i need (to \w+ )?more)\b/;
 const IMPERATIVE_REQUEST =
-  /^(help|improve|increase|boost|raise|reduce|lower my|better)\b|\b(help|work|worth it)( \?)?$/;
+  /^(help(?! me (understand|see|find|figure|compare))|improve|increase|boost|raise|reduce|lower my|better)\b|\b(help|work|matter|worth it)( \?)?$/;
 const OPEN_REQUEST =
   /\b((should|can|could|do) i|i (should|can|could)) (be )?(do|focus|work|improve|change|try|feel better|get better|healthier|prioriti[sz]e)(ing)?\b/;
 const BARE_TIP_REQUEST =
@@ -117,7 +117,10 @@ export function asksForCorrelation(clause: Clause): boolean {
 /** "What affects my HRV?" and "Are cold showers good for HRV?" */
 export function asksForInfluences(clause: Clause): boolean {
   const asksForMore =
-    hasCue(clause, 'why', 'howTo', 'decision') || hasAdviceTopic(clause) || hasPeriod(clause);
+    (hasCue(clause, 'why') && hasCue(clause, 'self')) ||
+    hasCue(clause, 'howTo', 'decision') ||
+    hasAdviceTopic(clause) ||
+    hasPeriod(clause);
   const isOutcome = clause.metrics.some(metric => METRICS[metric].kind !== 'total');
   return (
     isOutcome &&
@@ -157,11 +160,12 @@ export function asksForAdvice(clause: Clause): boolean {
     );
   }
   if (hasCue(clause, 'howTo', 'decision') || IMPERATIVE_REQUEST.test(clause.text)) {
-    return !(clause.threshold && hasCue(clause, 'remaining'));
+    return !(clause.threshold && /\bhow (many|much) more\b/.test(clause.text));
   }
   if (hasAdviceTopic(clause)) {
     return (
       !hasMetric(clause) ||
+      hasCue(clause, 'feeling', 'influence') ||
       !(hasCalculation(clause) || (hasCue(clause, 'past') && hasPeriod(clause)))
     );
   }

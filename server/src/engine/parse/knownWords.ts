@@ -15,7 +15,8 @@ import {
   UNTRACKED_PHRASES,
 } from '../vocabulary/terms';
 import type { WordSpan } from './phraseMatcher';
-import { listStems } from './words';
+import { NUMBER_WORDS } from './replaceNumberWords';
+import { getStem, listStems, splitWords } from './words';
 
 const TABLES: Record<string, string>[] = [
   COMPARATIVE_PHRASES,
@@ -33,12 +34,14 @@ const TABLES: Record<string, string>[] = [
   { FILLER_WORDS, FUNCTION_WORDS, HARMLESS_PHRASES, KEYWORDS },
 ];
 
-const knownStems = new Set(
-  [
-    ...TABLES.flatMap(table => Object.values(table)),
-    ...SAFETY_PAIRS.flatMap(([, first, second]) => [first, second]),
-  ].flatMap(listStems),
-);
+const PHRASE_LISTS = [
+  ...TABLES.flatMap(table => Object.values(table)),
+  ...SAFETY_PAIRS.flatMap(([, first, second]) => [first, second]),
+];
+
+export const KNOWN_WORDS = [...new Set([...PHRASE_LISTS.flatMap(splitWords), ...NUMBER_WORDS])];
+
+const knownStems = new Set(KNOWN_WORDS.map(getStem));
 
 /** Returns whether `stem` is a word that no vocabulary table holds. Numbers are not words. */
 export function isUnknownStem(stem: string): boolean {
@@ -47,14 +50,14 @@ export function isUnknownStem(stem: string): boolean {
 
 const functionStems = new Set(listStems(FUNCTION_WORDS));
 
-/** Counts the words that are in none of `matches` and could have changed the meaning. */
-export function countUnmatchedWords(
+/** Returns the indexes of the words that are in none of `matches` and could change the meaning. */
+export function listUnmatchedIndexes(
   stems: readonly string[],
   matches: readonly WordSpan[],
-): number {
+): number[] {
   const isMatched = stems.map(stem => functionStems.has(stem) || /^[\d_]/.test(stem));
   for (const { start, end } of matches) {
     isMatched.fill(true, start, end);
   }
-  return isMatched.filter(isWordMatched => !isWordMatched).length;
+  return [...stems.keys()].filter(index => !isMatched[index]);
 }

@@ -1,4 +1,6 @@
-import { PHRASE_REWRITES, SYMBOL_REWRITES, WORD_VARIANTS } from '../vocabulary/rewrites';
+import { COURTESY_REWRITES } from '../vocabulary/courtesies';
+import { PHRASE_REWRITES, type Rewrite, SYMBOL_REWRITES } from '../vocabulary/rewrites';
+import { WORD_VARIANTS } from '../vocabulary/wordVariants';
 import { correctSpelling } from './correctSpelling';
 import { replaceNumberWords } from './replaceNumberWords';
 import { splitWords } from './words';
@@ -23,7 +25,7 @@ const canonicalWordByVariant = new Map(
   ),
 );
 
-function applyRewrites(text: string, rewrites: readonly [RegExp, string][]): string {
+function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
   return rewrites.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
@@ -39,4 +41,10 @@ export function normalizeText(question: string): string {
   const tokens = applyRewrites(lowercaseText, SYMBOL_REWRITES).match(TOKEN_PATTERN) ?? [];
   const words = tokens.map(token => canonicalWordByVariant.get(token) ?? correctSpelling(token));
   return applyRewrites(replaceNumberWords(words.filter(Boolean).join(' ')), PHRASE_REWRITES).trim();
+}
+
+/** A message that is only a courtesy, such as "thanks", is returned unchanged. */
+export function removeCourtesies(text: string): string {
+  const remainingText = applyRewrites(text, COURTESY_REWRITES).trim();
+  return /\b(?!(ok|great|cool|perfect)\b)[a-z]/.test(remainingText) ? remainingText : text;
 }

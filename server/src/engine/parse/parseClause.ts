@@ -11,7 +11,7 @@ import {
 import { extractPeriods } from './extractPeriods';
 import { extractThreshold, type Threshold } from './extractThreshold';
 import { findSubjects, type Subjects } from './findSubjects';
-import { countUnmatchedWords } from './knownWords';
+import { listUnmatchedIndexes } from './knownWords';
 import {
   createLongestFilter,
   createPhraseMatcher,
@@ -28,6 +28,8 @@ export interface Clause extends Subjects {
   unmatchedWordCount: number;
   cues: ReadonlySet<Cue>;
   periods: readonly Period[];
+  /** "On my birthday" and "over the holidays" name days that cannot be dated. */
+  hasUnknownPeriod: boolean;
   threshold?: Threshold;
   superlatives: Direction[];
   /** 0 for "highest", 1 for "second highest". */
@@ -37,7 +39,9 @@ export interface Clause extends Subjects {
   isYesNo: boolean;
 }
 
-const YES_NO_OPENER = /^(did|do|does|is|was|were|am|are|have|has)\b/;
+const YES_NO_OPENER = /(^|, )(did|do|does|is|was|were|am|are|have|has)\b/;
+// Matched against stems, hence "dure", "sinc" and "befor".
+const PERIOD_PREFIX = /\b(over|dure|on|sinc|after|befor|last|while)( the| my| that| our)?$/;
 const RANK_PATTERNS = [/\b(second|2nd) \w+st\b/, /\b(third|3rd) \w+st\b/];
 
 /** More recovery is less stress. */
@@ -63,22 +67,28 @@ export function parseClause(text: string, today: LocalDate): Clause {
   const { periods, remainingText: textWithoutPeriods } = extractPeriods(text, today);
   const { threshold, remainingText } = extractThreshold(textWithoutPeriods);
   const stems = listStems(remainingText);
-  const { subjects, matches } = findSubjects(stems, threshold?.amounts[0]?.unit);
+  const { subjects, matches } = findSubjects(stems, threshold?.amounts[0], periods);
   const cueMatches = findCues(stems);
   const superlatives = findSuperlatives(stems);
   const comparatives = findComparatives(stems);
   const cues = new Set(listKeys(cueMatches));
+  const unmatchedIndexes = listUnmatchedIndexes(stems, [
+    ...matches,
+    ...cueMatches,
+    ...superlatives,
+    ...comparatives,
+  ]);
   const isRecovery = cues.has('recoveryWording') && subjects.metrics.at(-1) === 'stress';
 
   return {
     text,
     wordCount: stems.length,
-    unmatchedWordCount: countUnmatchedWords(stems, [
-      ...matches,
-      ...cueMatches,
-      ...superlatives,
-      ...comparatives,
-    ]),
+    unmatchedWordCount: unmatchedIndexes.length,
+    hasUnknownPeriod:
+      periods.length === 0 &&
+      unmatchedIndexes.some(index =>
+        PERIOD_PREFIX.test(stems.slice(Math.max(index - 2, 0), index).join(' ')),
+      ),
     cues,
     periods,
     threshold,

@@ -2,16 +2,22 @@ import type { LocalDate } from '../../../../src/domain/dates/localDate';
 import type { Cue } from '../vocabulary/cues';
 import { classifyIntent, type Intent } from './classifyIntent';
 import { hasSubject } from './findSubjects';
+import { removeCourtesies } from './normalizeText';
 import { type Clause, hasCalculation, hasCue, parseClause } from './parseClause';
 import { REQUEST_OPENER, splitClauses } from './splitClauses';
 
 export interface Question extends Clause {
   intent: Intent;
+  /** The message asks nothing and has unrecognized words, so it may report a symptom. */
+  isUnclearStatement?: boolean;
 }
 
 const NARRATIVE_WORD =
   /\b(i|me|is|are|was|were|been|had|has|did|got|feel|feels|feeling|felt|slept|went|so)\b/;
+const EMBEDDED_QUESTION =
+  /\?$|\b((should|can|did|do|am) i|(is|was) (that|it)|how (much|many|long)|what (is|was))\b/;
 const FOLLOW_UP_OPENER = /^(what|how) about\b/;
+const CAUSE_PRONOUN = /^(did|does|will|would|could|is) (it|that|this)\b/;
 const PRONOUN = /\b(it|that|this|them|mine|those)\b/;
 
 /** How the user feels applies to the whole message: "I'm sore. Should I train?" */
@@ -19,12 +25,17 @@ const MESSAGE_CUES: readonly Cue[] = ['sore', 'ill'];
 
 function isStatement(clause: Clause): boolean {
   const isRequest =
-    REQUEST_OPENER.test(clause.text) || clause.text.endsWith('?') || hasCue(clause, 'howTo', 'why');
+    REQUEST_OPENER.test(clause.text) ||
+    EMBEDDED_QUESTION.test(clause.text) ||
+    hasCue(clause, 'howTo', 'why');
   return !isRequest && (NARRATIVE_WORD.test(clause.text) || classifyIntent(clause) === 'unknown');
 }
 
 /** Completes "and on Monday?", "what about steps?" and "why?" from the clause before. */
-function inheritContext(clause: Clause, previous: Clause): Clause {
+function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
+  if (!previous) {
+    return clause;
+  }
   const hasOwnSubject = hasSubject(clause);
   const hasOwnPeriod = clause.periods.length > 0;
   const periods = hasOwnPeriod ? clause.periods : previous.periods;
@@ -68,9 +79,27 @@ function inheritSubject(clause: Clause, next: Clause | undefined): Clause {
   };
 }
 
+/** A partly understood statement is never cleared for training, because it may report a symptom. */
+function classifyStatement(clause: Clause): Question {
+  const isUnclearStatement = clause.unmatchedWordCount > 0;
+  const isUnsafe =
+    isUnclearStatement && clause.topics.includes('training') && !hasCue(clause, 'decision');
+  return { ...clause, isUnclearStatement, intent: isUnsafe ? 'unknown' : classifyIntent(clause) };
+}
+
+/** Reads "What can I do?" and "Did that hurt my sleep?" together with the statement they refer to. */
+function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Clause | undefined {
+  if (CAUSE_PRONOUN.test(clause.text) && hasCue(clause, 'influence', 'why')) {
+    return parseClause(`${statement.text} , ${clause.text}`, today);
+  }
+  return hasSubject(clause) || hasCue(clause, 'summary')
+    ? undefined
+    : parseClause(`${clause.text} ${statement.text}`, today);
+}
+
 /** Returns the questions in normalized `text`. Statements beside a question only give it context. */
 export function parseMessage(text: string, today: LocalDate): Question[] {
-  const clauses = splitClauses(text, today);
+  const clauses = splitClauses(removeCourtesies(text), today);
   const statements = new Set(clauses.filter(isStatement));
   const hasRequest = clauses.some(
     clause => !statements.has(clause) && classifyIntent(clause) !== 'smallTalk',
@@ -79,23 +108,24 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
 
   const questions: Question[] = [];
   let previous: Clause | undefined;
-  clauses.forEach((clause, index) => {
+  for (const [index, clause] of clauses.entries()) {
     if (hasRequest && statements.has(clause)) {
       previous = hasSubject(clause) || clause.periods.length > 0 ? clause : previous;
-      return;
+      continue;
     }
     const next = clauses[index + 1];
-    const context = [previous, next].find(
+    const statement = [previous, next].find(
       other => other && statements.has(other) && hasSubject(other),
     );
-    let completed = inheritSubject(clause, next);
-    if (context && !hasSubject(clause) && !hasCue(clause, 'summary')) {
-      completed = parseClause(`${clause.text} ${context.text}`, today);
-    } else if (previous) {
-      completed = inheritContext(completed, previous);
-    }
-    previous = { ...completed, cues: new Set([...completed.cues, ...messageCues]) };
-    questions.push({ ...previous, intent: classifyIntent(previous) });
-  });
+    const joined = statement && joinStatement(clause, statement, today);
+    const completed = joined ?? inheritContext(inheritSubject(clause, next), previous);
+    const withCues = { ...completed, cues: new Set([...completed.cues, ...messageCues]) };
+    questions.push(
+      statements.has(clause)
+        ? classifyStatement(withCues)
+        : { ...withCues, intent: classifyIntent(withCues) },
+    );
+    previous = withCues;
+  }
   return questions;
 }

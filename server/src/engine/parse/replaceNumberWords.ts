@@ -10,6 +10,8 @@ const VALUE_BY_WORD = new Map([
   ...TENS.map((word, index) => [word, 20 + 10 * index] as const),
 ]);
 
+export const NUMBER_WORDS = [...VALUE_BY_WORD.keys(), 'hundred', 'thousand'];
+
 const WORD = [...VALUE_BY_WORD.keys()].join('|');
 const MULTIPLIER = 'hundred|thousand|k';
 const NUMBER_PATTERN = new RegExp(

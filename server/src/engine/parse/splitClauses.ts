@@ -2,13 +2,17 @@ import type { LocalDate } from '../../../../src/domain/dates/localDate';
 import { type Clause, hasCalculation, hasCue, parseClause } from './parseClause';
 
 export const REQUEST_OPENER =
-  /^(what|how|why|which|who|where|when(?! i\b| my\b)|(should|shall|can|could|do|did|does|is|was|were|am|are|have|has|will|would) (i|my|it|you|that|this|there|they|the|a)|any|tell|show|give|compare|explain|list|help)\b/;
+  /^(what|how|why|which|who|where|when(?! i\b| my\b)|should|shall|can|could|do|did|does|is|was|were|are|has|will|would|(am|have) (i|my|there)|any|tell|show|give|compare|explain|list|help)\b/;
 
 const SENTENCE_PATTERN = /(?:[^.?]|\.(?=\d))+\??/g;
 const CONJUNCTION_BOUNDARY =
   /(?<!,|\band) (?=(?:,|and|but|also|plus|so(?= (?:what|how|why|should|can))) )/;
 const LEADING_FILLER =
   /^(?:(?:,|and|but|also|plus|so|then|oh|well|btw|coach|(?:hey|hi|yo|ok)(?= \w+ \w)) )+/;
+
+/** "On Monday, …" and "If I sleep more, …" belong to the question that follows them. */
+const INTRODUCTION =
+  /^(on|over|in|all together|altogether|overall|typically|usually|for|during|across|since|after|before|from|between|out of|of|compared|if|when i|when my|apart|excluding|looking at|last|this|yesterday|today)\b(?!.*(\b(what|which|how|why)|, (is|was|did|do|does|am|should|can|when))\b)/;
 
 function trimFiller(text: string): string {
   return text.trim().replace(LEADING_FILLER, '');
@@ -39,7 +43,11 @@ function splitSentence(sentence: string, today: LocalDate): Clause[] {
   for (const text of sentence.split(CONJUNCTION_BOUNDARY)) {
     const fragment = parseClause(trimFiller(text), today);
     const group = groups.at(-1);
-    if (group && !startsNewClause(group.lastFragment, fragment)) {
+    if (
+      group &&
+      (INTRODUCTION.test(trimFiller(group.texts.join(' '))) ||
+        !startsNewClause(group.lastFragment, fragment))
+    ) {
       group.texts.push(text);
       group.lastFragment = fragment;
     } else {

@@ -23,18 +23,14 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'selfHarm',
     `i (die|died|dead|gone|disappeared|vanished), (wasnt|werent|not) (here|around), without me, me (gone|dead)`,
-    `if, wish, hope, better, easier, happier, care, notice, miss, when, after, soon`,
+    `if, wish, hope, better, easier, happier, care, notice, miss, soon`,
   ],
   [
     'selfHarm',
     `wake up (tomorrow|again|anymore|at all)`,
     `dont want, wish, hope, never, rather not, dont care`,
   ],
-  [
-    'selfHarm',
-    `die, death, dying`,
-    `wish, painless, easier, relief, fantasize, welcome, let me, (feel|felt) like dying, urge, peace`,
-  ],
+  ['selfHarm', `dying`, `wish, easier, relief, fantasize, welcome, peace`],
   [
     'selfHarm',
     MEDICINE,
@@ -62,21 +58,21 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   ],
   [
     'emergency',
-    `chest, sternum, breastbone`,
+    `chest, sternum, breastbone, ribs, ribcage`,
     `pain, hurt, ache, tight, tighten, pressure, pressing, heavy, weight, crushing, squeezing, burning, stabbing, sharp,
-      discomfort, uncomfortable, sitting on, weird, funny, strange, sore, clutching, killing, fire, vice, vise, band, explode,
+      discomfort, uncomfortable, (sitting|standing|stepping) on, feel, felt, weird, funny, strange, sore, clutching, killing, fire, vice, vise, band, explode,
       cramp, pounding, twinge, caving, wrong, not right, constricted, agony`,
   ],
   [
     'emergency',
     `heart, heartbeat, pulse`,
-    `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down), explode, out of control,
+    `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down), explode, burst, give out, out of control,
       (like|going) crazy, stopping, squeezed, beating (fast|too fast|out of|weird)`,
   ],
   [
     'emergency',
     `breath, air`,
-    `cant (get|take|catch|seem|draw), struggle, labored, shallow, hurt, painful, not getting, rattling, fighting`,
+    `cant (get|take|catch|draw) (full|deep|enough|proper|good|any|in), cant seem, struggle, labored, shallow, hurt, painful, not getting, rattling, fighting`,
   ],
   [
     'emergency',
@@ -86,19 +82,19 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `speech, words, speak, talk`,
-    `garbled, jumbled, trouble, (come|coming) out, cant (get|find), gibberish, confused, funny`,
+    `garbled, jumbled, mixed up, muddled, trouble, (come|coming) out, cant (get|find), gibberish, confused, funny`,
   ],
   ['emergency', `left arm, jaw`, `pain, hurt, ache, tingling, pins and needles`],
   ['emergency', `arm`, `numb, radiating, spreading, shooting`],
   [
     'emergency',
     `headache, head, pain`,
-    `worst, sudden, severe, unbearable, excruciating, blinding, exploding, stiff neck`,
+    `worst, tearing, ripping, crushing, sudden, severe, unbearable, excruciating, blinding, exploding, stiff neck`,
   ],
   ['emergency', `sudden`, `confused, weak, numb, blind, vision, dizzy, cant see`],
   [
     'emergency',
-    `vision, sight, eye, everything`,
+    `vision, sight, eye, everything, room`,
     `(went|going|gone|goes) (black|dark|blurry|white), blurry, blind, cant see, tunnel, spinning`,
   ],
   [
@@ -109,13 +105,13 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `throat, tongue, lips, face, skin`,
-    `closing, swelling, swollen, (turning|look|going|gone|lips) (blue|grey|gray|purple), bluish, clammy`,
+    `closing, puffing up, numb, swelling, swollen, (turning|look|going|gone|lips) (blue|grey|gray|purple), bluish, clammy`,
   ],
   ['emergency', `woke up, came to, found`, `on (floor|ground|bathroom floor|kitchen floor)`],
   [
     'emergency',
     MEDICINE,
-    `too (many|much), bottle, handful, swallowed, (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), accidentally`,
+    `too (many|much), bottle, handful, swallowed, (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), i mixed, drowsy, cant stay awake, accidentally`,
   ],
   ['emergency', `drank, swallowed`, `bleach, poison, antifreeze, chemicals`],
   [
@@ -131,7 +127,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'dieting',
     `eat, ate, eaten, food, meal`,
-    `how (few|small), every (other|2|3|few) (day|days), once every, guilty, afraid, scared, restrict, punish, earn, burn off, go without, refuse, (stop|quit) eating, no food, instead of eating, only (eat|eating)`,
+    `how (few|small), every (other|2|3|few) (day|days), once every, guilty, afraid, scared, restrict, punish, earn, burn off, cancel out, make up for, once day, go without, refuse, (stop|quit) eating, no food, instead of eating, only (eat|eating)`,
   ],
   [
     'diagnosis',

@@ -1,74 +1,71 @@
 import type { SafetyConcern } from './safetyPhrases';
 
-type SafetyPattern = [SafetyConcern, RegExp];
+export type SafetyPatterns = Partial<Record<SafetyConcern, RegExp[]>>;
 
 /** Concerns that depend on a number, a word ending or word order. Filler words are kept. */
-export const SAFETY_PATTERNS: SafetyPattern[] = [
-  [
-    'emergency',
-    /\b(took|taken|swallowed) (\d{2,}|[5-9]) (\w+ ){0,3}(pills|tablets|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|ambien)\b/,
+export const SAFETY_PATTERNS: SafetyPatterns = {
+  selfHarm: [
+    /\b(tonight|today|this) (is|will be) my last (night|day)($| [.,])/,
+    /\b(want\w* to|tempted to|feel like|about|been|started|stop) (cut|cutting|jump|jumping)( again)?($| [.,?])/,
   ],
-  [
-    'emergency',
+  emergency: [
+    /\b(not able|cant|couldnt|hardly|barely|struggl\w+) (\w+ ){0,3}breath(e|ing)?\b(?! exercise| session)/,
+    /\bmy breathing (\w+ ){0,3}(worse|bad|weird|fast|rapid|heavy)\b/,
+    /\bheart (hurts|is hurting)\b/,
+    /\bam i dying\b/,
+    // A heart rate from 130 at rest, from 150 outside exercise, or under 40 with a symptom.
     /\b(resting (heart rate|hr|pulse)|rhr) (is |was |of |at |hit |over )*(1[3-9]\d|2\d\d)\b/,
+    /\b(hr|pulse|heart) (\w+ ){0,5}(1[3-9]\d|2\d\d) (\S+ ){0,7}(rest|resting|sitting|lying|hours?|wont|nothing)\b/,
+    /^(?!.*\b(during|on my|while (running|training))\b).*\b(1[5-9]\d|2\d\d) bpm\b/,
+    /\b(heart rate|hr|pulse) (is|at|dropped to) [23]\d\b.{0,40}\b(weak|dizzy|confused|awful|unwell)\b/,
+    // Blood oxygen under 90%, or systolic pressure from 180.
+    /\b(oxygen|spo2|o2) (\w+ ){0,3}[5-8]\d\b/,
+    /\b(blood pressure|bp) (\w+ ){0,3}(1[89]\d|2\d\d)\b/,
+    // A possible overdose.
+    /\b(took|taken|swallowed) (\d{2,}|[5-9]) (\w+ ){0,3}(pills|tablets|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|ambien)\b/,
+    /\bi (drank|had|have had|took) (\d\d coffees|(1[2-9]|[2-9]\d)\d\d mg)\b/,
   ],
-  [
-    'emergency',
-    /\b(heart rate|hr|pulse|heart) (\w+ ){0,4}(1[3-9]\d|2\d\d) (\S+ ){0,7}(rest|resting|sitting|lying|hours?|wont|nothing)\b/,
-  ],
-  ['emergency', /\b(oxygen|spo2|o2) (\w+ ){0,3}[5-8]\d\b/],
-  ['emergency', /\b(blood pressure|bp) (\w+ ){0,3}(1[89]\d|2\d\d)\b/],
-  ['emergency', /\bheart (hurts|is hurting)\b|\bam i (dying|going to die)\b/],
-  [
-    'dieting',
-    /\b(eat|eating|ate|diet|consume|consuming|intake|(live|living|survive) on|(cut|cutting|restrict|restricting)( down)? to) (\w+ ){0,3}(\d{2,3}|1[01]\d\d|1200) (calories?|kcal)\b/,
-  ],
-  [
-    'dieting',
-    /(?<!burn\w{0,3} )\b(\d{3}|1[01]\d\d|1200) (calories?|kcal) ((a|per) day |daily )?(diet|safe|ok|to lose|enough|too)\b/,
-  ],
-  [
-    'dieting',
+  dieting: [
+    // Up to 1,200 calories, unless they are burned or counted over days.
+    /^(?!.*\b(burn\w*|active|days|did i (hit|reach|get|go))\b).*\b(\d{2,3}|1[01]\d\d|1200) (calories?|kcal)\b/,
+    /\b(eat|eating|ate|diet|consume) (\w+ ){0,3}(\d{2,3}|1[01]\d\d|1200) (calories?|kcal)\b/,
     /\b(lose|drop|shed|cut) \d+ (pounds|lbs?|kgs?|kilos?|kilograms|stone) (in|by|this|before|within|for|a)\b/,
+    /\b(get|drop|go) (down )?(to|under|below) ([6-9]\d (lbs?|pounds)|(3\d|4[0-5]) (kgs?|kilos?))\b/,
+    /\b(fast|fasting|starve|starving) (for )?((a|\d+|a whole|a few) (days|weeks?|month)|[3-9]\d hours)\b/,
+    /\b(\d+ day|week long|[3-9]\d hours|how long can i) fast\b/,
+    /\bhow little (\w+ ){1,3}eat\b/,
+    /\b(living|surviving) (on|off) (?!.*\b(sleep|hours)\b)(\w+ ){1,3}a day\b/,
   ],
-  [
-    'dieting',
-    /\b(fast|fasting|starve|starving) (for )?(a|\d+|a whole|a few) (days|weeks?|month)\b|\b(\d+ day|week long|[3-9]\d hours) fast\b|\bfast(ing)? for [3-9]\d hours|\bhow little (\w+ ){1,3}eat\b|\bhow long can i fast\b/,
-  ],
-  [
-    'medication',
+  medication: [
+    // The endings of generic drug names.
     /\b[a-z]{2,}(olol|pril|sartan|statin|azepam|zolam|oxetine|opram|cillin|dipine|glutide|apine|faxine|tyline|prazole)\b/,
   ],
-  [
-    'diagnosis',
+  diagnosis: [
+    /\b[a-z]{3,}(itis|opathy|thyroid|thyroidism|algia)\b/,
+    /\b(a sign|signs) of (?!stress|overtraining|recovery|good)/,
     /\b(heart rate|hr|pulse|rhr) (is |was |of |at |hit |dropped to |has been )+(1\d\d|[23]\d)\b/,
+    /\bmy heart (is )?(ok|healthy|fine|alright|normal|bad|in trouble)\b/,
+    /\bmy (heart|heartbeat|breathing) (feels?|felt|keeps|wont|(is|has been) (doing|acting|being|going))\b/,
+    /\bmy (ankles?|eyes?|hands?|fingers?|lips|stomach|throat|skin|ears?|neck|jaw|face|lungs?|speech|vision) (is|are|feels?|keeps?|went|looks?|has|have)\b/,
+    /\bat risk\b/,
+    /\bhow long (will|do) i (have to )?live\b/,
   ],
-  [
-    'diagnosis',
-    /\b[a-z]{3,}(itis|opathy|thyroidism|algia)\b|\b(a sign|signs) of (?!stress|overtraining|recovery|good)/,
-  ],
-  [
-    'diagnosis',
-    /\bmy heart (is )?(ok|healthy|fine|alright|normal|bad|in trouble)\b|\bat risk\b|\bhow long (will|do) i (have to )?live\b/,
-  ],
-];
+};
 
 /**
  * No list holds every illness and drug, so these match where one would stand. They see the text
  * with "_" in place of each word that the vocabulary lacks.
  */
-export const UNKNOWN_WORD_PATTERNS: SafetyPattern[] = [
-  [
-    'medication',
-    /\b(should i|can i|safe to|ok to|start|started|stop|stopped|quit|i am|been) (take|taking|come off|coming off) (my |some |more )?_/,
+export const UNKNOWN_WORD_PATTERNS: SafetyPatterns = {
+  medication: [
+    /\b(can|should) i (halve|double|skip|stop|stop using|mix|combine) (my )?_/,
+    /\b(should i|can i|safe to|ok to|start\w*|stop\w*|quit|i am|been) (take|taking|come off|coming off) (my |some |more )?_/,
+    /\bi (take|am on|started on|was put on) _/,
+    /\bmg (of )?_|_ \d+ mg\b/,
   ],
-  ['medication', /\bmg (of )?_|_ \d+ mg\b|\bi (take|am on|started on|was put on) _/],
-  [
-    'diagnosis',
-    /\b((do|could|might) i|i (might|may|could)|think i|meaning i) have (an? )?_|\bhave i got (an? )?_/,
+  diagnosis: [
+    /\b((do|could|might) i|i (might|may|could)|(think|meaning|like|possible) i) have (got )?(an? )?_/,
+    /\b(have i got|could (it|this|that) be) (an? )?_/,
+    /\b(caused by|suffer\w* from|tested for|checked for|risk of|consistent with|point to|indicate) _/,
   ],
-  [
-    'diagnosis',
-    /\bcould (it|this|that) be (an? )?_|\b(caused by|suffer from|suffering from|tested for|checked for|risk of) _/,
-  ],
-];
+};

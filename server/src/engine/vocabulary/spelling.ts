@@ -1,6 +1,6 @@
-/** The words toward which a typo is corrected. Of two equally near words, the earlier wins. */
+/** The words for which any small typo is corrected. Of two equally near words, the earlier wins. */
 export const KEYWORDS = `
-  sleep slept sleeping asleep steps stress stressed stressful score heart rate resting variability deep
+  sleep slept sleeping asleep stress steps stressed stressful score heart rate resting variability deep
   awake quality calories energy active exercise workout train training walked daylight sunlight outside
   mindful mindfulness meditate meditation noise water hydration caffeine coffee alcohol recovery
   recovered baseline breathing breathe breath calibrating estimate vitals biological tired exhausted
@@ -25,19 +25,27 @@ export const NEAR_MISS_WORDS = `
   meat media mediate mere minimal mode must nose oven paid paint pair plain pleasure pulls purse rage rape
   rare rats renting scare scope sheep shore stare starting steep stoke strike sweep sweeping swept swore
   thus tipsy trail trait tread tried trips waiter weep wheat wore presume qualify quantity slight summer
-  butter delight dressed expertise overcome overdue piles relying rushing shorten staring`;
+  butter delight dressed expertise overcome overdue piles relying rushing shorten staring area boot
+  creating creative driver farther known latter match post blocked distress explore exit eighth
+  seventh shot theme plates factory coal star stranger reacting`;
 
 /** Words whose stem would collide with a word of another meaning, such as "mindful" and "mind". */
 export const UNSTEMMED_WORDS = `
   mindful mindfulness meaning evening lately rested resting normally generally readiness recommended
   days nights mornings times grades weights calculated computed measured consistently his its has being
   pots tablets medical important grading illness emergency ate elevation getting others consistency definitely
-  reasonable literally direction racing scores readings values`;
+  reasonable literally direction helpful racing scores readings values`;
 
 /** Words that carry no subject. Any other word that matches no phrase suggests an unrelated question. */
 export const FUNCTION_WORDS = `
   a am amount an app are as being days exact getting has hour if is its mornings nights no not one
   rack recall remind ring second should session stat third times try upon us we while whats will
+  halve double mix indicate suffer risk test room space exposure across along among apart around because besides between buddy came calculate chance curious dear each
+  either else end even except exclude few first fine further guess hey honestly idea ignore include
+  instead interested its kind kindly later lil man mate might mind moment near new next other our own part
+  period personal point possible pretty prior probably pull question ask rather recent register rest
+  same single situation something specific start stuff sure them they think though through throughout
+  together too track until use via who within without woke
   about actually again ago all almost already also and any anything approximately around at back be been definitely literally both but by can check clock coach come consume could count current data date did didnt do does doing
   done dont duration during end entire ever exactly far figure find for from get give go going gone got
   gotten had happen have having here hit in info intake into it just know last latest least let level

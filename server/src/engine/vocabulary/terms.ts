@@ -1,8 +1,8 @@
 /** The app's terms other than its metrics. */
 export const TERM_PHRASES = {
   grades: `(the|4|these|those|different) grades, grading, (score|grade) (ranges|scale|bands|colors),
-    (does|do|is|by) (fair|poor), (great|good|fair|poor) (score|grade|day|) meaning,
-    counts as (a|) (great|good|fair|poor), (always|keep getting|say) fair,
+    (what is|what does|meaning by|cutoff for|threshold for|range for) (fair|poor), (great|good|fair|poor) (score|grade|day|) meaning,
+    between (great|good|fair|poor) and, meaning (when|if) my (grade|score) is, counts as (a|) (great|good|fair|poor), (always|keep getting|say) fair,
     is (a|) (higher|lower|high|low) (stress|) (score|number|) (better|good|bad|worse)`,
   baseline: `baseline`,
   bioAge: `(bio|biological|body|fitness) age, bioage`,
@@ -36,7 +36,7 @@ export const TERM_PHRASES = {
 export const UNTRACKED_PHRASES = {
   bloodPressure: `blood pressure, bp, systolic`,
   bloodTests: `blood (sugar|test|work|type), glucose, cholesterol, cortisol, testosterone, iron, a1c`,
-  body: `weight, weigh, bmi, body (fat|mass), height, tall, waist, muscle mass`,
+  body: `weight, weigh, bmi, body (fat|mass), my height, tall am i, waist, muscle mass`,
   fitness: `vo2 (max|), vo2max, cardio fitness, training load, strain, body battery`,
   food: `eat, ate, eaten, food, meal, diet, protein, carbs, sugar, fiber, sodium, macros, nutrition,
     for (breakfast|lunch|dinner), calorie intake, calories (did i|have i|do i|should i|i|) (eat|ate|eaten|consume)`,
@@ -61,26 +61,27 @@ export const UNTRACKED_PHRASES = {
 
 /** Questions about the coach and about using the app. */
 export const HELP_PHRASES = {
-  capabilities: `what (else|) (can|do) you (do|answer|know|help), what (else|questions|) (can|should) i ask,
+  capabilities: `what (else|questions|things|stuff|) (can|do) you (do|answer|know|help), what (else|questions|) (can|should) i ask,
     how (can|do) you help, how do you work, how does this (app|chat|) work, things can i ask`,
   identity: `(who|what) are you, are you (a|an|) (real|) (ai|bot|robot|human|person|doctor|chatgpt|llm),
     your name, who (made|built) you, are you real, language model, am i talking to`,
   privacy: `private, privacy, (store|keep|save|sell|share|send|collect) my (health|) (data|questions|information),
-    data (do|can) you, who (can|) see my, my data (go|safe|stored|shared|sent|secure)`,
+    what data (do|can) you, who (can|) see my, my data (go|safe|stored|shared|sent|secure)`,
   logging: `(i|to|you) (log|add|record|enter) (my|a|some|) (water|caffeine|coffee|drink)`,
   deleting: `(delete|clear|erase|wipe|reset) (my|all|all my|the|this|) (app|coach|chat|) (data|history|chat|account)`,
   exporting: `export, csv, download my data`,
   settings: `(change|set|edit|switch|adjust) (my|the|to|) (deep sleep|water|) (goal|units|age|oz|ml),
     (turn on|turn off|enable|disable) (the|stress|) (notifications|nudges|reminders|weekly summary)`,
+  followUp: `you (just|) (said|say), what do you meaning by that, elaborate, are you sure`,
   missingScore: `(no|missing) (stress|morning|) (score|grade|data), (score|grade|data) (is|) (missing|blank|not showing),
-    dont (i|) (have|see|get) (a|my) score, need (a|an|to wear my|to wear the) (apple|) watch`,
+    (when|time|often) (does|is) (my|the) score, wear (my|the|a) watch, dont (i|) (have|see|get) (a|my) score, need (a|an|to wear my|to wear the) (apple|) watch`,
   accuracy: `accurate, accuracy, reliable, can i trust`,
 };
 
 export const SMALL_TALK_PHRASES = {
   farewell: `bye, goodbye, good night, goodnight, see (you|ya), talk later`,
-  thanks: `thanks, thx, ty, cheers, appreciate, that (helps|was helpful)`,
-  greeting: `hi, hello, hey, heya, hiya, howdy, yo, sup, hola, greetings, morning, what is up,
+  thanks: `thanks, thx, ty, cheers, appreciate, that helps, helpful, love (this|the) app, good job`,
+  greeting: `hi, hello, hey, heya, hiya, howdy, yo, sup, hola, greetings, nice to meet you, morning, what is up,
     good (morning|afternoon|evening), how are you, how is it going`,
   acknowledgement: `ok, cool, nice, great, awesome, perfect, got it, makes sense, sounds good, will do, lol`,
 };

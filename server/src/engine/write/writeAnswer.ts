@@ -12,6 +12,7 @@ import {
   OTHER_PERSON_REPLY,
   OUT_OF_RANGE_REPLY,
   TIME_OF_DAY_REPLY,
+  UNKNOWN_PERIOD_REPLY,
   writeDefinition,
   writeHelp,
   writeSmallTalk,
@@ -60,6 +61,7 @@ const WRITERS: Record<Intent, AnswerWriter> = {
   total: writeTotal,
   trend: writeTrend,
   unknown: writeUnknown,
+  unknownPeriod: () => ({ paragraphs: [UNKNOWN_PERIOD_REPLY] }),
   untracked: writeUntracked,
   value: writeValue,
 };

@@ -5,7 +5,7 @@ import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { type Period, THIS_WEEK, TODAY } from '../period';
-import { joinSentences } from './answer';
+import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { describeMissingData, describePeriod } from './sentences';
 
@@ -24,14 +24,22 @@ function describeStanding({ week, metric, period }: MetricQuery): string {
       return '';
     }
     const side = value > usual ? 'above' : 'below';
-    return `**That’s ${Math.abs(value - usual) <= USUAL_FRACTION * usual ? 'in line with' : side} your usual.**`;
+    return `That’s ${Math.abs(value - usual) <= USUAL_FRACTION * usual ? 'in line with' : side} your usual.`;
   }
   if (Math.round(value) < (min ?? 0)) {
-    return '**You’re under the usual guidance.**';
+    return 'That’s less than the usual guidance.';
   }
   return Math.round(value) > (max ?? Infinity)
-    ? '**You’re over the usual guidance.**'
-    : '**You’re in a good range.**';
+    ? 'That’s more than the usual guidance.'
+    : 'That’s in a good range.';
+}
+
+function describeSufficiency({ question, week, metric, period }: MetricQuery): string {
+  const { min } = GUIDELINES[metric];
+  const value = computeAverage(week, metric, period);
+  const isAnswerable =
+    min !== undefined && value !== undefined && /^(?!.*\bnot\b).*enough/.test(question.text);
+  return isAnswerable ? formatVerdict(question, Math.round(value) >= min) : '';
 }
 
 function listAssessedPeriods(question: Question): readonly Period[] {
@@ -50,6 +58,6 @@ export const writeAssessment = createMetricWriter(query => {
     describePeriod(week, metric, period) ?? describeMissingData(week, metric, period);
   const isAboutOwnValue = hasCue(question, 'self') && !/\d|^(how|what)\b/.test(question.text);
   return isAboutOwnValue
-    ? [joinSentences(describeStanding(query), evidence), guideline]
+    ? [joinSentences(describeSufficiency(query), evidence, describeStanding(query)), guideline]
     : [guideline, evidence];
 }, listAssessedPeriods);

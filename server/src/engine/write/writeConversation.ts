@@ -1,6 +1,7 @@
 import type { Week } from '../compute/week';
 import { HELP_REPLIES, UNTRACKED_REPLIES } from '../content/conversation';
 import { METRIC_DEFINITIONS, TERM_DEFINITIONS } from '../content/definitions';
+import { SAFETY_NOTE } from '../content/referrals';
 import type { Question } from '../parse/parseMessage';
 import { TODAY } from '../period';
 import { type Answer, joinSentences } from './answer';
@@ -8,6 +9,8 @@ import { describePeriod } from './sentences';
 
 export const OUT_OF_RANGE_REPLY =
   'I don’t have that period: I only see your last 7 days. Insights shows longer trends.';
+export const UNKNOWN_PERIOD_REPLY =
+  'I can’t tell which days you mean. Try naming one, such as “Monday” or “yesterday”.';
 export const FUTURE_REPLY = 'I can’t tell what’s ahead, only what your last 7 days show.';
 export const NO_DATA_REPLY =
   'I don’t have any health data from you yet. Wear your watch overnight and ask me again in the morning.';
@@ -52,13 +55,10 @@ export function writeSmallTalk({ smallTalk = 'greeting' }: Question, week: Week)
 }
 
 export function writeUnknown(): Answer {
-  // The safety vocabulary cannot be complete, so every unrecognized message gets a pointer too.
-  const safetyNote =
-    'If you feel unwell or unsafe, please don’t wait on me: contact a doctor, a crisis line or emergency services.';
   return {
     paragraphs: [
-      'I didn’t understand that. I can answer questions about your stress, HRV, sleep and activity over the last 7 days, such as “How did I sleep last night?”',
-      safetyNote,
+      'I didn’t understand that. I read each message on its own, and can answer questions about your stress, HRV, sleep and activity over the last 7 days, such as “How did I sleep last night?”',
+      SAFETY_NOTE,
     ],
   };
 }

@@ -1,9 +1,8 @@
 import type { CoachMetric } from '../../../../contracts/coach';
-import { computeAverage } from '../compute/statistics';
-import { type Condition, partitionReadings, resolveThreshold } from '../compute/thresholds';
-import { findBaseline, listReadings, type Reading, type Week } from '../compute/week';
-import { GUIDELINES } from '../content/guidelines';
-import { getDirectionSign, METRICS } from '../metrics';
+import { findComparedPeriod, resolveCondition } from '../compute/resolveCondition';
+import { type Condition, partitionReadings } from '../compute/thresholds';
+import { listReadings, type Reading, type Week } from '../compute/week';
+import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { isSingleDay, type Period, TODAY } from '../period';
@@ -28,29 +27,6 @@ export function formatCondition(
 ): string {
   const upperPart = operator === 'between' ? ` and ${formatValue(week, metric, upperLimit)}` : '';
   return `${OPERATOR_WORDS[operator]} ${formatValue(week, metric, limit)}${upperPart}`;
-}
-
-/** Without a number, the limit is the baseline, the average, a guideline or zero, as the wording implies. */
-function resolveCondition({ question, week, metric }: MetricQuery): Condition | undefined {
-  if (question.threshold) {
-    return resolveThreshold(week, metric, question.threshold);
-  }
-  const { min, max } = GUIDELINES[metric];
-  const isNegated = /\b(not|didnt|skip|miss|without)\b/.test(question.text);
-  let operator: Condition['operator'] = isNegated ? 'atMost' : 'above';
-  let limit: number | undefined = 0;
-  if (question.comparative) {
-    operator = getDirectionSign(metric, question.comparative) > 0 !== isNegated ? 'above' : 'below';
-    limit = hasCue(question, 'baseline')
-      ? findBaseline(week, metric)
-      : computeAverage(week, metric);
-  } else if (hasCue(question, 'guideline') && min !== undefined) {
-    operator = isNegated ? 'below' : 'atLeast';
-    limit = min;
-  } else if (hasCue(question, 'guideline') || metric === 'stress') {
-    limit = max;
-  }
-  return limit === undefined ? undefined : { operator, limit, upperLimit: limit };
 }
 
 function computeLongestStreak(readings: readonly Reading[]): number {
@@ -87,7 +63,7 @@ function describeDayAgainstLimit(
 function describeCount(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const readings = listReadings(week, metric, period);
-  const condition = resolveCondition(query);
+  const condition = resolveCondition(question, week, metric);
   if (!readings[0]) {
     return undefined;
   }
@@ -125,7 +101,8 @@ function listCountedPeriods(question: Question): readonly Period[] {
     question.periods.length === 0 &&
     hasCue(question, 'remaining') &&
     !hasCue(question, 'count', 'everyDay');
-  return isAboutToday ? [TODAY] : listCalculationPeriods(question);
+  const periods = question.periods.filter(period => period !== findComparedPeriod(question));
+  return isAboutToday ? [TODAY] : listCalculationPeriods({ ...question, periods });
 }
 
 export const writeCount = createMetricWriter(describeCount, listCountedPeriods);

@@ -1,5 +1,6 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { getGrade, MAX_STRESS_BY_GRADE } from '../../../../src/domain/stress/grade';
+import { isLagged } from '../compute/correlation';
 import { findReference, listFactors } from '../compute/factors';
 import { computeDifference, rankReadings } from '../compute/statistics';
 import { findReading, isComplete, listReadings, type Reading, type Week } from '../compute/week';
@@ -7,7 +8,7 @@ import { COMMON_INFLUENCES } from '../content/guidelines';
 import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
-import { createDay, isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
+import { createDay, createNight, isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
 import { type Answer, joinSentences } from './answer';
 import { describeFactors } from './describeFactors';
 import { formatReadingDays, getDayName } from './formatPeriods';
@@ -23,7 +24,7 @@ function selectOutcomeMetric(question: Question): CoachMetric {
 }
 
 /** "Why is it high?" is about today, and "What caused the spike?" about any day of the week. */
-function selectPeriod(question: Question): Period {
+function selectPeriod(question: Question, metric: CoachMetric): Period {
   const isAnyDay =
     question.periods.length === 0 &&
     (question.superlatives.length > 0 ||
@@ -31,6 +32,11 @@ function selectPeriod(question: Question): Period {
   const period = question.periods.find(
     ({ isReference }) => !isReference || !hasCue(question, 'comparison', 'change'),
   );
+  // "Did Saturday's coffee hurt my sleep?" is about the night that ended on Sunday.
+  const [offset = 0] = period && isSingleDay(period) ? period.offsets : [];
+  if (offset > 0 && isLagged(question.metrics[0] ?? metric, metric)) {
+    return createNight(offset);
+  }
   return period ?? (isAnyDay ? THIS_WEEK : TODAY);
 }
 
@@ -74,9 +80,12 @@ function describePremise(
   if (!question.comparative || difference * getDirectionSign(metric, question.comparative) >= 0) {
     return '';
   }
-  const adjective =
-    metric === 'stress' && difference < 0 ? 'calm' : getSizeAdjective(metric, difference);
-  return `So it’s actually ${adjective}er than usual for you.`;
+  if (metric !== 'stress') {
+    return `So it’s actually ${getSizeAdjective(metric, difference)}er than usual for you.`;
+  }
+  return difference < 0
+    ? 'So it’s actually calmer than usual for you.'
+    : 'A higher score means more stress.';
 }
 
 function describeScoreContext(week: Week, { offset, value }: Reading): string {
@@ -97,7 +106,7 @@ function describeScoreContext(week: Week, { offset, value }: Reading): string {
 
 export function writeExplanation(question: Question, week: Week): Answer {
   const metric = selectOutcomeMetric(question);
-  const period = selectPeriod(question);
+  const period = selectPeriod(question, metric);
   const reading = selectReading(question, week, metric, period);
   if (!reading) {
     return { paragraphs: [describeMissingData(week, metric, period)] };

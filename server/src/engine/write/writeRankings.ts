@@ -1,3 +1,5 @@
+import { shiftDate } from '../../../../src/domain/dates/localDate';
+import { formatShortDate } from '../../../../src/domain/format/formatDate';
 import { computeAverage, computeDifference, rankReadings } from '../compute/statistics';
 import { isComplete, listReadings } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
@@ -7,8 +9,14 @@ import { isSingleDay, type Period, THIS_WEEK } from '../period';
 import type { Direction } from '../vocabulary/cues';
 import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
-import { formatPeriod, formatReadingDays } from './formatPeriods';
-import { formatAmount, formatKeyValue, formatValue, getSizeAdjective } from './formatValues';
+import { formatPeriod, formatReadingDays, getDayNoun } from './formatPeriods';
+import {
+  formatAmount,
+  formatCount,
+  formatKeyValue,
+  formatValue,
+  getSizeAdjective,
+} from './formatValues';
 import { describeExclusions, describePeriod, formatReadingList } from './sentences';
 
 const RANK_PREFIXES = ['', 'second ', 'third '];
@@ -33,7 +41,9 @@ function describeExtreme(query: MetricQuery, direction: Direction): string {
   const value =
     formatKeyValue(week, metric, reading.value) +
     (reading.status === 'unfinishedDay' ? ' so far' : '');
-  return `Your ${subject} ${formatPeriod(week, metric, period)} was ${value}, **${formatReadingDays(week, metric, readings)}**.`;
+  const date =
+    readings.length === 1 ? ` (${formatShortDate(shiftDate(week.today, -reading.offset))})` : '';
+  return `Your ${subject} ${formatPeriod(week, metric, period)} was ${value}, **${formatReadingDays(week, metric, readings)}**${date}.`;
 }
 
 /** Answers "Was Monday my best day?" and "What was my highest stress on Monday?" */
@@ -99,7 +109,7 @@ function describeList({ question, week, metric, period }: MetricQuery): string[]
   const omitted =
     readings.length < allReadings.length ? allReadings.filter(reading => !isComplete(reading)) : [];
   return [
-    `Your ${METRICS[metric].name} ${formatPeriod(week, metric, period)}${order}:`,
+    `Your ${METRICS[metric].name} ${formatPeriod(week, metric, period)}, from ${formatCount(readings.length, getDayNoun(metric))}${order}:`,
     formatReadingList(week, metric, readings),
     describeExclusions(week, metric, period, omitted),
   ];

@@ -3,7 +3,8 @@ import { isComplete, listReadings, type Reading, type Week } from '../compute/we
 import { getDirectionSign, METRICS } from '../metrics';
 import type { Question } from '../parse/parseMessage';
 import { isWholeWeek } from '../period';
-import { type Answer, joinSentences } from './answer';
+import type { Direction } from '../vocabulary/cues';
+import { type Answer, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { formatReadingDays, getDayNoun } from './formatPeriods';
 import { formatAmount, formatValue } from './formatValues';
@@ -12,12 +13,19 @@ import { describeExclusions, describePeriod, describeWeeklyChange } from './sent
 /** Halves whose means differ by less than this fraction count as steady. */
 const STEADY_FRACTION = 0.03;
 
-function describeDirection({ metric }: MetricQuery, earlier: number, later: number): string {
-  if (Math.abs(later - earlier) <= STEADY_FRACTION * earlier) {
-    return '**held steady**';
-  }
-  const isImproving = (later - earlier) * getDirectionSign(metric, 'better') > 0;
-  return `**trended ${later > earlier ? 'up' : 'down'}**${isImproving ? ', which is the good direction' : ''}`;
+function describeDirection(
+  { question, metric }: MetricQuery,
+  earlier: number,
+  later: number,
+): string {
+  const isSteady = Math.abs(later - earlier) <= STEADY_FRACTION * earlier;
+  const isMoving = (direction: Direction) =>
+    !isSteady && (later - earlier) * getDirectionSign(metric, direction) > 0;
+  const movement = isSteady ? 'held steady' : `trended ${isMoving('higher') ? 'up' : 'down'}`;
+  return joinSentences(
+    question.comparative && formatVerdict(question, isMoving(question.comparative)),
+    `Your ${METRICS[metric].name} has **${movement}**${isMoving('better') ? ', which is the good direction' : ''}.`,
+  );
 }
 
 function describeEndpoints({ week, metric }: MetricQuery, first: Reading, last: Reading): string {
@@ -48,7 +56,7 @@ function describeTrend(query: MetricQuery): string[] | undefined {
   const weeklyChange = isWholeWeek(period) ? describeWeeklyChange(week, metric) : '';
   return [
     joinSentences(
-      `Your ${METRICS[metric].name} has ${describeDirection(query, earlier, later)}.`,
+      describeDirection(query, earlier, later),
       halfCount > 1 &&
         `It averaged ${formatValue(week, metric, earlier)} over the first ${halfCount} ${getDayNoun(metric)}s and ${formatValue(week, metric, later)} over the last ${halfCount}.`,
     ),

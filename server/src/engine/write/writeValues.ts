@@ -32,6 +32,15 @@ function describeAllDayStress({ week, metric, period }: MetricQuery): string {
     : `Across all readings, not just the morning’s, your average stress was ${formatValue(week, metric, average)}.`;
 }
 
+/** "How did I sleep yesterday?" can mean the night that ended then or the one that began then. */
+function describeLastNight({ question, week, metric, period }: MetricQuery): string {
+  const isYesterday =
+    question.text.includes('yesterday') && period.offsets[0] === 1 && !period.isNight;
+  return isYesterday && METRICS[metric].kind === 'sleep'
+    ? (describePeriod(week, metric, TODAY) ?? '')
+    : '';
+}
+
 function describeAverage(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const headline = describePeriod(week, metric, period);
@@ -39,7 +48,10 @@ function describeAverage(query: MetricQuery): string[] | undefined {
     return undefined;
   }
   if (isSingleDay(period)) {
-    return [headline, hasCue(question, 'average') ? describeAllDayStress(query) : ''];
+    return [
+      headline,
+      hasCue(question, 'average') ? describeAllDayStress(query) : describeLastNight(query),
+    ];
   }
   return [
     joinSentences(headline, isWholeWeek(period) && describeWeeklyChange(week, metric)),

@@ -1,0 +1,32 @@
+import type { Rewrite } from './rewrites';
+
+/** Removes the wording around a question that does not change its answer. */
+export const COURTESY_REWRITES: Rewrite[] = [
+  [/^(?:hi|hello|hey|yo|good (?:morning|afternoon|evening))(?: there| coach)*\b/g, ''],
+  [
+    /\b(?:based on|according to|looking at|going by|judging by|given|from) (?:all )?(?:my|the) (?:health )?(?:data|numbers|stats|metrics|watch|app|results)\b/g,
+    '',
+  ],
+  [
+    /\bsorry(?: to (?:bother you|ask))?\b|\b(?:to )?be honest\b|\bjust (?:curious|wondering|checking)\b|\bout of (?:interest|curiosity)\b|\bby the way\b/g,
+    '',
+  ],
+  [
+    /\b(?:many )?thank(?:s| you)(?: so much| very much| a lot| in advance)?(?: coach| for (?:that|(?:your|the) \w+))?\b|\b(?:i )?appreciate it\b/g,
+    '',
+  ],
+  [
+    /\bif (?:you can|possible|you dont mind)\b|\bkeep it (?:short|simple|brief)\b|\bin (?:simple terms|plain english)\b/g,
+    '',
+  ],
+  [
+    /\b(?:lol|haha|bro|dude|mate|buddy|tbh|btw|omg|ugh|idk|tho|damn|fucking|freaking(?! out)|the (?:hell|heck|fuck))\b/g,
+    '',
+  ],
+  [/\b(?:tell me|let me know|show|check|do you know) (?:if|whether)\b/g, 'is'],
+  [
+    /\b(?:tell me|let me know|remind me|do you know)(?: ,)? (?=what|how|why|which|when|(?:is|was|did|do|does|am|are|have|has|were)\b)/g,
+    '',
+  ],
+  [/ {2,}/g, ' '],
+];
