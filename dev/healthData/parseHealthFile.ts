@@ -53,9 +53,11 @@ const timeSchema = z
 
 const typeSchema = z.object({ type: z.string() });
 
-const sampleSchema = z
-  .object({ start: timeSchema, end: timeSchema, source: z.string().trim().toLowerCase().min(1) })
-  .transform(({ start, end, source }) => ({ startMs: start, endMs: end, sourceId: source }));
+const sampleSchema = z.object({
+  start: timeSchema,
+  end: timeSchema,
+  source: z.string().trim().toLowerCase().min(1),
+});
 
 const quantitySchema = z.object({ value: z.number(), unit: z.string() });
 
@@ -83,34 +85,31 @@ function parseQuantityValue(record: unknown, expectedUnit: string): number {
 }
 
 /** Returns null for a type that the app does not read. */
-function parseRecord(record: unknown): FakeSample | null {
+function parseTypeAndValue(record: unknown) {
   const { type } = typeSchema.parse(record);
   const quantityType = QUANTITY_TYPES[type];
   if (quantityType) {
-    return {
-      ...sampleSchema.parse(record),
-      type: quantityType.type,
-      value: parseQuantityValue(record, quantityType.unit),
-    };
+    return { type: quantityType.type, value: parseQuantityValue(record, quantityType.unit) };
   }
   switch (type) {
     case 'HKCategoryTypeIdentifierSleepAnalysis':
-      return {
-        ...sampleSchema.parse(record),
-        type: 'sleep',
-        value: parseCategoryValue(record, SLEEP_VALUES),
-      };
+      return { type: 'sleep', value: parseCategoryValue(record, SLEEP_VALUES) } as const;
     case 'HKCategoryTypeIdentifierAppleStandHour':
-      return {
-        ...sampleSchema.parse(record),
-        type: 'standHour',
-        value: parseCategoryValue(record, STAND_HOUR_VALUES),
-      };
+      return { type: 'standHour', value: parseCategoryValue(record, STAND_HOUR_VALUES) } as const;
     case 'HKCategoryTypeIdentifierMindfulSession':
-      return { ...sampleSchema.parse(record), type: 'mindfulSession', value: null };
+      return { type: 'mindfulSession', value: null } as const;
     default:
       return null;
   }
+}
+
+function parseRecord(record: unknown): FakeSample | null {
+  const typeAndValue = parseTypeAndValue(record);
+  if (!typeAndValue) {
+    return null;
+  }
+  const { start, end, source } = sampleSchema.parse(record);
+  return { startMs: start, endMs: end, sourceId: source, ...typeAndValue };
 }
 
 function describeError(error: unknown): string {
