@@ -20,7 +20,7 @@ describe('computeMedianBedtime', () => {
     expect(computeMedianBedtime([-90, -30, 10, 120])).toBe(-10);
   });
 
-  it('returns 16:15 for bedtimes of 16:00 and 16:30 that count from different dates', () => {
-    expect(computeMedianBedtime([960, -450, 960, -450])).toBe(975);
+  it('returns 16:15 for 15:00, 16:00, 16:30 and 16:40, which count from different dates', () => {
+    expect(computeMedianBedtime([900, 960, -450, -440])).toBe(975);
   });
 });
