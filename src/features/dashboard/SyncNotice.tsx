@@ -26,7 +26,7 @@ export function SyncNotice({
         icon={CloudOff}
         tone="Fair"
         title="Couldn’t refresh"
-        message="Apple Health didn’t respond, so this may be out of date."
+        message="Apple Health didn’t respond, so new data is missing."
       >
         <Button variant="secondary" label="Try again" isBusy={isRetrying} onPress={onRetry} />
       </Notice>

@@ -2,6 +2,7 @@ import { formatDateRange, formatLongDate } from '../../domain/format/formatDate'
 import { getRangePosition } from '../../domain/math/numbers';
 import { formatMetric, getMetricQuantities } from '../../domain/metrics/formatMetric';
 import type { MetricPoint, MetricTrend } from '../../domain/trends/metricTrend';
+import { formatPeriod } from '../../domain/trends/periods';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { useSettings } from '../../hooks/useSettings';
 import { ChartHeadline } from '../../ui/charts/ChartHeadline';
@@ -52,7 +53,7 @@ function getRemark(
 }
 
 export function MetricChart({ trend }: { trend: MetricTrend }) {
-  const { metric, range, points, usualRange } = trend;
+  const { metric, period, range, today, points, usualRange } = trend;
   const { name, tone } = METRIC_STYLES[metric];
   const { units } = useSettings();
   const selection = useChartSelection(`${range.firstDate}/${range.lastDate}`);
@@ -72,7 +73,7 @@ export function MetricChart({ trend }: { trend: MetricTrend }) {
         {...createChartLayout(trend, units)}
         tone={tone}
         height={200}
-        label={`${name} chart, ${formatDateRange(range)}`}
+        label={`${name} chart, ${formatPeriod(period, range, today)}`}
         selection={selection}
         selectionText={`${headline.title}, ${formatMetric(metric, headline.value, units)}`}
         points={points.map(({ value, isComplete }, x) => ({ x, value, isIncomplete: !isComplete }))}

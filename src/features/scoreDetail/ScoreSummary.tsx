@@ -19,7 +19,7 @@ function describeRank({ higherScoreCount, scoreCount }: ScoreRank): string {
     return 'Too few earlier days to compare';
   }
   return higherScoreCount === 0
-    ? `The highest in ${scoreCount + 1} days`
+    ? `None of ${scoreCount} recent days was higher`
     : `Calmer than ${higherScoreCount} of ${scoreCount} recent days`;
 }
 

@@ -3,6 +3,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 
+import { useHasSyncFailed } from '../../../hooks/useHasSyncFailed';
 import { Column } from '../../../ui/layout/Column';
 import { HealthAccessSteps } from '../../../ui/layout/HealthAccessSteps';
 import { ListCard } from '../../../ui/layout/ListCard';
@@ -43,6 +44,15 @@ export function NoScoreHero({
 }: {
   dashboard: Dashboard;
 }) {
+  const hasSyncFailed = useHasSyncFailed();
+  if (!isHealthReadable && hasSyncFailed) {
+    return (
+      <SleepingScene
+        title="No score yet"
+        message="It appears as soon as I can read Apple Health."
+      />
+    );
+  }
   if (!isHealthReadable && importProgress !== null) {
     return (
       <SleepingScene
