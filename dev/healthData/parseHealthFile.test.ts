@@ -32,6 +32,7 @@ describe('parseHealthFile', () => {
     '2027-01-08T12:12:00.000Z',
     '2027-01-08T17:42:00+0530',
     '2027-01-08T06:12:00',
+    '2027-01-08 06:12:00-06:00',
   ])('parses the time %s', start => {
     expect(parseHealthFile(createLine({ start }))[0].startMs).toBe(
       Date.parse('2027-01-08T12:12:00Z'),

@@ -47,7 +47,8 @@ const TIME_ERROR_MESSAGE = 'Expected an ISO 8601 time such as 2027-01-08T06:12:0
 
 const timeSchema = z
   .string()
-  .datetime({ offset: true, local: true, message: TIME_ERROR_MESSAGE })
+  .transform(text => text.replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true, local: true, message: TIME_ERROR_MESSAGE }))
   .transform(Date.parse)
   .refine(Number.isFinite, TIME_ERROR_MESSAGE);
 
