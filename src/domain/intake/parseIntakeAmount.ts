@@ -29,7 +29,7 @@ function convertToAscii(text: string): string {
     .replace(ARABIC_SEPARATOR_PATTERN, '.');
 }
 
-function parseLocalizedNumber(text: string): number | null {
+export function parseLocalizedNumber(text: string): number | null {
   const match = AMOUNT_PATTERN.exec(convertToAscii(text).replace(/[\s'’]/g, ''));
   const [, integerPart = '', fractionPart = ''] = match ?? [];
   if (integerPart === '' && fractionPart === '') {

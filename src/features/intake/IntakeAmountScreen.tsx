@@ -2,25 +2,21 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { getStartOfDate } from '../../domain/dates/localDate';
-import { MS_PER_MINUTE } from '../../domain/dates/time';
-import { formatTime } from '../../domain/format/formatDate';
 import { INTAKE_METRICS } from '../../domain/intake/intakeLog';
 import {
+  convertToStoredAmount,
   formatIntakeAmount,
   getIntakeQuantity,
   getIntakeUnit,
   stepIntakeAmount,
 } from '../../domain/intake/intakeUnits';
-import { parseIntakeAmount } from '../../domain/intake/parseIntakeAmount';
+import { parseIntakeAmount, parseLocalizedNumber } from '../../domain/intake/parseIntakeAmount';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useCurrentMinute, useToday } from '../../hooks/useClock';
 import { useIntakeLogging } from '../../hooks/useIntakeLogging';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../../ui/controls/Button';
 import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
-import { Stepper } from '../../ui/controls/Stepper';
 import { IconBadge } from '../../ui/layout/IconBadge';
 import { Row } from '../../ui/layout/Row';
 import { Separator } from '../../ui/layout/Separator';
@@ -29,30 +25,7 @@ import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 import { SCREEN_MARGIN } from '../../ui/theme/tokens';
 import { AmountField } from './AmountField';
 import { AMOUNT_OPTIONS } from './amountOptions';
-
-const TIME_STEP_MS = 30 * MS_PER_MINUTE;
-
-/** Steps from "Now" back through today's half hours. `atMs` is undefined for now. */
-function TimeStepper({
-  atMs,
-  onChange,
-}: {
-  atMs: number | undefined;
-  onChange: (atMs: number | undefined) => void;
-}) {
-  const startMs = getStartOfDate(useToday());
-  const nowIndex = Math.ceil((useCurrentMinute() - startMs) / TIME_STEP_MS);
-  const getTime = (index: number) => startMs + index * TIME_STEP_MS;
-  return (
-    <Stepper
-      label="Time"
-      value={atMs === undefined ? nowIndex : (atMs - startMs) / TIME_STEP_MS}
-      range={{ min: 0, max: nowIndex }}
-      formatValue={index => (index === nowIndex ? 'Now' : formatTime(getTime(index)))}
-      onChange={index => onChange(index === nowIndex ? undefined : getTime(index))}
-    />
-  );
-}
+import { TimeStepper } from './TimeStepper';
 
 export function IntakeAmountScreen({ navigation, route }: ScreenProps<'IntakeAmount'>) {
   const { kind } = route.params;
@@ -65,9 +38,9 @@ export function IntakeAmountScreen({ navigation, route }: ScreenProps<'IntakeAmo
   const { amount, errorMessage } = parseIntakeAmount(text, kind, unit);
 
   function handleStep(direction: 1 | -1) {
-    setText(
-      getIntakeQuantity(stepIntakeAmount(amount ?? 0, direction * step, kind, unit), unit).value,
-    );
+    const typedAmount = amount ?? convertToStoredAmount(parseLocalizedNumber(text) ?? 0, unit);
+    const steppedAmount = stepIntakeAmount(typedAmount, direction * step, kind, unit);
+    setText(getIntakeQuantity(steppedAmount, unit).value);
   }
 
   function handleAdd() {

@@ -103,7 +103,7 @@ export const LIGHT_THEME = createTheme({
   card: '#FFFFFF',
   control: '#F3F1EB',
   text: '#1B1F2A',
-  secondaryText: '#5C6372',
+  secondaryText: '#585F6E',
   separator: '#ECE9E2',
   accent: '#4B50D9',
   onAccent: '#FFFFFF',
