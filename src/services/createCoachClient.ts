@@ -10,6 +10,10 @@ function getFailure(error: unknown): CoachResult {
   if (error instanceof TimeoutError) {
     return { status: 'timeout' };
   }
+  // The body is not JSON.
+  if (error instanceof SyntaxError) {
+    return { status: 'server' };
+  }
   if (!(error instanceof HTTPError)) {
     return { status: 'network' };
   }

@@ -1,4 +1,9 @@
-import { type CoachDay, type CoachSummary, MAX_SUMMARY_DAYS } from '../../../contracts/coach';
+import {
+  type CoachDay,
+  coachRequestSchema,
+  type CoachSummary,
+  MAX_SUMMARY_DAYS,
+} from '../../../contracts/coach';
 import type { AppDatabase } from '../../database/AppDatabase';
 import { getDailyMetrics } from '../../database/metricQueries';
 import { getSettings } from '../../database/settingsQueries';
@@ -34,13 +39,23 @@ const SHARED_METRICS = [
 
 const STAGE_FIELDS = ['deepMin', 'remMin', 'coreMin', 'awakeMin'] as const;
 
+const dayFieldsSchema = coachRequestSchema.shape.summary.shape.days.innerType().element.partial();
+
+/** One value outside the contract's range, such as another app's typo, would fail every request. */
+function clearInvalidValues<Values extends object>(values: Values): Values {
+  const clearedEntries = Object.entries(values)
+    .filter(entry => !dayFieldsSchema.safeParse(Object.fromEntries([entry])).success)
+    .map(([field]) => [field, null] as const);
+  return { ...values, ...Object.fromEntries(clearedEntries) };
+}
+
 /** Lists each field, so that nothing added to DailyMetrics leaves the phone by accident. */
 function createCoachDay(
   day: DailyMetrics,
   score: DailyScore | undefined,
   sleepQuality: number | null,
 ): CoachDay {
-  return {
+  return clearInvalidValues({
     date: day.date,
     stress: score?.stress ?? null,
     hrvMs: score?.hrvMs ?? null,
@@ -63,7 +78,7 @@ function createCoachDay(
     noiseDurationMin: day.noiseDurationMin,
     waterMl: day.waterMl,
     caffeineMg: day.caffeineMg,
-  };
+  });
 }
 
 function computeWeekAverages(
@@ -72,7 +87,7 @@ function computeWeekAverages(
   today: LocalDate,
 ): CoachSummary['previousWeek'] {
   const completeNights = days.filter(day => !isPartialSleep(day));
-  return {
+  return clearInvalidValues({
     stress: computeMean(scores.map(score => score.stress)),
     hrvMs: computeMean(scores.map(score => score.hrvMs)),
     restingHr: computeMean(scores.map(score => score.restingHr)),
@@ -83,7 +98,7 @@ function computeWeekAverages(
     ...Object.fromEntries(
       SHARED_METRICS.map(metric => [metric, computeMetricAverage(days, metric, today)]),
     ),
-  };
+  });
 }
 
 /** Returns the aggregated numbers that accompany a question. */

@@ -10,6 +10,8 @@ import type { CoachResult } from '../../services/CoachClient';
 import type { AppServices } from '../AppServices';
 import { getCoachSummary } from './getCoachSummary';
 
+type QuestionResult = CoachResult | { status: 'interrupted' };
+
 type MessageContent = Pick<
   CoachMessage,
   'role' | 'text' | 'sequenceNumber' | 'state' | 'suggestions'
@@ -27,7 +29,7 @@ function prepareFailure(question: CoachMessage, failure: CoachFailure): RowChang
 function prepareResult(
   services: AppServices,
   question: CoachMessage,
-  result: CoachResult,
+  result: QuestionResult,
 ): RowChange[] {
   if (result.status === 'dailyLimit') {
     const { retryAfterSec } = result;
@@ -76,36 +78,60 @@ export async function saveCoachQuestion(services: AppServices, text: string): Pr
   return question.id;
 }
 
-/** Sends a stored question with the last 7 days, and stores the reply or the failure. */
-export async function sendCoachQuestion(services: AppServices, questionId: string): Promise<void> {
+function saveResult(
+  services: AppServices,
+  questionId: string,
+  result: QuestionResult,
+): Promise<void> {
+  const { database } = services;
+  return database.writeChanges(async () => {
+    // The history can be cleared during the request.
+    const question = await database.getRow(coachMessagesTable, questionId);
+    return question?.state === 'sending' ? prepareResult(services, question, result) : [];
+  });
+}
+
+async function requestReply(services: AppServices, questionId: string): Promise<void> {
   const { clock, coachClient, database } = services;
   const [question, { installId }, summary] = await Promise.all([
     database.getRow(coachMessagesTable, questionId),
     getSettings(database),
     getCoachSummary(database, getLocalDate(clock.getNowMs())),
   ]);
-  if (question === null || installId === null) {
-    return;
+  if (question !== null && installId !== null) {
+    const result = await coachClient.sendQuestion({ installId, question: question.text, summary });
+    await saveResult(services, questionId, result);
   }
-  const result = await coachClient.sendQuestion({ installId, question: question.text, summary });
-  await database.writeChanges(async () => {
-    // The history can be cleared, or a second tap on Retry can finish, during the request.
-    const storedQuestion = await database.getRow(coachMessagesTable, questionId);
-    return storedQuestion?.state === 'sending'
-      ? prepareResult(services, storedQuestion, result)
-      : [];
-  });
 }
 
+/**
+ * Sends a stored question with the last 7 days, and stores the reply or the failure. Rejects only
+ * if the failure cannot be stored either.
+ */
+export async function sendCoachQuestion(services: AppServices, questionId: string): Promise<void> {
+  try {
+    await requestReply(services, questionId);
+  } catch {
+    await saveResult(services, questionId, { status: 'interrupted' });
+  }
+}
+
+/** Does nothing unless the question has failed, so a second tap on Retry sends no request. */
 export async function retryCoachQuestion(services: AppServices, questionId: string): Promise<void> {
   const { database } = services;
+  const changes: RowChange[] = [];
   await database.writeChanges(async () => {
     const question = await database.getRow(coachMessagesTable, questionId);
-    return question?.state === 'error'
-      ? [prepareSave(coachMessagesTable, { ...question, state: 'sending', failure: null })]
-      : [];
+    if (question?.state === 'error') {
+      changes.push(
+        prepareSave(coachMessagesTable, { ...question, state: 'sending', failure: null }),
+      );
+    }
+    return changes;
   });
-  await sendCoachQuestion(services, questionId);
+  if (changes.length > 0) {
+    await sendCoachQuestion(services, questionId);
+  }
 }
 
 /** Offers Retry for the questions whose request ended with the previous process. */
