@@ -23,7 +23,7 @@ export class FakeHealthStore implements HealthStore {
   isLocked = false;
   /** Makes reads of these types return only the app's own samples. */
   deniedReadTypes: 'all' | FakeSampleType[] = [];
-  /** Makes saving and deleting reject. */
+  /** Makes saving and deleting reject. A denied read then omits the app's own samples too. */
   isWriteDenied = false;
   accessRequestCount = 0;
   queryCount = 0;
@@ -89,6 +89,7 @@ export class FakeHealthStore implements HealthStore {
       isIntake
         ? samples.map(({ startMs, value }) => ({ atMs: startMs, value }))
         : mergeHourlyTotals(samples),
+      range.startMs,
     );
   }
 
@@ -158,7 +159,11 @@ export class FakeHealthStore implements HealthStore {
     const nowMs = this.clock.getNowMs();
     const samples = this.index
       .findSamples(type, range)
-      .filter(sample => sample.sourceId === APP_SOURCE_ID || (!isDenied && sample.endMs <= nowMs));
+      .filter(sample =>
+        sample.sourceId === APP_SOURCE_ID
+          ? !(isDenied && this.isWriteDenied)
+          : !isDenied && sample.endMs <= nowMs,
+      );
     // HealthKit's default order is descending.
     return Promise.resolve(samples.reverse());
   }

@@ -1,5 +1,6 @@
 import { flatGroup, max, rollups, sum } from 'd3-array';
-import { startOfDay } from 'date-fns/startOfDay';
+import { addDays } from 'date-fns/addDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { startOfHour } from 'date-fns/startOfHour';
 
 import { MS_PER_MINUTE, type TimedValue } from '../../src/domain/dates/time';
@@ -22,12 +23,13 @@ export function mergeHourlyTotals(samples: readonly NumericSample[]): TimedValue
   }));
 }
 
-export function sumByDay(values: readonly TimedValue[]): TimedValue[] {
+/** Each day starts at the local time of `anchorMs`. */
+export function sumByDay(values: readonly TimedValue[], anchorMs: number): TimedValue[] {
   return rollups(
     values,
     dayValues => sum(dayValues, ({ value }) => value),
-    ({ atMs }) => startOfDay(atMs).getTime(),
-  ).map(([atMs, value]) => ({ atMs, value }));
+    ({ atMs }) => differenceInDays(atMs, anchorMs),
+  ).map(([dayIndex, value]) => ({ atMs: addDays(anchorMs, dayIndex).getTime(), value }));
 }
 
 export function computeHeartRateStatistics(

@@ -9,6 +9,7 @@ import { SINGLE_ROW_ID, type Table, type TableLayout } from './table';
 import {
   ALL_TABLES,
   dailyScoresTable,
+  dateStartsTable,
   healthDaysTable,
   HISTORY_TABLES,
   intakeLogsTable,
@@ -25,6 +26,7 @@ export async function getSyncState(database: AppDatabase): Promise<SyncState> {
 
 export async function getHistory(database: AppDatabase, range: DateRange): Promise<History> {
   return {
+    dateStarts: await database.getRows(dateStartsTable, range),
     stressSamples: await database.getRows(stressSamplesTable, range),
     scoreWindows: await database.getRows(scoreWindowsTable, range),
     dailyScores: await database.getRows(dailyScoresTable, range),
@@ -56,6 +58,7 @@ export function prepareHistoryChanges(
     return prepareReplace(table, filterByDateRange(selectRows(stored), range), selectRows(next));
   }
   return [
+    ...prepareTable(dateStartsTable, history => history.dateStarts),
     ...prepareTable(stressSamplesTable, history => history.stressSamples),
     ...prepareTable(scoreWindowsTable, history => history.scoreWindows),
     ...prepareTable(dailyScoresTable, history => history.dailyScores),

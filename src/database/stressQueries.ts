@@ -15,9 +15,7 @@ export async function getStressSamples(
 }
 
 export async function getLatestStressSample(database: AppDatabase): Promise<StressSample | null> {
-  // Sorting by the indexed date first keeps SQLite from scanning the table.
   const [sample] = await database.queryRows(stressSamplesTable, [
-    Q.sortBy('date', Q.desc),
     Q.sortBy('atMs', Q.desc),
     Q.take(1),
   ]);

@@ -32,7 +32,7 @@ export function createTableSchema({ name, columns }: TableLayout): TableSchema {
       type: type === 'json' ? 'string' : type,
       // WatermelonDB stores null as 0 or '' in a column that is not optional.
       isOptional: true,
-      isIndexed: columnName === 'date',
+      isIndexed: columnName === 'date' || columnName === 'atMs',
     })),
   });
 }

@@ -8,6 +8,8 @@ import type { Settings } from '../domain/settings/settings';
 import type { SleepNight } from '../domain/sleep/sleepNight';
 import type { DailyScore, ScoreWindow } from '../domain/stress/dailyScore';
 import type { StressSample } from '../domain/stress/stressSample';
+import type { DateStart } from '../domain/sync/dateStarts';
+import type { RetentionState } from '../domain/sync/retention';
 import type { SyncState } from '../domain/sync/syncPlan';
 import type { OvernightVitals } from '../domain/vitals/overnightVitals';
 import type { Table } from './table';
@@ -40,7 +42,20 @@ export const syncStateTable: Table<SyncState> = {
     oldestImportedDate: 'string',
     recentTypes: 'json',
     isHealthReadable: 'boolean',
+    newestImportedHrvAtMs: 'number',
   },
+};
+
+export const retentionStateTable: Table<RetentionState> = {
+  name: 'retention_state',
+  primaryKey: null,
+  columns: { lastRunDate: 'string', trustedDate: 'string' },
+};
+
+export const dateStartsTable: Table<DateStart> = {
+  name: 'date_starts',
+  primaryKey: 'date',
+  columns: { date: 'string', startMs: 'number' },
 };
 
 export const stressSamplesTable: Table<StressSample> = {
@@ -184,6 +199,7 @@ export const taggedDaysTable: Table<TaggedDay> = {
 
 /** The tables to which the retention period applies. */
 export const HISTORY_TABLES = [
+  dateStartsTable,
   stressSamplesTable,
   scoreWindowsTable,
   dailyScoresTable,
@@ -197,4 +213,4 @@ export const HISTORY_TABLES = [
   taggedDaysTable,
 ];
 
-export const ALL_TABLES = [settingsTable, syncStateTable, ...HISTORY_TABLES];
+export const ALL_TABLES = [settingsTable, syncStateTable, retentionStateTable, ...HISTORY_TABLES];

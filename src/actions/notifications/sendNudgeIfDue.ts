@@ -1,8 +1,10 @@
 import { prepareSave } from '../../database/changes';
+import { getSyncState } from '../../database/historyQueries';
 import { getSettings } from '../../database/settingsQueries';
 import { getLatestStressSample } from '../../database/stressQueries';
 import { nudgeLogsTable, settingsTable, sleepNightsTable } from '../../database/tables';
 import { getLocalDate, getRangeEndingOn } from '../../domain/dates/localDate';
+import { MS_PER_MINUTE } from '../../domain/dates/time';
 import {
   getExplanationRange,
   getNudgeContext,
@@ -39,15 +41,18 @@ export function sendNudgeIfDue(services: AppServices): Promise<void> {
   return dataMutex.runExclusive(async () => {
     const nowMs = clock.getNowMs();
     const context = getNudgeContext(nowMs);
-    const [settings, sample] = await Promise.all([
+    const [settings, sample, { newestImportedHrvAtMs }] = await Promise.all([
       getSettings(database),
       getLatestStressSample(database),
+      getSyncState(database),
     ]);
     if (!context || !sample || !shouldSendNudge(sample, settings, nowMs)) {
       return;
     }
+    const isImported = newestImportedHrvAtMs !== null && sample.atMs <= newestImportedHrvAtMs;
     const nudgeLogs = await database.getRows(nudgeLogsTable);
     if (
+      isImported ||
       nudgeLogs.some(log => log.id === sample.id) ||
       (await isExplainedBySleepOrExercise(services, sample))
     ) {
@@ -64,6 +69,10 @@ export function sendNudgeIfDue(services: AppServices): Promise<void> {
         stress: sample.stress,
       }),
     ]);
+    // iOS can suspend the app at any await above, and the checks are obsolete when it resumes.
+    if (Math.abs(clock.getNowMs() - nowMs) > MS_PER_MINUTE) {
+      return;
+    }
     const sentCount = nudgeLogs.filter(log => log.context === context).length;
     notifier.postNotification({ kind: 'nudge', ...getNudgeText(context, sentCount) });
   });

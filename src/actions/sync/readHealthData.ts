@@ -1,5 +1,6 @@
 import { type DateRange, extendDateRange, getTimeRange } from '../../domain/dates/localDate';
 import { getBounds, type TimeRange } from '../../domain/dates/time';
+import type { TotalType } from '../../domain/health/samples';
 import type { IntakeKind } from '../../domain/intake/intakeLog';
 import { getHeartRateRange, HEART_RATE_INTERVAL_MIN } from '../../domain/sleep/overnightHeartRate';
 import {
@@ -38,13 +39,19 @@ async function readNights(healthStore: HealthStore, range: TimeRange) {
   return { sleep, heartRate, respiratoryRate, wristTemperature, oxygenSaturation };
 }
 
-async function readActivity(healthStore: HealthStore, range: TimeRange) {
+async function readDailyTotals(healthStore: HealthStore, type: TotalType, periods: TimeRange[]) {
+  const totalsByPeriod = periods.map(period => healthStore.getDailyTotals(type, period));
+  return (await Promise.all(totalsByPeriod)).flat();
+}
+
+async function readActivity(healthStore: HealthStore, periods: TimeRange[]) {
+  const range = getBounds(periods);
   const [steps, activeEnergy, exercise, daylight, standHours, mindfulSessions, noise] =
     await Promise.all([
-      healthStore.getDailyTotals('steps', range),
-      healthStore.getDailyTotals('activeEnergy', range),
-      healthStore.getDailyTotals('exercise', range),
-      healthStore.getDailyTotals('daylight', range),
+      readDailyTotals(healthStore, 'steps', periods),
+      readDailyTotals(healthStore, 'activeEnergy', periods),
+      readDailyTotals(healthStore, 'exercise', periods),
+      readDailyTotals(healthStore, 'daylight', periods),
       healthStore.getStandHourSamples(range),
       healthStore.getMindfulSessions(range),
       healthStore.getQuantitySamples('noise', range),
@@ -55,30 +62,33 @@ async function readActivity(healthStore: HealthStore, range: TimeRange) {
 async function readIntake(
   healthStore: HealthStore,
   kind: IntakeKind,
-  totalRange: TimeRange,
+  periods: TimeRange[],
   sampleRange: TimeRange,
 ): Promise<IntakeReadings> {
   const [dailyTotals, samples] = await Promise.all([
-    healthStore.getDailyTotals(kind, totalRange),
+    readDailyTotals(healthStore, kind, periods),
     healthStore.getIntakeSamples(kind, sampleRange),
   ]);
   return { dailyTotals, samples };
 }
 
-/** Reads everything that determines the dates of `range`. Rejects if any read fails. */
+/**
+ * Reads everything that determines the dates of `range`. `periods` is the time that those dates
+ * cover, split at time zone changes. Rejects if any read fails.
+ */
 export async function readHealthData(
   healthStore: HealthStore,
   range: DateRange,
+  periods = [getTimeRange(range)],
 ): Promise<HealthReadings> {
-  const exactRange = getTimeRange(range);
   // A night starts on an earlier date, and a time zone change moves an instant by up to 2 dates.
   const paddedRange = getTimeRange(extendDateRange(range, 2, 2));
   const [heartSamples, nights, activity, water, caffeine] = await Promise.all([
     readHeartSamples(healthStore, getTimeRange(getContextRange(range))),
     readNights(healthStore, paddedRange),
-    readActivity(healthStore, exactRange),
-    readIntake(healthStore, 'water', exactRange, paddedRange),
-    readIntake(healthStore, 'caffeine', exactRange, paddedRange),
+    readActivity(healthStore, periods),
+    readIntake(healthStore, 'water', periods, paddedRange),
+    readIntake(healthStore, 'caffeine', periods, paddedRange),
   ]);
   return { measurements: { ...heartSamples, ...nights, ...activity }, intake: { water, caffeine } };
 }

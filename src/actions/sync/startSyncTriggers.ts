@@ -18,25 +18,35 @@ function subscribeToRollover({ clock }: AppServices, listener: () => void): void
   });
 }
 
-/** Syncs on each HealthKit delivery, once access has been requested. */
-export async function subscribeToHealthChanges(services: AppServices): Promise<void> {
+/** Syncs on each HealthKit delivery. Resolves false before access is requested, and on failure. */
+export async function subscribeToHealthChanges(services: AppServices): Promise<boolean> {
   try {
-    if ((await getSettings(services.database)).healthAccessRequested) {
+    const { healthAccessRequested } = await getSettings(services.database);
+    if (healthAccessRequested) {
       await services.healthStore.subscribeToChanges(() => syncHealthData(services));
     }
-  } catch (error) {
-    services.syncStatus.setState({ error });
+    return healthAccessRequested;
+  } catch {
+    return false;
   }
 }
 
 /** Syncs now, and on every later trigger for the life of the process. */
 export async function startSyncTriggers(services: AppServices): Promise<void> {
+  let isSubscribed = false;
+
+  async function syncAndSubscribe(): Promise<void> {
+    const sync = syncHealthData(services);
+    isSubscribed ||= await subscribeToHealthChanges(services);
+    await sync;
+  }
+
   services.appLifecycle.registerBackgroundRefresh(() => syncHealthData(services));
   services.appLifecycle.subscribeToForeground(isForeground => {
     if (isForeground) {
-      void syncHealthData(services);
+      void syncAndSubscribe();
     }
   });
   subscribeToRollover(services, () => void syncHealthData(services));
-  await Promise.all([syncHealthData(services), subscribeToHealthChanges(services)]);
+  await syncAndSubscribe();
 }

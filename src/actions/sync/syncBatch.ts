@@ -1,7 +1,10 @@
+import { max } from 'd3-array';
+
 import { prepareSave } from '../../database/changes';
 import { getHistory, prepareHistoryChanges } from '../../database/historyQueries';
 import { syncStateTable } from '../../database/tables';
 import { type DateRange, filterByDateRange } from '../../domain/dates/localDate';
+import { resolveDateStarts, splitAtTimeZoneChanges } from '../../domain/sync/dateStarts';
 import { deriveHistory } from '../../domain/sync/deriveHistory';
 import { getContextRange } from '../../domain/sync/history';
 import { type BatchResult, listFoundTypes, type SyncState } from '../../domain/sync/syncPlan';
@@ -11,6 +14,7 @@ import { readHealthData } from './readHealthData';
 interface Batch {
   range: DateRange;
   nowMs: number;
+  lastSyncAtMs: number | null;
   getNextState: (result: BatchResult) => SyncState;
 }
 
@@ -20,16 +24,18 @@ interface Batch {
  */
 export async function syncBatch(
   { database, healthStore }: AppServices,
-  { range, nowMs, getNextState }: Batch,
+  { range, nowMs, lastSyncAtMs, getNextState }: Batch,
 ): Promise<void> {
-  const [readings, stored] = await Promise.all([
-    readHealthData(healthStore, range),
-    getHistory(database, getContextRange(range)),
-  ]);
-  const history = deriveHistory({ ...readings, range, stored, nowMs });
+  const contextRange = getContextRange(range);
+  const stored = await getHistory(database, contextRange);
+  const dateStarts = resolveDateStarts(contextRange, stored.dateStarts, lastSyncAtMs);
+  const periods = splitAtTimeZoneChanges(range, dateStarts);
+  const readings = await readHealthData(healthStore, range, periods);
+  const history = deriveHistory({ ...readings, range, stored, dateStarts, nowMs });
   const nextState = getNextState({
     foundTypes: listFoundTypes(readings),
     hadStoredData: filterByDateRange(stored.healthDays, range).length > 0,
+    newestHrvAtMs: max(readings.measurements.hrv, sample => sample.startMs) ?? null,
   });
   await database.writeChanges(() => [
     ...prepareHistoryChanges(range, stored, history),

@@ -23,15 +23,14 @@ async function prepareIntakeLog(
     : [prepareSave(intakeLogsTable, createPendingIntakeLog({ ...entry, device: 'watch' }))];
 }
 
-function prepareBreathingSession({
-  id,
-  pattern,
-  durationSec,
-  startedAtMs,
-  completed,
-}: WatchBreathingEntry): RowChange[] {
+async function prepareBreathingSession(
+  database: AppDatabase,
+  { id, pattern, durationSec, startedAtMs, completed }: WatchBreathingEntry,
+): Promise<RowChange[]> {
+  if (await database.getRow(breathingSessionsTable, id)) {
+    return [];
+  }
   const date = getLocalDate(startedAtMs);
-  // A repeat has the same ID, so it replaces the row instead of adding one.
   return [
     prepareSave(breathingSessionsTable, {
       id,
@@ -54,7 +53,7 @@ export async function receiveWatchEntry(services: AppServices, entry: WatchEntry
     }
     return entry.type === 'intake'
       ? prepareIntakeLog(database, entry)
-      : prepareBreathingSession(entry);
+      : prepareBreathingSession(database, entry);
   });
   watchSession.acknowledgeEntries([entry.id]);
   await writePendingIntakeLogs(services);

@@ -1,7 +1,7 @@
 import { group, rollup, sum } from 'd3-array';
 import isEqual from 'fast-deep-equal';
 
-import { getLocalDate, listDates, type LocalDate } from '../dates/localDate';
+import { listDates, type LocalDate } from '../dates/localDate';
 import {
   mergeTimeRanges,
   MS_PER_HOUR,
@@ -16,7 +16,8 @@ import { computeMean, roundToTenth } from '../math/numbers';
 import { createEmptyHealthDay, type HealthDay } from '../metrics/dailyMetrics';
 import { computeMeanNoiseDb } from '../metrics/noise';
 import { getSleepTotals, type SleepNight } from '../sleep/sleepNight';
-import { deriveOtherIntake } from './deriveIntake';
+import { type DateStart, findDate } from './dateStarts';
+import { deriveOtherIntake, isAllAccessRevoked } from './deriveIntake';
 import type { StressHistory } from './deriveStress';
 import type { SyncInput } from './history';
 
@@ -25,20 +26,26 @@ type FieldReader = (date: LocalDate) => Partial<HealthDay>;
 
 /** A type without any sample determines no field, so revoked access keeps the stored values. */
 function createSampleReader<Sample extends Pick<TimeRange, 'startMs'>>(
+  dateStarts: readonly DateStart[],
   samples: readonly Sample[],
   getFields: (dateSamples: Sample[]) => Partial<HealthDay>,
 ): FieldReader {
-  const samplesByDate = group(samples, sample => getLocalDate(sample.startMs));
+  const samplesByDate = group(samples, sample => findDate(dateStarts, sample.startMs));
   return date => (samples.length === 0 ? {} : getFields(samplesByDate.get(date) ?? []));
 }
 
 function createTotalReader(
+  dateStarts: readonly DateStart[],
   totals: readonly TimedValue[],
   field: 'steps' | 'activeKcal' | 'exerciseMin' | 'daylightMin',
 ): FieldReader {
+  // A date that a time zone change lengthened has two totals.
   return createSampleReader(
+    dateStarts,
     totals.map(({ atMs, value }) => ({ startMs: atMs, value })),
-    ([total]) => ({ [field]: total ? Math.round(total.value) : null }),
+    dateTotals => ({
+      [field]: dateTotals.length === 0 ? null : Math.round(sum(dateTotals, total => total.value)),
+    }),
   );
 }
 
@@ -64,30 +71,44 @@ function getNoiseFields(samples: readonly QuantitySample[]): Partial<HealthDay> 
       };
 }
 
+/** An empty result clears the totals, because the last drink can be deleted. */
+function createIntakeReader(input: SyncInput): FieldReader {
+  if (isAllAccessRevoked(input)) {
+    return () => ({});
+  }
+  const waterByDate = deriveOtherIntake(input, 'water');
+  const caffeineByDate = deriveOtherIntake(input, 'caffeine');
+  return date => ({
+    otherWaterMl: waterByDate.get(date)?.total ?? null,
+    otherCaffeineMg: caffeineByDate.get(date)?.total ?? null,
+    otherCaffeineDoses: caffeineByDate.get(date)?.doses ?? [],
+  });
+}
+
 /** Returns a row for each date of the range that has at least one value. */
 export function deriveHealthDays(
-  { range, measurements, intake, stored }: SyncInput,
+  input: SyncInput,
   nights: readonly SleepNight[],
   { stressSamples, dailyHeartValues }: StressHistory,
 ): HealthDay[] {
+  const { range, measurements, stored, dateStarts } = input;
   const fieldReaders = [
-    createTotalReader(measurements.steps, 'steps'),
-    createTotalReader(measurements.activeEnergy, 'activeKcal'),
-    createTotalReader(measurements.exercise, 'exerciseMin'),
-    createTotalReader(measurements.daylight, 'daylightMin'),
-    createSampleReader(measurements.standHours, getStandFields),
-    createSampleReader(measurements.noise, getNoiseFields),
-    createSampleReader(measurements.mindfulSessions, sessions => ({
+    createTotalReader(dateStarts, measurements.steps, 'steps'),
+    createTotalReader(dateStarts, measurements.activeEnergy, 'activeKcal'),
+    createTotalReader(dateStarts, measurements.exercise, 'exerciseMin'),
+    createTotalReader(dateStarts, measurements.daylight, 'daylightMin'),
+    createSampleReader(dateStarts, measurements.standHours, getStandFields),
+    createSampleReader(dateStarts, measurements.noise, getNoiseFields),
+    createSampleReader(dateStarts, measurements.mindfulSessions, sessions => ({
       mindfulSessions: mergeTimeRanges(sessions),
     })),
+    createIntakeReader(input),
   ];
   const averageStressByDate = rollup(
     stressSamples,
     samples => computeMean(samples.map(sample => sample.stress)),
     sample => sample.date,
   );
-  const otherWaterByDate = deriveOtherIntake(intake.water, stored.intakeLogs);
-  const otherCaffeineByDate = deriveOtherIntake(intake.caffeine, stored.intakeLogs);
 
   return listDates(range)
     .map(date => {
@@ -101,9 +122,6 @@ export function deriveHealthDays(
         restingHr: heartValues?.restingHr ?? null,
         restingHrSampleId: heartValues?.restingHrSampleId ?? null,
         averageStress: averageStressByDate.get(date) ?? null,
-        otherWaterMl: otherWaterByDate.get(date)?.total ?? null,
-        otherCaffeineMg: otherCaffeineByDate.get(date)?.total ?? null,
-        otherCaffeineDoses: otherCaffeineByDate.get(date)?.doses ?? [],
       };
     })
     .filter(day => !isEqual(day, createEmptyHealthDay(day.date)));

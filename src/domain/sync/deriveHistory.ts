@@ -3,7 +3,7 @@ import { deriveHealthDays } from './deriveHealthDays';
 import { reconcileIntakeLogs } from './deriveIntake';
 import { deriveOvernightVitals } from './deriveOvernightVitals';
 import { deriveSleepNights } from './deriveSleepNights';
-import { deriveStress } from './deriveStress';
+import { deriveStress, selectWindowsToStore } from './deriveStress';
 import type { History, SyncInput } from './history';
 
 /** Returns all the rows that the dates of `input.range` should have. */
@@ -11,8 +11,9 @@ export function deriveHistory(input: SyncInput): History {
   const sleepNights = deriveSleepNights(input);
   const stress = deriveStress(input, sleepNights);
   return {
+    dateStarts: filterByDateRange(input.dateStarts, input.range),
     stressSamples: filterByDateRange(stress.stressSamples, input.range),
-    scoreWindows: stress.scoreWindows,
+    scoreWindows: selectWindowsToStore(input, stress),
     dailyScores: stress.dailyScores,
     sleepNights,
     overnightVitals: deriveOvernightVitals(input, sleepNights, stress.stressSamples),

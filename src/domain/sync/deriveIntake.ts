@@ -1,35 +1,49 @@
-import { group, sort, sum } from 'd3-array';
+import { group, rollups, sort, sum } from 'd3-array';
 
-import { filterByDateRange, getLocalDate, type LocalDate } from '../dates/localDate';
+import { filterByDateRange, type LocalDate } from '../dates/localDate';
 import type { TimedValue } from '../dates/time';
-import type { IntakeLog } from '../intake/intakeLog';
-import type { IntakeReadings, SyncInput } from './history';
+import { INTAKE_KINDS, type IntakeKind, type IntakeLog } from '../intake/intakeLog';
+import { findDate } from './dateStarts';
+import type { SyncInput } from './history';
+import { listFoundTypes } from './syncPlan';
+
+const MEASURED_FIELDS = ['hrvMs', 'restingHr', 'bedtimeMinute', 'steps', 'activeKcal'] as const;
 
 interface OtherIntake {
   total: number | null;
   doses: TimedValue[];
 }
 
+/** Tells revoked access from deleted drinks: the stored measurements have disappeared as well. */
+export function isAllAccessRevoked(input: SyncInput): boolean {
+  return (
+    listFoundTypes(input).length === 0 &&
+    INTAKE_KINDS.every(kind => input.intake[kind].samples.length === 0) &&
+    input.stored.healthDays.some(day => MEASURED_FIELDS.some(field => day[field] !== null))
+  );
+}
+
+function reconcileIntakeLog(log: IntakeLog, healthSampleId: string | undefined): IntakeLog {
+  if (healthSampleId === undefined) {
+    // This tombstone keeps `healthSampleId`, so the entry is restored if its sample was only hidden.
+    return log.syncState === 'written' ? { ...log, syncState: 'deleted' } : log;
+  }
+  const isDeletedInApp = log.syncState === 'deleted' && log.healthSampleId === null;
+  return isDeletedInApp ? log : { ...log, syncState: 'written', healthSampleId };
+}
+
 /**
  * Aligns each log with Apple Health. A log whose sample exists is written, even if the app was
  * killed before it recorded that. A written log without its sample was deleted in the Health app.
  */
-export function reconcileIntakeLogs({ range, intake, stored }: SyncInput): IntakeLog[] {
-  const sampleIdByLogId = new Map(
-    [...intake.water.samples, ...intake.caffeine.samples].map(sample => [
-      sample.intakeLogId,
-      sample.sampleId,
-    ]),
-  );
-  return filterByDateRange(stored.intakeLogs, range).map(log => {
-    const healthSampleId = sampleIdByLogId.get(log.id);
-    if (healthSampleId !== undefined) {
-      return { ...log, syncState: 'written', healthSampleId };
-    }
-    return log.syncState === 'written'
-      ? { ...log, syncState: 'deleted', healthSampleId: null }
-      : log;
-  });
+export function reconcileIntakeLogs(input: SyncInput): IntakeLog[] {
+  const logs = filterByDateRange(input.stored.intakeLogs, input.range);
+  if (isAllAccessRevoked(input)) {
+    return logs;
+  }
+  const samples = INTAKE_KINDS.flatMap(kind => input.intake[kind].samples);
+  const sampleIdByLogId = new Map(samples.map(sample => [sample.intakeLogId, sample.sampleId]));
+  return logs.map(log => reconcileIntakeLog(log, sampleIdByLogId.get(log.id)));
 }
 
 /**
@@ -37,18 +51,22 @@ export function reconcileIntakeLogs({ range, intake, stored }: SyncInput): Intak
  * it, so an entry counts once whether or not it has been written yet.
  */
 export function deriveOtherIntake(
-  { dailyTotals, samples }: IntakeReadings,
-  logs: readonly IntakeLog[],
+  { intake, stored, dateStarts }: SyncInput,
+  kind: IntakeKind,
 ): Map<LocalDate, OtherIntake> {
-  const logIds = new Set<string | null>(logs.map(log => log.id));
-  const samplesByDate = group(samples, sample => getLocalDate(sample.atMs));
+  const logIds = new Set<string | null>(stored.intakeLogs.map(log => log.id));
+  const samplesByDate = group(intake[kind].samples, sample => findDate(dateStarts, sample.atMs));
+  const healthTotals = rollups(
+    intake[kind].dailyTotals,
+    totals => sum(totals, total => total.value),
+    total => findDate(dateStarts, total.atMs),
+  );
   return new Map(
-    dailyTotals.map(({ atMs, value }) => {
-      const date = getLocalDate(atMs);
+    healthTotals.map(([date, healthTotal]) => {
       const dateSamples = samplesByDate.get(date) ?? [];
       const loggedSamples = dateSamples.filter(sample => logIds.has(sample.intakeLogId));
       const otherSamples = dateSamples.filter(sample => !logIds.has(sample.intakeLogId));
-      const total = Math.round(value - sum(loggedSamples, sample => sample.amount));
+      const total = Math.round(healthTotal - sum(loggedSamples, sample => sample.amount));
       const doses = otherSamples.map(sample => ({ atMs: sample.atMs, value: sample.amount }));
       return [date, { total: total > 0 ? total : null, doses: sort(doses, dose => dose.atMs) }];
     }),

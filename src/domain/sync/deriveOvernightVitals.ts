@@ -51,7 +51,7 @@ export function deriveOvernightVitals(
       const sleepingSamples = stressSamples.filter(sample => containsTime(mainSleep, sample.atMs));
       return {
         date,
-        hrvMs: computeMean(sleepingSamples.map(sample => sample.hrvMs)),
+        hrvMs: computeMean(sleepingSamples.map(sample => sample.hrvMs).sort()),
         heartRate: computeMean(heartRates.map(heartRate => heartRate.value)),
         respiratoryRate: computeSessionMean(
           measurements.respiratoryRate,

@@ -1,9 +1,19 @@
-import { extendDateRange, filterByDateRange, listDates } from '../dates/localDate';
 import {
+  extendDateRange,
+  filterByDateRange,
+  getLocalDate,
+  listDates,
+  type LocalDate,
+  shiftDate,
+} from '../dates/localDate';
+import type { QuantitySample } from '../health/samples';
+import {
+  type DatedSample,
   PLAUSIBLE_HEART_RATE,
   PLAUSIBLE_HRV_MS,
   selectHeartSamples,
 } from '../health/selectSamples';
+import type { NumberRange } from '../math/numbers';
 import type { SleepNight } from '../sleep/sleepNight';
 import { computeBaseline, type DailyHeartValues } from '../stress/baseline';
 import {
@@ -14,6 +24,7 @@ import {
 } from '../stress/dailyScore';
 import { computeDailyHeartValues, scoreSamples } from '../stress/scoreSamples';
 import type { StressSample } from '../stress/stressSample';
+import { type DateStart, findDate } from './dateStarts';
 import type { SyncInput } from './history';
 
 export interface StressHistory {
@@ -31,46 +42,60 @@ function deriveScoreWindows({ range, stored, nowMs }: SyncInput): ScoreWindow[] 
   );
 }
 
-function restoreRestingHr(
-  days: readonly DailyHeartValues[],
-  storedDays: readonly DailyHeartValues[],
+/** Takes each date's HRV from `hrvDays` and its resting heart rate from `restingHrDays`. */
+function mergeHeartValues(
+  hrvDays: readonly DailyHeartValues[],
+  restingHrDays: readonly DailyHeartValues[],
 ): DailyHeartValues[] {
-  const dates = new Set([...days, ...storedDays].map(day => day.date));
+  const dates = new Set([...hrvDays, ...restingHrDays].map(day => day.date));
   return [...dates].sort().map(date => {
-    const storedDay = storedDays.find(day => day.date === date);
+    const restingHrDay = restingHrDays.find(day => day.date === date);
     return {
       date,
-      hrvMs: days.find(day => day.date === date)?.hrvMs ?? null,
-      restingHr: storedDay?.restingHr ?? null,
-      restingHrSampleId: storedDay?.restingHrSampleId ?? null,
+      hrvMs: hrvDays.find(day => day.date === date)?.hrvMs ?? null,
+      restingHr: restingHrDay?.restingHr ?? null,
+      restingHrSampleId: restingHrDay?.restingHrSampleId ?? null,
     };
   });
 }
 
-export function deriveStress(input: SyncInput, nights: readonly SleepNight[]): StressHistory {
-  const { range, measurements, stored } = input;
-  const scoreWindows = deriveScoreWindows(input);
-  if (measurements.hrv.length === 0) {
-    const dailyScores = filterByDateRange(stored.dailyScores, range);
-    return {
-      stressSamples: stored.stressSamples,
-      dailyHeartValues: stored.healthDays,
-      scoreWindows,
-      dailyScores,
-    };
-  }
+/** Dates a new sample by `dateStarts`, so that a move west does not add it to a finished date. */
+function selectDatedSamples(
+  samples: readonly QuantitySample[],
+  plausibleRange: NumberRange,
+  storedSamples: readonly { id: string | null; date: LocalDate }[],
+  dateStarts: readonly DateStart[],
+): DatedSample[] {
+  const storedIds = new Set(storedSamples.map(sample => sample.id));
+  return selectHeartSamples(samples, plausibleRange, storedSamples).map(sample =>
+    storedIds.has(sample.id) ? sample : { ...sample, date: findDate(dateStarts, sample.startMs) },
+  );
+}
 
-  const hrvSamples = selectHeartSamples(measurements.hrv, PLAUSIBLE_HRV_MS, stored.stressSamples);
-  const restingHrSamples = selectHeartSamples(
+export function deriveStress(input: SyncInput, nights: readonly SleepNight[]): StressHistory {
+  const { range, measurements, stored, dateStarts } = input;
+  const scoreWindows = deriveScoreWindows(input);
+  const hrvSamples = selectDatedSamples(
+    measurements.hrv,
+    PLAUSIBLE_HRV_MS,
+    stored.stressSamples,
+    dateStarts,
+  );
+  const restingHrSamples = selectDatedSamples(
     measurements.restingHeartRate,
     PLAUSIBLE_HEART_RATE,
     stored.healthDays.map(day => ({ id: day.restingHrSampleId, date: day.date })),
+    dateStarts,
   );
   const measuredValues = computeDailyHeartValues(hrvSamples, restingHrSamples);
-  const dailyHeartValues =
-    restingHrSamples.length === 0
-      ? restoreRestingHr(measuredValues, stored.healthDays)
-      : measuredValues;
+  const dailyHeartValues = mergeHeartValues(
+    measurements.hrv.length === 0 ? stored.healthDays : measuredValues,
+    measurements.restingHeartRate.length === 0 ? stored.healthDays : measuredValues,
+  );
+  if (measurements.hrv.length === 0) {
+    const dailyScores = filterByDateRange(stored.dailyScores, range);
+    return { stressSamples: stored.stressSamples, dailyHeartValues, scoreWindows, dailyScores };
+  }
 
   const stressSamples = scoreSamples({
     hrvSamples: filterByDateRange(hrvSamples, extendDateRange(range, 1, 0)),
@@ -88,4 +113,24 @@ export function deriveStress(input: SyncInput, nights: readonly SleepNight[]): S
       }) ?? [],
   );
   return { stressSamples, dailyHeartValues, scoreWindows, dailyScores };
+}
+
+/**
+ * Omits the new window of a past date that has no sample to select. A clock that is wrongly set
+ * ahead would otherwise fix the cutoff of every skipped date at 05:00.
+ */
+export function selectWindowsToStore(
+  { stored, nowMs }: SyncInput,
+  { scoreWindows, stressSamples }: StressHistory,
+): ScoreWindow[] {
+  const today = getLocalDate(nowMs);
+  const storedDates = new Set(stored.scoreWindows.map(window => window.date));
+  const sampleDates = new Set(stressSamples.map(sample => sample.date));
+  return scoreWindows.filter(
+    ({ date }) =>
+      date === today ||
+      storedDates.has(date) ||
+      sampleDates.has(date) ||
+      sampleDates.has(shiftDate(date, -1)),
+  );
 }

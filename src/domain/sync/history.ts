@@ -14,6 +14,7 @@ import { EXTENDED_BASELINE_DATE_COUNT } from '../stress/baseline';
 import type { DailyScore, ScoreWindow } from '../stress/dailyScore';
 import type { StressSample } from '../stress/stressSample';
 import type { OvernightVitals } from '../vitals/overnightVitals';
+import type { DateStart } from './dateStarts';
 
 /** The types that the app only reads. An empty list can mean that access was revoked. */
 export interface Measurements {
@@ -45,6 +46,7 @@ export interface HealthReadings {
 
 /** The rows that a sync maintains. */
 export interface History {
+  dateStarts: DateStart[];
   stressSamples: StressSample[];
   scoreWindows: ScoreWindow[];
   dailyScores: DailyScore[];
@@ -59,6 +61,8 @@ export interface SyncInput extends HealthReadings {
   range: DateRange;
   /** The stored rows of `getContextRange(range)`. */
   stored: History;
+  /** The start of each date of `getContextRange(range)`. */
+  dateStarts: DateStart[];
   nowMs: number;
 }
 

@@ -27,6 +27,8 @@ export interface SyncState {
   recentTypes: string[];
   /** False until a read returns data, and again when the reads of stored dates all come back empty. */
   isHealthReadable: boolean;
+  /** The newest sample when HRV became readable. Only later samples can trigger a nudge. */
+  newestImportedHrvAtMs: number | null;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -34,6 +36,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   oldestImportedDate: null,
   recentTypes: [],
   isHealthReadable: false,
+  newestImportedHrvAtMs: null,
 };
 
 export interface RecentSyncPlan {
@@ -44,6 +47,7 @@ export interface RecentSyncPlan {
 export interface BatchResult {
   foundTypes: string[];
   hadStoredData: boolean;
+  newestHrvAtMs: number | null;
 }
 
 export function getRetentionStart(today: LocalDate): LocalDate {
@@ -112,6 +116,9 @@ export function getStateAfterRecentSync(
       : [...new Set([...state.recentTypes, ...result.foundTypes])],
     isHealthReadable:
       result.foundTypes.length > 0 || (state.isHealthReadable && !result.hadStoredData),
+    newestImportedHrvAtMs: state.recentTypes.includes('hrv')
+      ? state.newestImportedHrvAtMs
+      : (result.newestHrvAtMs ?? state.newestImportedHrvAtMs),
   };
 }
 
