@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressControl, renderApp } from '../helpers/renderApp';
+import { launchApp, renderApp } from '../helpers/renderApp';
 import { createSample, createScoreSamples } from '../helpers/samples';
 import { createTestDevice } from '../helpers/testServices';
+import { pressControl } from '../helpers/userActions';
 
 const OTHER_APP_WATER = createSample('water', 500, '07:00', '07:00', 'drink-app');
 
