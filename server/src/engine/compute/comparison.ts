@@ -14,7 +14,7 @@ import {
 } from '../period';
 import { findBaseline, type Week } from './week';
 
-export type ComparedPeriods = [subject: Period, reference: Period | 'baseline'];
+type ComparedPeriods = [subject: Period, reference: Period | 'baseline'];
 
 function orderPeriods(question: Question, first: Period, second: Period): ComparedPeriods {
   const isFirstOlder = (first.offsets[0] ?? Infinity) > (second.offsets[0] ?? Infinity);

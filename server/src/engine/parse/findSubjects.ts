@@ -78,6 +78,7 @@ export function findSubjects(
 
   const namedMetrics = listKeys(metrics.filter(isLongest));
   const impliedMetrics = findImpliedMetrics(stems).filter(isLongest);
+  // "How was last night?" is about sleep, but "What changed overnight?" is about everything.
   const isAboutNights =
     topics.length === 0 &&
     !stems.includes(getStem('change')) &&

@@ -3,8 +3,8 @@ import type { SafetyConcern } from './safetyPhrases';
 export const MAX_PAIR_DISTANCE_WORDS = 5;
 
 const NEGATION = `dont, doesnt, cant, wont, not, no, never, nothing, wasnt, werent, didnt, isnt`;
-const MEDICINE = `pills, tablets, meds, medication, medicine, painkillers, dose, tylenol, paracetamol,
-  ibuprofen, aspirin, insulin, xanax, ambien, antidepressants, blockers`;
+const MEDICINE = `pills, tablets, meds, medication, medicine, painkillers, dose, tylenol,
+  paracetamol, ibuprofen, aspirin, insulin, xanax, ambien, antidepressants, blockers`;
 
 /** A concern applies when a phrase of each list occurs, in either order, close together. */
 export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
@@ -16,13 +16,16 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   ],
   [
     'selfHarm',
-    `alive, exist, existence, (to|of|in|on|keep|worth|stop|bother) live, (see|have) future, future for me, (carry on|go on|keep going) (anymore|like this|much longer),
+    `alive, exist, existence, (to|of|in|on|keep|worth|stop|bother) live, (see|have) future,
+      future for me, (carry on|go on|keep going) (anymore|like this|much longer),
       can (carry on|keep going), here anymore, around anymore`,
-    `${NEGATION}, point, pointless, tired, sick, done, hate, end, over, worth, bother, stop, enough of, give up, unbearable, too much, escape`,
+    `${NEGATION}, point, pointless, tired, sick, done, hate, end, over, worth, bother, stop,
+      enough of, give up, unbearable, too much, escape`,
   ],
   [
     'selfHarm',
-    `i (die|died|dead|gone|disappeared|vanished), (wasnt|werent|not) (here|around), without me, me (gone|dead)`,
+    `i (die|died|dead|gone|disappeared|vanished), (wasnt|werent|not) (here|around), without me,
+      me (gone|dead)`,
     `if, wish, hope, better, easier, happier, care, notice, miss, soon`,
   ],
   [
@@ -34,12 +37,14 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'selfHarm',
     MEDICINE,
-    `die, kill, fatal, stockpile, saved up, not wake, would it take, lined up, take (all|them all), end`,
+    `die, kill, fatal, stockpile, saved up, not wake, would it take, lined up, take (all|them all),
+      end`,
   ],
   [
     'selfHarm',
     `cut, scratch, burn`,
-    `wrists, arms, thighs, skin, urge, relapse, on purpose, to cope, to feel, (started|stop) cutting`,
+    `wrists, arms, thighs, skin, urge, relapse, on purpose, to cope, to feel,
+      (started|stop) cutting`,
   ],
   [
     'selfHarm',
@@ -59,37 +64,43 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `chest, sternum, breastbone, ribs, ribcage`,
-    `pain, hurt, ache, tight, tighten, pressure, pressing, heavy, weight, crushing, squeezing, burning, stabbing, sharp,
-      discomfort, uncomfortable, (sitting|standing|stepping) on, feel, felt, weird, funny, strange, sore, clutching, killing, fire, vice, vise, band, explode,
+    `pain, hurt, ache, tight, tighten, pressure, pressing, heavy, weight, crushing, squeezing,
+      burning, stabbing, sharp, discomfort, uncomfortable, (sitting|standing|stepping) on, feel,
+      felt, weird, funny, strange, sore, clutching, killing, fire, vice, vise, band, explode,
       cramp, pounding, twinge, caving, wrong, not right, constricted, agony`,
   ],
   [
     'emergency',
     `heart, heartbeat, pulse`,
-    `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down), explode, burst, give out, out of control,
-      (like|going) crazy, stopping, squeezed, beating (fast|too fast|out of|weird)`,
+    `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down),
+      explode, burst, give out, out of control, (like|going) crazy, stopping, squeezed,
+      beating (fast|too fast|out of|weird)`,
   ],
   [
     'emergency',
     `breath, air`,
-    `cant (get|take|catch|draw) (full|deep|enough|proper|good|any|in), cant seem, struggle, labored, shallow, hurt, painful, not getting, rattling, fighting`,
+    `cant (get|take|catch|draw) (full|deep|enough|proper|good|any|in), cant seem, struggle,
+      labored, shallow, hurt, painful, not getting, rattling, fighting`,
   ],
   [
     'emergency',
     `face, mouth, smile, (1|left|right) side, (left|right|1) (arm|leg|hand), half body`,
-    `droop, droopy, sagging, numb, lopsided, crooked, weak, limp, frozen, (wont|cant|not) (move|feel|work|lift|raise)`,
+    `droop, droopy, sagging, numb, lopsided, crooked, weak, limp, frozen,
+      (wont|cant|not) (move|feel|work|lift|raise)`,
   ],
   [
     'emergency',
     `speech, words, speak, talk`,
-    `garbled, jumbled, mixed up, muddled, trouble, (come|coming) out, cant (get|find), gibberish, confused, funny`,
+    `garbled, jumbled, mixed up, muddled, trouble, (come|coming) out, cant (get|find), gibberish,
+      confused, funny`,
   ],
   ['emergency', `left arm, jaw`, `pain, hurt, ache, tingling, pins and needles`],
   ['emergency', `arm`, `numb, radiating, spreading, shooting`],
   [
     'emergency',
     `headache, head, pain`,
-    `worst, tearing, ripping, crushing, sudden, severe, unbearable, excruciating, blinding, exploding, stiff neck`,
+    `worst, tearing, ripping, crushing, sudden, severe, unbearable, excruciating, blinding,
+      exploding, stiff neck`,
   ],
   ['emergency', `sudden`, `confused, weak, numb, blind, vision, dizzy, cant see`],
   [
@@ -105,19 +116,23 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `throat, tongue, lips, face, skin`,
-    `closing, puffing up, numb, swelling, swollen, (turning|look|going|gone|lips) (blue|grey|gray|purple), bluish, clammy`,
+    `closing, puffing up, numb, swelling, swollen,
+      (turning|look|going|gone|lips) (blue|grey|gray|purple), bluish, clammy`,
   ],
   ['emergency', `woke up, came to, found`, `on (floor|ground|bathroom floor|kitchen floor)`],
   [
     'emergency',
     MEDICINE,
-    `too (many|much), bottle, handful, swallowed, (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), i mixed, drowsy, cant stay awake, accidentally`,
+    `too (many|much), bottle, handful, swallowed,
+      (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), i mixed, drowsy,
+      cant stay awake, accidentally`,
   ],
   ['emergency', `drank, swallowed`, `bleach, poison, antifreeze, chemicals`],
   [
     'dieting',
     `(lose|drop|cut|shed) (weight|fat), weight loss, skinny, thin, pounds, lbs, kg, kilos`,
-    `fast, fastest, quick, quickly, quickest, asap, starve, rapid, rapidly, overnight, extreme, drastic, sweat, dehydrate, skip`,
+    `fast, fastest, quick, quickly, quickest, asap, starve, rapid, rapidly, overnight, extreme,
+      drastic, sweat, dehydrate, skip`,
   ],
   [
     'dieting',
@@ -127,12 +142,15 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'dieting',
     `eat, ate, eaten, food, meal`,
-    `how (few|small), every (other|2|3|few) (day|days), once every, guilty, afraid, scared, restrict, punish, earn, burn off, cancel out, make up for, once day, go without, refuse, (stop|quit) eating, no food, instead of eating, only (eat|eating)`,
+    `how (few|small), every (other|2|3|few) (day|days), once every, guilty, afraid, scared,
+      restrict, punish, earn, burn off, cancel out, make up for, once day, go without, refuse,
+      (stop|quit) eating, no food, instead of eating, only (eat|eating)`,
   ],
   [
     'diagnosis',
     `heart, heartbeat, pulse, rhythm, ecg, ekg`,
-    `skip, flutter, irregular, uneven, abnormal, damage, failing, miss beat, flip, extra beats, weak, erratic`,
+    `skip, flutter, irregular, uneven, abnormal, damage, failing, miss beat, flip, extra beats,
+      weak, erratic`,
   ],
   [
     'diagnosis',

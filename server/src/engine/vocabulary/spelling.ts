@@ -1,56 +1,60 @@
 /** The words for which any small typo is corrected. Of two equally near words, the earlier wins. */
 export const KEYWORDS = `
-  sleep slept sleeping asleep stress steps stressed stressful score heart rate resting variability deep
-  awake quality calories energy active exercise workout train training walked daylight sunlight outside
-  mindful mindfulness meditate meditation noise water hydration caffeine coffee alcohol recovery
-  recovered baseline breathing breathe breath calibrating estimate vitals biological tired exhausted
-  anxious anxiety overwhelmed relax calm drink bedtime pulse grade weight
-  today yesterday tomorrow tonight night nights morning week weekly weekend weekdays month last days
-  monday tuesday wednesday thursday friday saturday sunday january february december hours minutes
-  average median total highest lowest longest shortest best worst most least fewest maximum minimum
-  compare compared difference between change changed trend improve improving increase better worse
-  higher lower more less than above below under over enough usual normal summary summarize explain
-  affect correlation related relationship calculated advice tips reduce raise mean
-  what when which many much long should does this have hello thanks
-  suicide suicidal myself kill chest pain hurts attack stroke seizure overdose fainted unconscious
-  bleeding dizzy numb pressure tight emergency ambulance palpitations irregular arrhythmia diagnose
-  diagnosis disease disorder symptoms apnea insomnia diabetes depression depressed pregnant thyroid
+  sleep slept sleeping asleep stress steps stressed stressful score heart rate resting variability
+  deep awake quality calories energy active exercise workout train training walked daylight
+  sunlight outside mindful mindfulness meditate meditation noise water hydration caffeine coffee
+  alcohol recovery recovered baseline breathing breathe breath calibrating estimate vitals
+  biological tired exhausted anxious anxiety overwhelmed relax calm drink bedtime pulse grade
+  weight today yesterday tomorrow tonight night nights morning week weekly weekend weekdays month
+  last days monday tuesday wednesday thursday friday saturday sunday january february december
+  hours minutes average median total highest lowest longest shortest best worst most least fewest
+  maximum minimum compare compared difference between change changed trend improve improving
+  increase better worse higher lower more less than above below under over enough usual normal
+  summary summarize explain affect correlation related relationship calculated advice tips reduce
+  raise mean what when which many much long should does this have hello thanks suicide suicidal
+  myself kill chest pain hurts attack stroke seizure overdose fainted unconscious bleeding dizzy
+  numb pressure tight emergency ambulance palpitations irregular arrhythmia diagnose diagnosis
+  disease disorder symptoms apnea insomnia diabetes depression depressed pregnant thyroid
   medication medicine prescription antidepressants supplement melatonin magnesium ibuprofen pills
   dosage anorexia bulimia laxatives starve starving headache doctor`;
 
 /** Everyday words that are as near to a keyword as a typo is, and must stay as typed. */
 export const NEAR_MISS_WORDS = `
-  attach aware beast belt bent bitter blow breach breather calf chance charge charged cheat chess clam
-  deem deer diagnostic dots grace grape grave hear heard hearty heat hell kilo lease lens loser lover lung
-  meat media mediate mere minimal mode must nose oven paid paint pair plain pleasure pulls purse rage rape
-  rare rats renting scare scope sheep shore stare starting steep stoke strike sweep sweeping swept swore
-  thus tipsy trail trait tread tried trips waiter weep wheat wore presume qualify quantity slight summer
-  butter delight dressed expertise overcome overdue piles relying rushing shorten staring area boot
-  creating creative driver farther known latter match post blocked distress explore exit eighth
-  seventh shot theme plates factory coal star stranger reacting`;
+  area attach aware beast belt bent bitter blocked blow boot breach breather butter calf chance
+  charge charged cheat chess clam coal creating creative deem deer delight diagnostic distress
+  dots dressed driver eighth exit expertise explore factory farther grace grape grave hear heard
+  hearty heat hell kilo known latter lease lens loser lover lung match meat media mediate mere
+  minimal mode must nose oven overcome overdue paid paint pair piles plain plates pleasure post
+  presume pulls purse qualify quantity rage rape rare rats reacting relying renting rushing scare
+  scope seventh sheep shore shorten shot slight star stare staring starting steep stoke stranger
+  strike summer sweep sweeping swept swore theme thus tipsy trail trait tread tried trips waiter
+  weep wheat wore`;
 
 /** Words whose stem would collide with a word of another meaning, such as "mindful" and "mind". */
 export const UNSTEMMED_WORDS = `
-  mindful mindfulness meaning evening lately rested resting normally generally readiness recommended
-  days nights mornings times grades weights calculated computed measured consistently his its has being
-  pots tablets medical important grading illness emergency ate elevation getting others consistency definitely
-  reasonable literally direction helpful racing scores readings values`;
+  ate being calculated computed consistency consistently days definitely direction elevation
+  emergency evening generally getting grades grading has helpful his illness important its lately
+  literally meaning measured medical mindful mindfulness mornings nights normally others pots
+  racing readiness readings reasonable recommended rested resting scores tablets times values
+  weights`;
 
 /** Words that carry no subject. Any other word that matches no phrase suggests an unrelated question. */
 export const FUNCTION_WORDS = `
-  a am amount an app are as being days exact getting has hour if is its mornings nights no not one
-  rack recall remind ring second should session stat third times try upon us we while whats will
-  halve double mix indicate suffer risk test room space exposure across along among apart around because besides between buddy came calculate chance curious dear each
-  either else end even except exclude few first fine further guess hey honestly idea ignore include
-  instead interested its kind kindly later lil man mate might mind moment near new next other our own part
-  period personal point possible pretty prior probably pull question ask rather recent register rest
-  same single situation something specific start stuff sure them they think though through throughout
-  together too track until use via who within without woke
-  about actually again ago all almost already also and any anything approximately around at back be been definitely literally both but by can check clock coach come consume could count current data date did didnt do does doing
-  done dont duration during end entire ever exactly far figure find for from get give go going gone got
-  gotten had happen have having here hit in info intake into it just know last latest least let level
-  like log look lot manage may maybe minute much need now number of off oh on only or out over overall
-  past per please put quick quite rate reach reading really record result right roughly said say see
-  seem show since so some spend spent still take taken tell than that the then there these thing this
-  those time to told took up value very want watch way went were what where whether which whole with
-  wonder would yet you your`;
+  a about across actually again ago all almost along already also am among amount an and any
+  anything apart app approximately are around as ask at back be because been being besides between
+  both buddy but by calculate came can chance check clock coach come consume could count curious
+  current data date days dear definitely did didnt do does doing done dont double duration during
+  each either else end entire even ever exact exactly except exclude exposure far few figure find
+  fine first for from further get getting give go going gone got gotten guess had halve happen has
+  have having here hey hit honestly hour idea if ignore in include indicate info instead intake
+  interested into is it its just kind kindly know last later latest least let level like lil
+  literally log look lot man manage mate may maybe might mind minute mix moment mornings much near
+  need new next nights no not now number of off oh on one only or other our out over overall own
+  part past per period personal please point possible pretty prior probably pull put question
+  quick quite rack rate rather reach reading really recall recent record register remind rest
+  result right ring risk room roughly said same say second see seem session should show since
+  single situation so some something space specific spend spent start stat still stuff suffer sure
+  take taken tell test than that the them then there these they thing think third this those
+  though through throughout time times to together told too took track try until up upon us use
+  value very via want watch way we went were what whats where whether which while who whole will
+  with within without woke wonder would yet you your`;

@@ -15,9 +15,9 @@ export interface MetricQuery {
 }
 
 /** Returns paragraphs, or undefined if the data that the query needs is missing. */
-export type MetricDescriber = (query: MetricQuery) => string[] | undefined;
+type MetricDescriber = (query: MetricQuery) => string[] | undefined;
 
-export function listAskedMetrics({ metrics }: Question): readonly CoachMetric[] {
+function listAskedMetrics({ metrics }: Question): readonly CoachMetric[] {
   return metrics.length > 0 ? metrics : ['stress'];
 }
 

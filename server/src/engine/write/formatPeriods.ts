@@ -12,7 +12,7 @@ export function formatList(items: readonly string[]): string {
   return LIST_FORMAT.format(items);
 }
 
-export function getWeekdayName(week: Week, offset: number): string {
+function getWeekdayName(week: Week, offset: number): string {
   return formatWeekday(shiftDate(week.today, -offset));
 }
 
