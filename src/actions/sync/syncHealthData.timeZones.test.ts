@@ -116,3 +116,11 @@ it('keeps a sample from before a move west out of the score of the previous date
 
   expect(await getStoredScore(services, '2027-01-07')).toMatchObject({ stress: 50 });
 });
+
+it('keeps ignoring the HRV of another app on a date with Apple Watch HRV', async () => {
+  const samples = [createHrvSample('00:30', 90, 'ring'), createHrvSample('03:00', 45)];
+
+  const services = await moveToTimeZone(await startTestServices({ samples }), 'America/Denver');
+
+  expect(await getStoredScore(services)).toMatchObject({ hrvMs: 45 });
+});

@@ -67,9 +67,11 @@ function selectDatedSamples(
   dateStarts: readonly DateStart[],
 ): DatedSample[] {
   const storedIds = new Set(storedSamples.map(sample => sample.id));
-  return selectHeartSamples(samples, plausibleRange, storedSamples).map(sample =>
+  const datedSamples = selectHeartSamples(samples, plausibleRange, storedSamples).map(sample =>
     storedIds.has(sample.id) ? sample : { ...sample, date: findDate(dateStarts, sample.startMs) },
   );
+  // Another source's sample can have moved to a date that has Apple Watch samples.
+  return selectHeartSamples(datedSamples, plausibleRange, datedSamples);
 }
 
 export function deriveStress(input: SyncInput, nights: readonly SleepNight[]): StressHistory {
