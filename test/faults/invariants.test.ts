@@ -10,7 +10,7 @@ import { listNonEmptyTables } from '../helpers/testServices';
 import { deletionRound, faultSequence } from './sequences';
 import { Simulation } from './Simulation';
 
-const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 20);
+const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 30);
 
 fc.configureGlobal({ seed: 20270108, numRuns: SEQUENCE_COUNT });
 // Includes the time to shrink a failing sequence.

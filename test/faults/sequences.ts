@@ -46,7 +46,7 @@ function createStep(action, argument = fc.constant(null)) {
 const step = fc.oneof(
   ...[
     [3, createStep('syncData', fc.boolean())],
-    [4, createStep('deliverSample', fc.constant({ type: 'hrv', value: 10, durationMin: 1 }))],
+    [8, createStep('deliverSample', fc.constant({ type: 'hrv', value: 10, durationMin: 1 }))],
     [2, createStep('deliverSample', anySample)],
     [4, createStep('logDrink', fc.constantFrom('water', 'caffeine'))],
     [4, createStep('deleteDrink', fc.nat(9))],

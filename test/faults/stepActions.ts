@@ -38,7 +38,9 @@ export const STEP_ACTIONS = {
   },
 
   deliverSample({ device }, { type, value, durationMin }) {
-    const endMs = device.clock.getNowMs();
+    // Samples with equal times would be duplicates.
+    const endMs = device.clock.getNowMs() + 5 * MS_PER_MINUTE;
+    device.clock.setNowMs(endMs);
     const startMs = endMs - durationMin * MS_PER_MINUTE;
     device.healthStore.deliverSamples([{ type, value, startMs, endMs, sourceId: 'watch' }]);
   },
