@@ -110,6 +110,10 @@ export class FakeHealthStore implements HealthStore {
     }));
   }
 
+  canWriteIntake() {
+    return !this.isWriteDenied;
+  }
+
   async saveIntakeSample({
     id,
     kind,

@@ -1,9 +1,14 @@
-import { isHealthDataAvailable, requestAuthorization } from '@kingstinct/react-native-healthkit';
+import {
+  authorizationStatusFor,
+  isHealthDataAvailable,
+  requestAuthorization,
+} from '@kingstinct/react-native-healthkit';
 
 import { createHealthStore } from './createHealthStore';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
+  authorizationStatusFor: jest.fn(),
   isHealthDataAvailable: jest.fn(),
   requestAuthorization: jest.fn(),
 }));
@@ -13,6 +18,18 @@ describe('createHealthStore', () => {
     isHealthDataAvailable.mockReturnValue(isAvailable);
 
     expect(createHealthStore().isAvailable()).toBe(isAvailable);
+  });
+
+  it.each([
+    [false, 0],
+    [false, 1],
+    [true, 2],
+  ])('reports write access as %s for authorization status %d', (canWrite, status) => {
+    authorizationStatusFor.mockImplementation(identifier =>
+      identifier === 'HKQuantityTypeIdentifierDietaryWater' ? status : 0,
+    );
+
+    expect(createHealthStore().canWriteIntake('water')).toBe(canWrite);
   });
 
   it('requests read access to every metric', async () => {

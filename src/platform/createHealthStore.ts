@@ -3,7 +3,12 @@ import { isHealthDataAvailable, requestAuthorization } from '@kingstinct/react-n
 import { INTAKE_KINDS } from '../domain/intake/intakeLog';
 import type { HealthStore } from '../services/HealthStore';
 import { CATEGORY_IDENTIFIERS, QUANTITY_TYPES } from './healthKit/healthKitTypes';
-import { deleteIntakeSample, getIntakeSamples, saveIntakeSample } from './healthKit/intakeSamples';
+import {
+  canWriteIntake,
+  deleteIntakeSample,
+  getIntakeSamples,
+  saveIntakeSample,
+} from './healthKit/intakeSamples';
 import {
   getMindfulSessions,
   getQuantitySamples,
@@ -34,6 +39,7 @@ export function createHealthStore(): HealthStore {
     getDailyTotals,
     getHeartRateStatistics,
     getIntakeSamples,
+    canWriteIntake,
     saveIntakeSample,
     deleteIntakeSample,
     subscribeToChanges: subscribeToHealthChanges,

@@ -25,12 +25,14 @@ export interface HealthStore {
   getMindfulSessions(range: TimeRange): Promise<TimeRange[]>;
   /**
    * Returns one sum per calendar day that has data, with the start of the day as `atMs`.
-   * `range` starts and ends on local day boundaries.
+   * Each day starts at the local time of `range.startMs`.
    */
   getDailyTotals(type: TotalType, range: TimeRange): Promise<TimedValue[]>;
   /** Returns one statistic per source and non-empty interval, anchored at `range.startMs`. */
   getHeartRateStatistics(range: TimeRange, intervalMin: number): Promise<HeartRateStatistic[]>;
   getIntakeSamples(kind: IntakeKind, range: TimeRange): Promise<IntakeSample[]>;
+  /** HealthKit reports write access, unlike read access. */
+  canWriteIntake(kind: IntakeKind): boolean;
   /** Writes a sample at `log.atMs` that carries `log.id`, and returns the sample's ID. */
   saveIntakeSample(log: Pick<IntakeLog, 'id' | 'kind' | 'amount' | 'atMs'>): Promise<string>;
   /** Resolves when the sample no longer exists, also if it was already deleted. */

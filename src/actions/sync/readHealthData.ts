@@ -69,7 +69,7 @@ async function readIntake(
     readDailyTotals(healthStore, kind, periods),
     healthStore.getIntakeSamples(kind, sampleRange),
   ]);
-  return { dailyTotals, samples };
+  return { dailyTotals, samples, isWritable: healthStore.canWriteIntake(kind) };
 }
 
 /**

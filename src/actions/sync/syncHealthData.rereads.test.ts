@@ -123,6 +123,7 @@ describe('with every type stored', () => {
 
   it('keeps the history when all access is revoked', async () => {
     services.healthStore.deniedReadTypes = 'all';
+    services.healthStore.isWriteDenied = true;
 
     await syncHealthData(services, { isRefresh: true });
 

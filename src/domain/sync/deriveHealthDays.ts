@@ -12,12 +12,13 @@ import {
 } from '../dates/time';
 import type { QuantitySample, StandHourSample } from '../health/samples';
 import { removeDuplicateSamples } from '../health/selectSamples';
+import { INTAKE_KINDS, type IntakeKind } from '../intake/intakeLog';
 import { computeMean, roundToTenth } from '../math/numbers';
 import { createEmptyHealthDay, type HealthDay } from '../metrics/dailyMetrics';
 import { computeMeanNoiseDb } from '../metrics/noise';
 import { getSleepTotals, type SleepNight } from '../sleep/sleepNight';
 import { type DateStart, findDate } from './dateStarts';
-import { deriveOtherIntake, isAllAccessRevoked } from './deriveIntake';
+import { deriveOtherIntake, isIntakeAccessRevoked } from './deriveIntake';
 import type { StressHistory } from './deriveStress';
 import type { SyncInput } from './history';
 
@@ -71,18 +72,18 @@ function getNoiseFields(samples: readonly QuantitySample[]): Partial<HealthDay> 
       };
 }
 
-/** An empty result clears the totals, because the last drink can be deleted. */
-function createIntakeReader(input: SyncInput): FieldReader {
-  if (isAllAccessRevoked(input)) {
+/** An empty result clears the total, because the last drink can be deleted. */
+function createIntakeReader(input: SyncInput, kind: IntakeKind): FieldReader {
+  if (isIntakeAccessRevoked(input.intake[kind])) {
     return () => ({});
   }
-  const waterByDate = deriveOtherIntake(input, 'water');
-  const caffeineByDate = deriveOtherIntake(input, 'caffeine');
-  return date => ({
-    otherWaterMl: waterByDate.get(date)?.total ?? null,
-    otherCaffeineMg: caffeineByDate.get(date)?.total ?? null,
-    otherCaffeineDoses: caffeineByDate.get(date)?.doses ?? [],
-  });
+  const intakeByDate = deriveOtherIntake(input, kind);
+  return date => {
+    const { total = null, doses = [] } = intakeByDate.get(date) ?? {};
+    return kind === 'water'
+      ? { otherWaterMl: total }
+      : { otherCaffeineMg: total, otherCaffeineDoses: doses };
+  };
 }
 
 /** Returns a row for each date of the range that has at least one value. */
@@ -102,7 +103,7 @@ export function deriveHealthDays(
     createSampleReader(dateStarts, measurements.mindfulSessions, sessions => ({
       mindfulSessions: mergeTimeRanges(sessions),
     })),
-    createIntakeReader(input),
+    ...INTAKE_KINDS.map(kind => createIntakeReader(input, kind)),
   ];
   const averageStressByDate = rollup(
     stressSamples,

@@ -4,23 +4,16 @@ import { filterByDateRange, type LocalDate } from '../dates/localDate';
 import type { TimedValue } from '../dates/time';
 import { INTAKE_KINDS, type IntakeKind, type IntakeLog } from '../intake/intakeLog';
 import { findDate } from './dateStarts';
-import type { SyncInput } from './history';
-import { listFoundTypes } from './syncPlan';
-
-const MEASURED_FIELDS = ['hrvMs', 'restingHr', 'bedtimeMinute', 'steps', 'activeKcal'] as const;
+import type { IntakeReadings, SyncInput } from './history';
 
 interface OtherIntake {
   total: number | null;
   doses: TimedValue[];
 }
 
-/** Tells revoked access from deleted drinks: the stored measurements have disappeared as well. */
-export function isAllAccessRevoked(input: SyncInput): boolean {
-  return (
-    listFoundTypes(input).length === 0 &&
-    INTAKE_KINDS.every(kind => input.intake[kind].samples.length === 0) &&
-    input.stored.healthDays.some(day => MEASURED_FIELDS.some(field => day[field] !== null))
-  );
+/** With write access the app's own samples are readable, so an empty result means deleted drinks. */
+export function isIntakeAccessRevoked({ samples, isWritable }: IntakeReadings): boolean {
+  return samples.length === 0 && !isWritable;
 }
 
 function reconcileIntakeLog(log: IntakeLog, healthSampleId: string | undefined): IntakeLog {
@@ -36,14 +29,14 @@ function reconcileIntakeLog(log: IntakeLog, healthSampleId: string | undefined):
  * Aligns each log with Apple Health. A log whose sample exists is written, even if the app was
  * killed before it recorded that. A written log without its sample was deleted in the Health app.
  */
-export function reconcileIntakeLogs(input: SyncInput): IntakeLog[] {
-  const logs = filterByDateRange(input.stored.intakeLogs, input.range);
-  if (isAllAccessRevoked(input)) {
-    return logs;
-  }
-  const samples = INTAKE_KINDS.flatMap(kind => input.intake[kind].samples);
+export function reconcileIntakeLogs({ range, intake, stored }: SyncInput): IntakeLog[] {
+  const samples = INTAKE_KINDS.flatMap(kind => intake[kind].samples);
   const sampleIdByLogId = new Map(samples.map(sample => [sample.intakeLogId, sample.sampleId]));
-  return logs.map(log => reconcileIntakeLog(log, sampleIdByLogId.get(log.id)));
+  return filterByDateRange(stored.intakeLogs, range).map(log =>
+    isIntakeAccessRevoked(intake[log.kind])
+      ? log
+      : reconcileIntakeLog(log, sampleIdByLogId.get(log.id)),
+  );
 }
 
 /**

@@ -37,6 +37,7 @@ export interface Measurements {
 export interface IntakeReadings {
   dailyTotals: TimedValue[];
   samples: IntakeSample[];
+  isWritable: boolean;
 }
 
 export interface HealthReadings {

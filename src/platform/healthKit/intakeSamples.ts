@@ -1,4 +1,6 @@
 import {
+  AuthorizationStatus,
+  authorizationStatusFor,
   currentAppSource,
   deleteObjects,
   queryQuantitySamples,
@@ -34,6 +36,11 @@ export async function getIntakeSamples(
       amount: sample.quantity,
     };
   });
+}
+
+export function canWriteIntake(kind: IntakeKind): boolean {
+  const status = authorizationStatusFor(QUANTITY_TYPES[kind].identifier);
+  return status === AuthorizationStatus.sharingAuthorized;
 }
 
 /** Always writes a new sample. Before a retry, look for `log.id` with `getIntakeSamples`. */
