@@ -12,7 +12,7 @@ export const createMemoryDatabaseAdapter: DatabaseAdapterFactory = definition =>
       ...definition,
       dbName: 'memory',
       useWebWorker: false,
-      useIncrementalIndexedDB: true,
+      useIncrementalIndexedDB: false,
       extraLokiOptions: { autosave: false },
     }),
   );

@@ -1,7 +1,7 @@
 import { flatGroup, max, rollups, sum } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { startOfHour } from 'date-fns/startOfHour';
+import uniqBy from 'lodash/uniqBy';
 
 import { MS_PER_MINUTE, type TimedValue } from '../../src/domain/dates/time';
 import type { HeartRateStatistic } from '../../src/domain/health/samples';
@@ -9,12 +9,20 @@ import type { NumericSampleType, TypedFakeSample } from './fakeSamples';
 
 type NumericSample = TypedFakeSample<NumericSampleType>;
 
+/** Unlike date-fns's `startOfHour`, this keeps the two repeated hours of a clock change apart. */
+function getHourStart(atMs: number): number {
+  return atMs - (atMs % MS_PER_MINUTE) - new Date(atMs).getMinutes() * MS_PER_MINUTE;
+}
+
 /** Approximates HealthKit's merge of overlapping sources: the largest source's sum in each hour. */
 export function mergeHourlyTotals(samples: readonly NumericSample[]): TimedValue[] {
   const sumsByHour = rollups(
-    samples,
+    uniqBy(
+      samples,
+      ({ startMs, endMs, value, sourceId }) => `${startMs} ${endMs} ${value} ${sourceId}`,
+    ),
     sourceSamples => sum(sourceSamples, sample => sample.value),
-    sample => startOfHour(sample.startMs).getTime(),
+    sample => getHourStart(sample.startMs),
     sample => sample.sourceId,
   );
   return sumsByHour.map(([atMs, sourceSums]) => ({
