@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useCallback } from 'react';
 
@@ -7,6 +8,7 @@ import {
   type BioAge,
   computeBioAge,
   describeBioAgeDelta,
+  MAX_BIO_AGE_DELTA_YEARS,
 } from '../../domain/bioAge/bioAge';
 import { getRangeEndingOn } from '../../domain/dates/localDate';
 import { formatNumber, formatSignedNumber } from '../../domain/format/formatNumber';
@@ -22,6 +24,7 @@ import { Column } from '../../ui/layout/Column';
 import { EmptyState } from '../../ui/layout/EmptyState';
 import { ListCard } from '../../ui/layout/ListCard';
 import { Screen } from '../../ui/layout/Screen';
+import { ValueRow } from '../../ui/layout/ValueRow';
 import { AppText } from '../../ui/text/AppText';
 import { Badge } from '../../ui/text/Badge';
 import { Caption } from '../../ui/text/Caption';
@@ -36,11 +39,16 @@ const INPUT_LABELS = {
   stress: { title: 'Morning stress', unit: ' on average' },
 };
 
-function ContributionsCard({ bioAge: { contributions, isCalibrating } }: { bioAge: BioAge }) {
+function ContributionsCard({
+  bioAge: { contributions, deltaYears, isCalibrating },
+}: {
+  bioAge: BioAge;
+}) {
   const scaleYears = Math.max(
     MIN_SCALE_YEARS,
     ...contributions.map(({ years }) => Math.abs(years)),
   );
+  const totalYears = sum(contributions, ({ years }) => years);
   return (
     <ListCard
       header={{
@@ -64,6 +72,13 @@ function ContributionsCard({ bioAge: { contributions, isCalibrating } }: { bioAg
           fraction={years / scaleYears}
         />
       ))}
+      {Math.abs(totalYears) > MAX_BIO_AGE_DELTA_YEARS && (
+        <ValueRow
+          title="End of the scale"
+          detail={`The estimate stops at ±${MAX_BIO_AGE_DELTA_YEARS} years`}
+          valueText={`${formatSignedNumber(deltaYears - totalYears, 1)} yrs`}
+        />
+      )}
     </ListCard>
   );
 }

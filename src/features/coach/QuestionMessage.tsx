@@ -11,6 +11,7 @@ import { useClock } from '../../hooks/useClock';
 import { Button } from '../../ui/controls/Button';
 import { getMascotAppearance } from '../../ui/mascot/mascotAppearance';
 import { AppText } from '../../ui/text/AppText';
+import { Caption } from '../../ui/text/Caption';
 import { CARD_RADIUS } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 import { CoachBubble } from './CoachBubble';
@@ -81,6 +82,7 @@ export function QuestionMessage({
       {failure && (
         <CoachBubble appearance={getMascotAppearance(null)}>
           <FailureText failure={failure} />
+          <Caption>If you feel unwell or unsafe, call a doctor or your emergency number.</Caption>
           <Button
             variant="secondary"
             label="Retry"

@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import { getQuantities, joinQuantities } from '../../domain/format/formatNumber';
+import { formatNumber, getQuantities } from '../../domain/format/formatNumber';
 import { describeBaseline } from '../../domain/stress/scoreLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
@@ -25,25 +25,19 @@ export function DebriefCard({
   const { prefix, comparison, suffix } = debrief;
   const title = score.date === today ? 'Your morning debrief' : 'Yesterday’s debrief';
   const stats = [
-    {
-      label: 'HRV',
-      quantities: getQuantities(score.hrvMs, 'ms'),
-      note: describeBaseline(score, 'baselineHrv'),
-    },
+    { label: 'HRV', value: score.hrvMs, unit: 'ms', note: describeBaseline(score, 'baselineHrv') },
     {
       label: 'Resting HR',
-      quantities: getQuantities(score.restingHr, 'bpm'),
+      value: score.restingHr,
+      unit: 'bpm',
       note: describeBaseline(score, 'baselineRestingHr'),
     },
-    {
-      label: 'Deep sleep',
-      quantities: getQuantities(deepMin, 'min'),
-      note: `Goal ${deepSleepGoalMin}`,
-    },
+    { label: 'Deep sleep', value: deepMin, unit: 'min', note: `Goal ${deepSleepGoalMin}` },
   ];
-  const spokenStats = stats.map(({ label, quantities, note }) =>
-    [label, joinQuantities(quantities), note].join(', '),
-  );
+  const spokenStats = stats.map(({ label, value, unit, note }) => {
+    const spokenValue = value === null ? 'no data' : `${formatNumber(value)} ${unit}`;
+    return [label, spokenValue, note].filter(Boolean).join(', ');
+  });
   return (
     <TouchableCard
       aria-valuetext={spokenStats.join('. ')}
@@ -58,8 +52,8 @@ export function DebriefCard({
       </AppText>
       <Separator />
       <Row isWrapping align="flex-start">
-        {stats.map(stat => (
-          <Stat key={stat.label} {...stat} />
+        {stats.map(({ label, value, unit, note }) => (
+          <Stat key={label} label={label} quantities={getQuantities(value, unit)} note={note} />
         ))}
       </Row>
     </TouchableCard>

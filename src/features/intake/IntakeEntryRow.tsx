@@ -40,7 +40,7 @@ export function IntakeEntryRow({ log, unit, dateText }: IntakeEntryRowProps) {
   const reportFailure = useFailureToast();
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
   const amountText = formatIntakeAmount(log.amount, unit);
-  const entryName = `${amountText} at ${formatTime(log.atMs)}`;
+  const entryName = `${amountText} at ${formatTime(log.atMs)}${dateText ? `, ${dateText}` : ''}`;
   const hasWriteFailed = log.syncState === 'failed';
   const deletionError = hasDeletionFailed ? 'Couldn’t remove it from Apple Health' : null;
   useAnnouncement(deletionError);

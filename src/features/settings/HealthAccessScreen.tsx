@@ -1,6 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 
 import { useHealthAccessAction } from '../../hooks/useHealthAccessAction';
+import { useServices } from '../../hooks/useServices';
 import { Button } from '../../ui/controls/Button';
 import { HealthAccessSteps } from '../../ui/layout/HealthAccessSteps';
 import { Notice } from '../../ui/layout/Notice';
@@ -11,6 +12,7 @@ import { useHealthStatus } from './useHealthStatus';
 
 export function HealthAccessScreen() {
   const { tones } = useTheme();
+  const { healthStore } = useServices();
   const status = useHealthStatus();
   const accessAction = useHealthAccessAction();
   return (
@@ -21,8 +23,12 @@ export function HealthAccessScreen() {
         title={status}
         message="Stress Recovery reads your heart, sleep and activity data, and writes only the water and caffeine that you log. iOS doesn’t tell apps what you allowed, so if a card stays empty, check its switch."
       />
-      <GroupLabel>To change access</GroupLabel>
-      <HealthAccessSteps />
+      {healthStore.isAvailable() && (
+        <>
+          <GroupLabel>To change access</GroupLabel>
+          <HealthAccessSteps />
+        </>
+      )}
     </Screen>
   );
 }

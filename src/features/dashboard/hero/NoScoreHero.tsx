@@ -3,7 +3,10 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 
+import { formatMinuteOfDay } from '../../../domain/format/formatDate';
+import { SCORE_START_HOUR } from '../../../domain/stress/dailyScore';
 import { useHasSyncFailed } from '../../../hooks/useHasSyncFailed';
+import { useServices } from '../../../hooks/useServices';
 import { Column } from '../../../ui/layout/Column';
 import { HealthAccessSteps } from '../../../ui/layout/HealthAccessSteps';
 import { ListCard } from '../../../ui/layout/ListCard';
@@ -40,11 +43,22 @@ function SleepingScene({
 }
 
 export function NoScoreHero({
-  dashboard: { isHealthReadable, importProgress, latestSample },
+  dashboard: { isHealthReadable, importProgress, latestSample, today },
 }: {
   dashboard: Dashboard;
 }) {
+  const { healthStore } = useServices();
   const hasSyncFailed = useHasSyncFailed();
+  if (!healthStore.isAvailable()) {
+    return (
+      <SleepingScene
+        title={NO_HEALTH_DATA_TITLE}
+        message="Apple Health isn’t available. A work profile or Screen Time can restrict it."
+      >
+        <HealthSettingsButton variant="primary" />
+      </SleepingScene>
+    );
+  }
   if (!isHealthReadable && hasSyncFailed) {
     return (
       <SleepingScene
@@ -72,6 +86,14 @@ export function NoScoreHero({
         </SleepingScene>
         <HealthAccessSteps />
       </>
+    );
+  }
+  if (latestSample?.date === today) {
+    return (
+      <SleepingScene
+        title="Your score is on its way"
+        message={`Tonight’s readings are coming in. It appears at ${formatMinuteOfDay(SCORE_START_HOUR * 60)}.`}
+      />
     );
   }
   const message = latestSample
