@@ -50,6 +50,11 @@ export function isOvernight(metric: CoachMetric): boolean {
   return METRICS[metric].kind === 'morning' || METRICS[metric].kind === 'sleep';
 }
 
+export function isSummable(metric: CoachMetric): boolean {
+  const { kind, unit } = METRICS[metric];
+  return (kind === 'total' || kind === 'sleep') && unit !== 'points';
+}
+
 /** Returns 1 if `direction` means a larger value of `metric`, and -1 if it means a smaller one. */
 export function getDirectionSign(metric: CoachMetric, direction: Direction): number {
   const betterSign = METRICS[metric].better === 'higher' ? 1 : -1;

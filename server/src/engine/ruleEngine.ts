@@ -1,19 +1,17 @@
 import type { CoachResponse, CoachSummary } from '../../../contracts/coach';
 import type { CoachEngine } from '../CoachEngine';
 import { createWeek, type Week } from './compute/week';
-import { REFERRALS, SAFETY_NOTE } from './content/referrals';
+import { HELP_OFFER, REFERRALS, SAFETY_NOTE } from './content/referrals';
 import { detectSafetyConcern } from './parse/detectSafetyConcern';
+import { mayNeedHelp } from './parse/mayNeedHelp';
 import { normalizeText } from './parse/normalizeText';
 import { parseClause } from './parse/parseClause';
 import { parseMessage, type Question } from './parse/parseMessage';
+import { joinParagraphs } from './write/joinParagraphs';
 import { listSuggestions } from './write/listSuggestions';
 import { writeAnswer } from './write/writeAnswer';
 
 const MAX_ANSWER_COUNT = 3;
-
-function joinParagraphs(paragraphs: readonly (string | false | undefined)[]): string {
-  return [...new Set(paragraphs)].filter(Boolean).join('\n\n');
-}
 
 function writeResponse(text: string, week: Week): CoachResponse {
   const questions = parseMessage(text, week.today);
@@ -24,6 +22,9 @@ function writeResponse(text: string, week: Week): CoachResponse {
   const smallTalk = hasUnknownPart
     ? undefined
     : questions.find(({ intent }) => intent === 'smallTalk');
+  if (requests.length === 0 && !smallTalk && mayNeedHelp(text)) {
+    return { reply: joinParagraphs(HELP_OFFER) };
+  }
   const answered: Question[] =
     requests.length > 0
       ? requests.slice(0, MAX_ANSWER_COUNT)

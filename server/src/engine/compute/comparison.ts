@@ -36,11 +36,17 @@ export function resolveComparedPeriods(
   if (secondPeriod) {
     return orderPeriods(question, period, secondPeriod);
   }
-  if (hasCue(question, 'baseline')) {
+  const asksForNormal =
+    period.offsets[0] === 0 &&
+    /\b(normal|usual)/.test(question.text) &&
+    findBaseline(week, metric) !== undefined;
+  if (hasCue(question, 'baseline') || asksForNormal) {
     return [period, 'baseline'];
   }
   if (period.kind === 'previousWeek') {
-    return period.isReference || !question.isYesNo ? [THIS_WEEK, period] : [period, THIS_WEEK];
+    return period.isReference || !question.isYesNo || !hasCue(question, 'past')
+      ? [THIS_WEEK, period]
+      : [period, THIS_WEEK];
   }
   if (period.hasEndpoints && !hasCue(question, 'usual')) {
     // Today's total is unfinished, so "since Monday" ends yesterday for it.

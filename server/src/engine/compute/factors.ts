@@ -15,6 +15,7 @@ const NOTABLE_DIFFERENCES = {
   awakeMin: 15,
   caffeineMg: 60,
   daylightMin: 30,
+  exerciseMin: 40,
   averageStress: 10,
 };
 
@@ -52,10 +53,10 @@ export function findReference(
 
 function listCandidates(metric: CoachMetric): FactorMetric[] {
   if (metric === 'stress' || metric === 'averageStress') {
-    return ['hrvMs', 'restingHr', 'sleepMin', 'caffeineMg'];
+    return ['hrvMs', 'restingHr', 'sleepMin', 'caffeineMg', 'exerciseMin'];
   }
   const candidatesByKind: Record<string, FactorMetric[]> = {
-    morning: ['sleepMin', 'deepMin', 'caffeineMg'],
+    morning: ['sleepMin', 'deepMin', 'caffeineMg', 'exerciseMin'],
     sleep: ['sleepMin', 'awakeMin', 'caffeineMg', 'averageStress', 'daylightMin'],
     total: ['sleepMin', 'hrvMs'],
   };

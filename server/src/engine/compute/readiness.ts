@@ -1,15 +1,25 @@
 import { getGrade } from '../../../../src/domain/stress/grade';
+import { findReference } from './factors';
 import { findCompleteValue, type Week } from './week';
 
 const SHORT_NIGHT_MIN = 6 * 60;
+const STRAINED_EXCESS_POINTS = 12;
 
-export type Readiness = 'hard' | 'normal' | 'easy' | 'rest' | 'unknown';
+export type Readiness = 'hard' | 'normal' | 'strained' | 'easy' | 'rest' | 'unknown';
 
 export function hasShortNight(week: Week): boolean {
   return (findCompleteValue(week, 'sleepMin', 0) ?? Infinity) < SHORT_NIGHT_MIN;
 }
 
-/** Returns the training that today's grade supports. A short night lowers it. */
+/** Returns whether the score is so far above the user's usual that Fair is not typical for them. */
+export function isStrained(week: Week, offset: number): boolean {
+  const stress = findCompleteValue(week, 'stress', offset) ?? 0;
+  return (
+    stress - (findReference(week, 'stress', offset)?.value ?? Infinity) >= STRAINED_EXCESS_POINTS
+  );
+}
+
+/** Returns the training that today's grade supports. A short night or an unusual score lowers it. */
 export function assessReadiness(week: Week): Readiness {
   const stress = findCompleteValue(week, 'stress', 0);
   const grade = stress === undefined ? undefined : getGrade(stress);
@@ -22,5 +32,8 @@ export function assessReadiness(week: Week): Readiness {
   if (grade === undefined) {
     return 'unknown';
   }
-  return grade === 'Fair' ? 'normal' : 'hard';
+  if (grade !== 'Fair') {
+    return 'hard';
+  }
+  return isStrained(week, 0) ? 'strained' : 'normal';
 }

@@ -25,7 +25,7 @@ export function resolveCondition(
     return resolveThreshold(week, metric, question.threshold);
   }
   const { min, max } = GUIDELINES[metric];
-  const isNegated = /\b(not|didnt|skip|miss|without)\b/.test(question.text);
+  const isNegated = /\b(no|not|didnt|skip|skipped|miss|missed|without)\b/.test(question.text);
   let operator: Condition['operator'] = isNegated ? 'atMost' : 'above';
   let limit = METRICS[metric].kind === 'total' ? 0 : undefined;
   if (question.comparative) {

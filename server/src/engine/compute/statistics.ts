@@ -63,3 +63,25 @@ export function rankReadings(
     ([, tiedReadings]) => tiedReadings,
   );
 }
+
+/** Returns the length of the longest run of consecutive days in `offsets`, which is oldest first. */
+export function computeLongestStreak(offsets: readonly number[]): number {
+  let longestLength = 0;
+  let length = 0;
+  offsets.forEach((offset, index) => {
+    length = offsets[index - 1] === offset + 1 ? length + 1 : 1;
+    longestLength = Math.max(longestLength, length);
+  });
+  return longestLength;
+}
+
+/** Divides the displayed numbers. Returns undefined if `reference` displays as 0. */
+export function computeRatio(
+  week: Week,
+  metric: CoachMetric,
+  value: number,
+  reference: number,
+): number | undefined {
+  const divisor = getDisplayValue(week, metric, reference);
+  return divisor === 0 ? undefined : getDisplayValue(week, metric, value) / divisor;
+}

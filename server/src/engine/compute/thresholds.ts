@@ -39,6 +39,11 @@ function inferUnit(week: Week, metric: CoachMetric, value: number): Unit | undef
   return undefined;
 }
 
+/** Returns the size of `unit` in the contract's unit, or undefined if it does not measure `metric`. */
+export function findUnitFactor(metric: CoachMetric, unit: Unit): number | undefined {
+  return UNIT_FACTORS[METRICS[metric].unit]?.[unit];
+}
+
 /** Returns undefined if the amount's unit does not measure `metric`. */
 function convertAmount(
   week: Week,
@@ -49,7 +54,7 @@ function convertAmount(
   if (metric === 'waterMl' && unit === 'oz') {
     return convertToStoredAmount(value, unit);
   }
-  const factor = unit ? UNIT_FACTORS[METRICS[metric].unit]?.[unit] : 1;
+  const factor = unit ? findUnitFactor(metric, unit) : 1;
   return factor === undefined ? undefined : value * factor;
 }
 
@@ -88,6 +93,7 @@ export function partitionReadings(
       atLeast: value >= limit,
       below: value < limit,
       atMost: value <= limit,
+      exactly: value === limit,
       between: value >= limit && value <= upperLimit,
     }[condition.operator];
     if (

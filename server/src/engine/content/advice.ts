@@ -3,8 +3,8 @@ import type { CoachMetric } from '../../../../contracts/coach';
 export interface Advice {
   /** The general answer to "how do I improve this?" */
   answer: string;
-  /** The metric that is quoted as evidence. */
-  metric: CoachMetric;
+  /** The metric that is quoted as evidence, where a number helps. */
+  metric?: CoachMetric;
   heading: 'Try now' | 'Try today' | 'Try tonight' | 'Try this week';
   tips: readonly [string, string];
 }
@@ -57,7 +57,7 @@ export const ADVICE = {
     heading: 'Try tonight',
     tips: [
       'Keep the room cool, and drink less in the two hours before bed.',
-      'If you wake, leave the clock alone and breathe slowly.',
+      'If you wake, ignore the clock and breathe slowly. After 20 minutes, get up until you feel sleepy.',
     ],
   },
   bedtime: {
@@ -102,17 +102,15 @@ export const ADVICE = {
   calming: {
     answer:
       'Let’s slow things down. **Breathe in for 5 seconds and out for 5**, and keep going for a minute or two.',
-    metric: 'stress',
     heading: 'Try now',
     tips: [
-      'Open Breathe and follow the circle. Let your shoulders drop as you breathe out.',
+      'Start a breathing exercise from the Dashboard. Let your shoulders drop as you breathe out.',
       'Name five things you can see, then pick one small next step.',
     ],
   },
   lowMood: {
     answer:
       'I’m sorry you’re feeling this way. **Talking to someone you trust** helps, and so can a doctor or counselor if it lasts. If you ever feel unsafe, call your emergency number or a crisis line.',
-    metric: 'sleepMin',
     heading: 'Try today',
     tips: [
       'Message one person you feel at ease with.',
@@ -121,13 +119,19 @@ export const ADVICE = {
   },
   breathing: {
     answer:
-      'Choose **slow breathing** to recover, **box breathing** to steady your focus, and **4-7-8** to wind down for sleep.',
-    metric: 'mindfulMin',
-    heading: 'Try today',
+      'Try **slow breathing**: sit comfortably, breathe in through your nose for 5 seconds, then out for 5, and repeat for 3 minutes. For focus, use **box breathing** (in 4, hold 4, out 4, hold 4). For sleep, use **4-7-8** (in 4, hold 7, out 8).',
+    heading: 'Try now',
     tips: [
-      'Start with one 3-minute breathing session. It counts toward your mindful time.',
-      'Tie it to something you already do every day, such as lunch.',
+      'Start a 3-minute breathing exercise from the Dashboard.',
+      'Tie a breathing session to something you do every day, such as lunch.',
     ],
+  },
+  evening: {
+    answer:
+      'The best thing you can do for tomorrow is **a full night’s sleep**: a light, early dinner, no alcohol and bed on time.',
+    metric: 'sleepMin',
+    heading: 'Try tonight',
+    tips: ['Dim the lights 30 minutes before bed.', 'Finish with 4-7-8 breathing.'],
   },
   tiredness: {
     answer:
@@ -144,7 +148,10 @@ export const ADVICE = {
       'Caffeine is fine for most adults **up to 400 mg a day, ending about 8 hours before bed**. Half of it is still in you after 5 hours.',
     metric: 'caffeineMg',
     heading: 'Try today',
-    tips: ['Have your last coffee before 2 PM.', 'Switch to decaf or herbal tea after that.'],
+    tips: [
+      'Have your last coffee 8 hours before bed: 2 PM for a 10 PM bedtime.',
+      'Make any later cup decaf or herbal tea.',
+    ],
   },
   alcohol: {
     answer:
@@ -181,7 +188,7 @@ export const ADVICE = {
       'Aim for **about 30 minutes of daylight**, ideally in the morning. It sets your body clock, even under clouds.',
     metric: 'daylightMin',
     heading: 'Try today',
-    tips: ['Take a drink or a call outside.', 'Add a 10-minute walk after lunch.'],
+    tips: ['Take a drink or a call outside.', 'Walk outside for 10 minutes after lunch.'],
   },
   activity: {
     answer:

@@ -1,3 +1,4 @@
+import { MAX_REQUESTS_PER_DAY } from '../../../../contracts/coach';
 import type { HelpTopic, UntrackedSubject } from '../vocabulary/terms';
 
 export const HELP_REPLIES: Record<HelpTopic, string> = {
@@ -17,7 +18,20 @@ export const HELP_REPLIES: Record<HelpTopic, string> = {
   followUp:
     'I read each message on its own and don’t see earlier ones, so please ask the whole question, as in “Why was my score high on Sunday?”',
   missingScore:
-    'A score needs HRV readings, so **wear your watch overnight** and check that the app may read your data in Apple Health. Today’s score appears from 5 AM.',
+    'Each day’s score appears from 5 AM, once your watch has an HRV reading. **Wear your watch overnight**, and check that the app may read your data in Apple Health.',
+  actions:
+    'I can’t set reminders or alarms, or send anything. Your iPhone’s Clock and Reminders apps can. **Settings** here has stress nudges and a weekly summary.',
+  otherDevices:
+    'The app reads Apple Health on iPhone, and prefers Apple Watch readings, which measure HRV as **SDNN**. Many other trackers use RMSSD and their own scores, so their numbers won’t match. Compare each device only with itself.',
+  otherScreens:
+    'I quote the stress and HRV of your **morning score**. Insights averages all of a day’s readings, so its numbers differ. Ask for your “all-day stress” to get that figure.',
+  healthAccess:
+    'The app reads your watch’s data through **Apple Health**. Settings shows how to allow that, and pulling down on the Dashboard syncs again.',
+  language: 'I only understand English.',
+  dailyLimit: `You can send ${MAX_REQUESTS_PER_DAY} messages in 24 hours.`,
+  offline:
+    'Only this chat needs a connection. Your score, trends and breathing sessions work offline.',
+  price: 'The app has no account, subscription or in-app purchases.',
   accuracy:
     'A single watch reading is noisy, so **trust the pattern over several days** more than any one number. It is wellness information, not a medical measurement.',
 };
@@ -40,7 +54,7 @@ export const UNTRACKED_REPLIES: Record<UntrackedSubject, { name: string; hint?: 
   workouts: { name: 'single workouts', hint: 'I do see each day’s exercise time.' },
   goals: {
     name: 'goals',
-    hint: 'They stay on your phone. Give me a number, as in “Did I get 60 minutes of deep sleep last night?”, and I’ll check it.',
+    hint: 'Put the number in your question and I’ll check it.',
   },
   age: { name: 'age or Bio Age', hint: 'They stay on your phone. Tap Bio Age on the Dashboard.' },
   vitals: { name: 'overnight vitals', hint: 'They stay on your phone, in Score Detail.' },

@@ -3,7 +3,7 @@ import type { Term } from '../vocabulary/terms';
 
 export const METRIC_DEFINITIONS: Record<CoachMetric, string> = {
   stress:
-    'The **morning score** is your body’s stress from 0 to 100, and lower is calmer. It starts at 50, falls when your HRV is above your baseline, and rises when your resting heart rate is. Up to 25 is Great, up to 45 Good, up to 65 Fair (a typical day), and above that Poor.',
+    'The **morning score** is your body’s stress from 0 to 100, and lower is calmer. It doesn’t measure how you feel. It starts at 50, falls when your HRV is above your baseline, and rises when your resting heart rate is. Up to 25 is Great, up to 45 Good, up to 65 Fair (a typical day), and above that Poor.',
   averageStress:
     '**All-day stress**, shown as Average stress in Insights, is the mean of all of a day’s readings. The morning score uses only those up to the morning.',
   hrvMs:
@@ -89,6 +89,10 @@ export const TERM_DEFINITIONS: Record<Term, string> = {
     '**Habit effects** compare your next morning’s score on days with and without a habit or tag, over 90 days. They need 5 days of each, and report a link only when it is unlikely to be chance. A link isn’t proof of a cause.',
   caffeineCurve:
     'The **caffeine curve** estimates how much caffeine is still in you, with a half-life of 5 hours: 80 mg at 1 PM is 40 mg at 6 PM and 20 mg at 11 PM.',
+  nervousSystem:
+    'Your **nervous system** has a “fight or flight” side and a “rest and digest” side, which works through the vagus nerve. When the calm side leads, your heart slows and HRV rises.',
+  units:
+    '**bpm** is beats per minute, **ms** is milliseconds, **dB** is decibels and **kcal** is calories.',
   nudges:
     '**Nudges** are optional notifications when a stress reading rises above 65. You get at most one in 4 hours, and none from 11 PM to 5 AM.',
   mascot:

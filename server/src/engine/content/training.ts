@@ -10,6 +10,11 @@ export const TRAINING_ADVICE: Record<Readiness | 'sore' | 'ill', { verdict: stri
       verdict: '**Train as planned.** Fair is a typical day, so a normal session fits.',
       tip: 'Judge it after the warm-up, and ease off if it feels harder than usual.',
     },
+    strained: {
+      verdict:
+        '**Train lightly today, and save hard efforts.** Your score is well above your usual.',
+      tip: 'Keep to a pace at which you can talk, and check again tomorrow.',
+    },
     easy: {
       verdict: '**Keep training easy today**, because your night was short.',
       tip: 'Choose a walk, an easy ride or mobility work, and go to bed early.',
@@ -19,7 +24,7 @@ export const TRAINING_ADVICE: Record<Readiness | 'sore' | 'ill', { verdict: stri
       tip: 'Swap the workout for a gentle walk and 5 minutes of slow breathing.',
     },
     unknown: {
-      verdict: 'I don’t have a morning score for today, so **go by how you feel** when you train.',
+      verdict: 'For now, **go by how you feel** when you train, and keep it easy after a Poor day.',
       tip: 'Start easy, and only build up if the warm-up feels good.',
     },
     sore: {

@@ -9,7 +9,7 @@ import {
   type LocalDate,
   shiftDate,
 } from '../../../../src/domain/dates/localDate';
-import { createDay, OLDER, type Period, THIS_WEEK } from '../period';
+import { createDay, createRange, OLDER, type Period, THIS_WEEK } from '../period';
 
 export const DAYS_PER_WEEK = 7;
 export const WEEKDAYS = [
@@ -55,4 +55,12 @@ export function findDayOfMonth(dayOfMonth: number, today: LocalDate): Period {
     candidate => Number(shiftDate(today, -candidate).slice(-2)) === dayOfMonth,
   );
   return offset === undefined ? OLDER : createDay(offset);
+}
+
+/** The summary covers a month only during that month's first 7 days. */
+export function findMonth(monthName: string, today: LocalDate): Period {
+  const currentName = getNoon(today).toLocaleString('en-US', { month: 'long' });
+  return currentName.toLowerCase() === monthName
+    ? createRange(Number(today.slice(-2)) - 1, 0, `in ${currentName}`)
+    : OLDER;
 }

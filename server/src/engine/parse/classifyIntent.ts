@@ -1,5 +1,6 @@
 import { isSingleDay } from '../period';
 import type { Cue } from '../vocabulary/cues';
+import * as advice from './advicePredicates';
 import * as data from './dataPredicates';
 import * as general from './generalPredicates';
 import { type Clause, hasCue, hasMetric, hasPeriod } from './parseClause';
@@ -14,16 +15,19 @@ function hasMetricWithCue(clause: Clause, cue: Cue): boolean {
 const GENERAL_RULES = [
   ['help', general.asksForHelp],
   ['smallTalk', general.isSmallTalk],
+  ['situation', advice.asksAboutSituation],
   ['definition', general.asksForDefinition],
   ['untracked', general.asksForUntracked],
+  ['unknown', general.isUnrelated],
   ['otherPerson', general.asksAboutOtherPerson],
+  ['jointCount', data.asksForJointCount],
   ['selectedDays', general.asksForSelectedDays],
   ['explanation', clause => general.asksForCorrelation(clause) && clause.periods.some(isSingleDay)],
   ['correlation', general.asksForCorrelation],
   ['sleepDebt', clause => hasCue(clause, 'sleepDebt')],
   ['influences', general.asksForInfluences],
-  ['assessment', general.asksForAssessment],
-  ['advice', general.asksForAdvice],
+  ['assessment', advice.asksForAssessment],
+  ['advice', advice.asksForAdvice],
 ] as const satisfies readonly IntentRule[];
 
 /** Tried next, for a clause about the user's own data. */
@@ -32,25 +36,39 @@ const DATA_RULES = [
   ['explanation', data.asksForExplanation],
   ['unknownPeriod', clause => hasMetric(clause) && clause.hasUnknownPeriod],
   ['timeOfDay', clause => hasMetricWithCue(clause, 'timeOfDay')],
+  ['coverage', clause => hasCue(clause, 'coverage')],
+  ['metricArithmetic', data.asksForMetricArithmetic],
+  ['periodShare', data.asksForPeriodShare],
   ['sleepStages', data.asksForSleepStages],
-  ['list', clause => hasCue(clause, 'coverage')],
+  ['deviation', clause => hasCue(clause, 'deviation')],
+  ['distance', clause => hasCue(clause, 'nearest', 'farthest')],
+  ['median', clause => hasMetricWithCue(clause, 'median') && !hasCue(clause, 'count')],
   [
     'summary',
     clause =>
       !hasMetric(clause) &&
-      /\b(metric|area|habit)\b/.test(clause.text) &&
+      /\b(metric|number|stat|area|habit)\b/.test(clause.text) &&
       hasCue(clause, 'summary'),
   ],
-  ['gradeCount', data.asksForGradeCount],
+  ['changeCount', data.asksForChangeCount],
+  [
+    'trimmedAverage',
+    clause =>
+      hasCue(clause, 'exclusion') && hasCue(clause, 'average') && clause.superlatives.length > 0,
+  ],
+  ['gradeTally', clause => hasCue(clause, 'gradeTally')],
+  ['ties', clause => hasCue(clause, 'tie')],
+  ['topDays', clause => clause.rankCount !== undefined],
   ['aggregateCheck', data.asksForAggregateCheck],
   ['count', data.asksForCount],
+  ['extreme', clause => hasCue(clause, 'ranking') && clause.periods.some(isSingleDay)],
   ['list', clause => hasCue(clause, 'ranking')],
   ['largestChange', data.asksForLargestChange],
   ['extreme', clause => clause.superlatives.length > 0 || hasCue(clause, 'range')],
   ['comparison', data.asksForComparison],
   ['baseline', clause => hasCue(clause, 'baseline')],
   ['trend', data.asksForTrend],
-  ['median', clause => hasMetricWithCue(clause, 'median')],
+
   ['list', clause => hasMetricWithCue(clause, 'whichDay')],
   ['list', clause => hasMetricWithCue(clause, 'list') && !/\b(average|do i)\b/.test(clause.text)],
   ['average', clause => hasMetricWithCue(clause, 'average')],
@@ -60,7 +78,7 @@ const DATA_RULES = [
   ['summary', data.asksForSummary],
 ] as const satisfies readonly IntentRule[];
 
-export type Intent = (typeof GENERAL_RULES | typeof DATA_RULES)[number][0] | 'unknown';
+export type Intent = (typeof GENERAL_RULES | typeof DATA_RULES)[number][0];
 
 export function classifyIntent(clause: Clause): Intent {
   const rules = data.isAboutOwnData(clause) ? [...GENERAL_RULES, ...DATA_RULES] : GENERAL_RULES;

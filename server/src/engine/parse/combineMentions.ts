@@ -12,7 +12,7 @@ import { DAYS_PER_WEEK } from './calendar';
 
 // Each pattern is tested on the text between a mention and the one before it.
 const REFERENCE_PREFIX =
-  /\b(than|vs|against|from|since|to|with|as)( (i|it|did|was|do|had|got|on|in|the|my|over|rest|of))* $/;
+  /\b(than|vs|against|from|since|to|with|as|beat|match)( (i|it|did|was|do|had|got|on|in|the|my|over|rest|of))* $/;
 const EXCLUSION_PREFIX =
   /\b(exclud\w+|except( for)?|without|(apart|aside) from|other than|besides|(not|dont) (count|includ)\w*|ignor\w+|(leav|tak)\w+ out|minus)( on| the)* $/;
 const RANGE_INFIX = /^ (to|through|until|up to)( the)? $/;
@@ -71,6 +71,13 @@ function excludeDays(period: Period, excluded: Period): Period {
 /** Applies the words before each mention: "since A", "A to B", "except A", "than A". */
 export function combineMentions(mentions: readonly Mention[], text: string): Period[] {
   const isComparison = /\b(compar|differ|gap)/.test(text);
+  // "Monday and Tuesday vs the weekend" has two sides.
+  const comparesLists =
+    mentions.length > 2 &&
+    /\b(than|vs|compared?)\b/.test(text) &&
+    mentions.some(({ start }) =>
+      /\b(than|vs|to|with|against)( on| the)* $/.test(text.slice(0, start)),
+    );
   const periods: Period[] = [];
   let opensRange = false;
   let isExcluding = false;
@@ -91,6 +98,11 @@ export function combineMentions(mentions: readonly Mention[], text: string): Per
       periods.push(excludeDays(periods.pop() ?? THIS_WEEK, period));
     } else if (previous && previous.offsets.length <= 1 && endsRange) {
       periods.splice(-1, 1, joinEndpoints(previous, period));
+    } else if (previous && previous.kind === 'days' && continuesList && comparesLists) {
+      const offsets = [...previous.offsets, ...period.offsets].toSorted(
+        (first, second) => second - first,
+      );
+      periods.splice(-1, 1, { ...previous, offsets, label: undefined });
     } else if (!previous && preposition && !isWholeWeek(period)) {
       periods.push(applyBound(preposition, period));
     } else {

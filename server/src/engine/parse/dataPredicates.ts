@@ -1,3 +1,4 @@
+import type { CoachMetric } from '../../../../contracts/coach';
 import { METRICS } from '../metrics';
 import { isSingleDay, isWholeWeek } from '../period';
 import { hasSubject } from './findSubjects';
@@ -6,6 +7,18 @@ import { type Clause, hasCalculation, hasCue, hasMetric, hasPeriod } from './par
 const ONGOING_COMPARISON =
   /^(am|is|are|have|has)\b.*\b(more|less|better|worse|higher|lower|longer|up|down)\b/;
 const WHAT_CHANGED = /^(what|anything|has anything).* (changed|different)/;
+
+const ANOTHER_SCORE = /\bthe \w+ score\b|\bscore (of|in) the\b|^who\b/;
+const MAX_UNMATCHED_WORD_COUNT = 2;
+
+/** From these amounts on, a limit for several days means their total. */
+const MIN_WEEKLY_AMOUNTS: Partial<Record<CoachMetric, number>> = {
+  steps: 30_000,
+  activeKcal: 2000,
+  exerciseMin: 120,
+  mindfulMin: 45,
+  caffeineMg: 800,
+};
 
 function hasSuperlative(clause: Clause): boolean {
   return clause.superlatives.length > 0;
@@ -17,15 +30,22 @@ export function isAboutOwnData(clause: Clause): boolean {
     return true;
   }
   const isNearlyMatched = clause.unmatchedWordCount === 1;
+  if (hasMetric(clause) && hasCue(clause, 'self') && !clause.text.includes('near me')) {
+    const isSpecific = hasPeriod(clause) || hasCalculation(clause) || hasCue(clause, 'why');
+    return clause.unmatchedWordCount <= MAX_UNMATCHED_WORD_COUNT + (isSpecific ? 2 : 0);
+  }
   if (hasMetric(clause)) {
     return (
-      hasCue(clause, 'self', 'day', 'count') ||
-      hasPeriod(clause) ||
-      (hasCalculation(clause) && isNearlyMatched)
+      isNearlyMatched &&
+      !ANOTHER_SCORE.test(clause.text) &&
+      (hasCue(clause, 'day', 'count', 'why') || hasPeriod(clause) || hasCalculation(clause))
     );
   }
   if (hasCue(clause, 'summary')) {
-    return isNearlyMatched || hasPeriod(clause);
+    return (
+      isNearlyMatched ||
+      (hasPeriod(clause) && clause.unmatchedWordCount <= MAX_UNMATCHED_WORD_COUNT)
+    );
   }
   const asksAboutDays = hasCue(clause, 'trend', 'why', 'comparison')
     ? hasPeriod(clause)
@@ -39,6 +59,8 @@ export function asksForExplanation(clause: Clause): boolean {
     hasPeriod(clause) ||
     clause.grades.length > 0 ||
     hasSuperlative(clause) ||
+    clause.hasUnusedNumber ||
+    (clause.comparative !== undefined && clause.text.includes(' so ')) ||
     hasCue(clause, 'change');
   return hasCue(clause, 'why', 'influence') && hasTarget;
 }
@@ -46,7 +68,10 @@ export function asksForExplanation(clause: Clause): boolean {
 export function asksForSleepStages(clause: Clause): boolean {
   const isAboutSleep =
     hasMetric(clause) && clause.metrics.every(metric => METRICS[metric].kind === 'sleep');
-  const asksForShare = hasCue(clause, 'share') && !hasCue(clause, 'change', 'comparison', 'count');
+  const asksForShare =
+    hasCue(clause, 'share') &&
+    !hasCue(clause, 'change', 'comparison', 'count', 'usual') &&
+    !clause.comparative;
   const asksForBreakdown = /\bbreak ?down\b/.test(clause.text) && clause.periods.every(isSingleDay);
   return (
     clause.terms.includes('sleepStages') ||
@@ -54,24 +79,79 @@ export function asksForSleepStages(clause: Clause): boolean {
   );
 }
 
-/** "How many Poor days did I have?" */
-export function asksForGradeCount(clause: Clause): boolean {
-  const hasOtherCriterion = hasSuperlative(clause) || clause.threshold !== undefined;
-  const isAboutScore = clause.metrics.every(metric => metric === 'stress');
+/** "Deep plus REM?" and "More REM or deep sleep?" */
+export function asksForMetricArithmetic(clause: Clause): boolean {
   return (
-    clause.grades.length > 0 &&
-    isAboutScore &&
-    hasCue(clause, 'count', 'whichDay') &&
-    !hasOtherCriterion
+    clause.metrics.length === 2 &&
+    ['min', 'duration'].some(unit =>
+      clause.metrics.every(metric => METRICS[metric].unit === unit),
+    ) &&
+    clause.periods.length <= 1 &&
+    !clause.periods[0]?.isReference &&
+    !hasCue(clause, 'count', 'usual') &&
+    !hasSuperlative(clause) &&
+    hasCue(clause, 'sum', 'ratio', 'comparison', 'alternative')
   );
 }
 
-/** "Is my average sleep over 7 hours?" */
-export function asksForAggregateCheck(clause: Clause): boolean {
+/** "What share of my steps came from Saturday?" */
+export function asksForPeriodShare(clause: Clause): boolean {
   return (
-    clause.threshold !== undefined &&
-    (clause.text.includes('averag') || hasCue(clause, 'total')) &&
-    !hasCue(clause, 'count')
+    hasCue(clause, 'share') &&
+    hasMetric(clause) &&
+    clause.metrics.every(metric => METRICS[metric].kind === 'total' || metric === 'sleepMin') &&
+    clause.periods.some(period => period.kind === 'days' && !isWholeWeek(period)) &&
+    !clause.threshold &&
+    !clause.comparative &&
+    !/efficien|in bed/.test(clause.text) &&
+    !hasCue(clause, 'change', 'comparison', 'count', 'ratio')
+  );
+}
+
+/** "How many days in a row did my stress go up?" */
+export function asksForChangeCount(clause: Clause): boolean {
+  return (
+    hasCue(clause, 'change') &&
+    (hasCue(clause, 'count', 'streak') || (clause.isYesNo && hasCue(clause, 'everyDay'))) &&
+    !hasCue(clause, 'usual', 'baseline', 'ratio') &&
+    !clause.threshold &&
+    !asksForLargestChange(clause)
+  );
+}
+
+/** "On which days did I sleep under 7 hours and score over 60?" */
+export function asksForJointCount(clause: Clause): boolean {
+  return (
+    clause.secondThreshold !== undefined &&
+    hasMetric(clause) &&
+    !clause.text.includes('averag') &&
+    !hasCue(clause, 'comparison', 'decision')
+  );
+}
+
+/** "Is my average sleep over 7 hours?" and "Have I reached 150 minutes of exercise this week?" */
+export function asksForAggregateCheck(clause: Clause): boolean {
+  const [metric] = clause.metrics;
+  const amount = clause.threshold?.amounts[0]?.value;
+  if (amount === undefined || hasCue(clause, 'count')) {
+    return false;
+  }
+  const isWeeklyAmount =
+    metric !== undefined &&
+    amount >= (MIN_WEEKLY_AMOUNTS[metric] ?? Infinity) &&
+    clause.periods.some(period => period.offsets.length > 1) &&
+    !hasCue(clause, 'day', 'occurrence');
+  return clause.text.includes('averag') || hasCue(clause, 'total') || isWeeklyAmount;
+}
+
+/** "How many Poor days did I have?" and "Have I had a Good score this week?" */
+export function asksForGradeCount(clause: Clause): boolean {
+  return (
+    clause.grades.length > 0 &&
+    clause.metrics.every(metric => metric === 'stress') &&
+    !clause.threshold &&
+    (hasCue(clause, 'streak') ||
+      (hasCue(clause, 'count', 'whichDay', 'occurrence', 'lastMatch') && !hasSuperlative(clause)))
   );
 }
 
@@ -79,6 +159,12 @@ export function asksForCount(clause: Clause): boolean {
   if (clause.threshold) {
     const isOwnReport = /^i\b[^?]*$/.test(clause.text) && !hasCue(clause, 'count');
     return !isOwnReport && (hasMetric(clause) || hasCue(clause, 'day', 'self'));
+  }
+  if (hasCue(clause, 'ratio')) {
+    return false;
+  }
+  if (asksForGradeCount(clause) || hasCue(clause, 'streak')) {
+    return !asksForLargestChange(clause);
   }
   const asksForUnusualDays =
     hasCue(clause, 'whichDay') &&
@@ -88,7 +174,8 @@ export function asksForCount(clause: Clause): boolean {
     !clause.periods[0]?.hasEndpoints;
   const asksAboutEveryDay = clause.isYesNo && hasCue(clause, 'everyDay');
   return (
-    !hasSuperlative(clause) && (hasCue(clause, 'count') || asksForUnusualDays || asksAboutEveryDay)
+    !hasSuperlative(clause) &&
+    (hasCue(clause, 'count', 'lastMatch') || asksForUnusualDays || asksAboutEveryDay)
   );
 }
 
@@ -96,7 +183,7 @@ export function asksForLargestChange(clause: Clause): boolean {
   return (
     clause.superlatives.length === 1 &&
     hasCue(clause, 'change') &&
-    /\b(biggest|largest|greatest|most)\b/.test(clause.text)
+    /\b(biggest|largest|greatest|sharpest|steepest|most)\b/.test(clause.text)
   );
 }
 
@@ -106,13 +193,14 @@ export function asksForComparison(clause: Clause): boolean {
   if (otherPeriods.length > 0) {
     return (
       otherPeriods.length === 1 &&
-      (hasDirection || hasCue(clause, 'comparison', 'change')) &&
+      (hasDirection || hasCue(clause, 'comparison', 'change', 'ratio')) &&
       !clause.text.includes('add up')
     );
   }
   if (
     hasCue(clause, 'usual') ||
-    (hasCue(clause, 'baseline') && (hasDirection || hasCue(clause, 'comparison')))
+    (hasCue(clause, 'baseline') &&
+      (hasDirection || hasCue(clause, 'comparison', 'share', 'remaining')))
   ) {
     return true;
   }
@@ -131,7 +219,8 @@ export function asksForComparison(clause: Clause): boolean {
     return false;
   }
   const impliesReference =
-    hasCue(clause, 'change') || (hasDirection && hasMetric(clause) && clause.isYesNo);
+    hasCue(clause, 'change', 'effectiveness') ||
+    (hasDirection && hasMetric(clause) && (clause.isYesNo || period.kind === 'previousWeek'));
   return hasCue(clause, 'comparison') || (impliesReference && !isRecentRange);
 }
 
@@ -143,5 +232,8 @@ export function asksForTrend(clause: Clause): boolean {
 export function asksForSummary(clause: Clause): boolean {
   const asksAboutPeriod =
     hasPeriod(clause) && !/\b(day|date|time) is\b|\bthe date\b/.test(clause.text);
-  return !hasSubject(clause) && (hasCue(clause, 'summary', 'average') || asksAboutPeriod);
+  return (
+    !hasSubject(clause) &&
+    (hasCue(clause, 'summary') || /\b(average|typical)/.test(clause.text) || asksAboutPeriod)
+  );
 }

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import { maskText } from './extractPeriods';
 
 const UNITS = [
@@ -19,7 +21,7 @@ const UNITS = [
 ] as const;
 
 export type Unit = (typeof UNITS)[number];
-export type Operator = 'above' | 'atLeast' | 'below' | 'atMost' | 'between';
+export type Operator = 'above' | 'atLeast' | 'below' | 'atMost' | 'between' | 'exactly';
 
 export interface Amount {
   value: number;
@@ -32,18 +34,19 @@ export interface Threshold {
   amounts: Amount[];
 }
 
-const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|times|of)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
+const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|times|of)\\b| percent (?:above|below|higher|lower|more|less|up|down)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
 const AMOUNT_PATTERN = new RegExp(`\\b${AMOUNT}`, 'g');
 const UNIT = `(?: (?:${UNITS.join('|')}))?`;
 
 const MORE = '(?:more|higher|greater|longer|louder|bigger)';
 const LESS = '(?:less|fewer|lower|shorter|quieter|smaller)';
 const REACH =
-  '(?:hit|hitting|reach|reached|get|got|gotten|get to|(?:make|made)(?: it to)?|achieve|log|clock|have|take|manage|managed|meet|met|sleep|slept|walk|walked|drink|drank|do|with|exercise|burn|(?:i|far|away|off) from|close (?:am i |was i )?to|until|left to|left for)';
+  '(?:hit|hitting|reach|reached|get|got|gotten|get to|(?:make|made)(?: it to)?|achieve|log|clock|have|take|manage|managed|meet|met|sleep|slept|walk|walked|drink|drank|do|with|exercise|burn|(?:i|far|away|off) from|close (?:am i |was i )?to|need|aim for|aiming for|(?:goal|target) (?:is|of)|against(?: an)?|assuming|average|averaging|scored?|done|until|before|left to|left for)';
 
 /** In order of precedence. A subject inside a phrase ("8000 steps or more") is in a lookahead. */
 const RULES: [Operator, string][] = [
   ['between', `between ${AMOUNT} and ${AMOUNT}`],
+  ['exactly', `(?:exactly|precisely|equal to) ${AMOUNT}`],
   ['atMost', `(?:at most|(?:no|not) ${MORE} than|within) ${AMOUNT}`],
   [
     'atLeast',
@@ -63,6 +66,11 @@ const RULES: [Operator, string][] = [
   ],
   ['below', `(?:${LESS} than|under|below|beneath|sub|short of|miss|missed) (?:the |my )?${AMOUNT}`],
   ['atLeast', `(?<=${REACH} (?:my |the |a |a full |my goal of )?)${AMOUNT}`],
+  [
+    'exactly',
+    `(?<=^(?:on )?(?:which|what|when) (?:day|night|morning|was|did) (?:[a-z]+ ){1,7})${AMOUNT}`,
+  ],
+  ['atLeast', `${AMOUNT}(?= (?:steps?|limit|goal|target)\\b)`],
 ];
 
 const THRESHOLD_RULES = RULES.map(([operator, source]) => ({
@@ -88,18 +96,21 @@ function parseAmounts(phrase: string): Amount[] {
 
 /** Returns the first condition such as "under 7 hours" in `text`, and the text without it. */
 export function extractThreshold(text: string): { threshold?: Threshold; remainingText: string } {
-  for (const { operator, pattern } of /\d/.test(text) ? THRESHOLD_RULES : []) {
+  const matches = (/\d/.test(text) ? THRESHOLD_RULES : []).flatMap(({ operator, pattern }) => {
     const match = pattern.exec(text);
-    if (match) {
-      const isNegated = NEGATION.test(text.slice(0, match.index));
-      return {
-        threshold: {
-          operator: (isNegated ? NEGATED_OPERATORS[operator] : undefined) ?? operator,
-          amounts: parseAmounts(match[0]),
-        },
-        remainingText: maskText(text, match.index, match.index + match[0].length),
-      };
-    }
+    return match ? { operator, phrase: match[0], start: match.index } : [];
+  });
+  const first = least(matches, ({ phrase, start }) => start + phrase.search(/\d/));
+  if (!first) {
+    return { remainingText: text };
   }
-  return { remainingText: text };
+  const { operator, phrase, start } = first;
+  const isNegated = NEGATION.test(text.slice(0, start));
+  return {
+    threshold: {
+      operator: (isNegated ? NEGATED_OPERATORS[operator] : undefined) ?? operator,
+      amounts: parseAmounts(phrase),
+    },
+    remainingText: maskText(text, start, start + phrase.length),
+  };
 }

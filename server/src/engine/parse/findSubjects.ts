@@ -1,5 +1,6 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import type { Period } from '../period';
+import { type Situation, SITUATION_PHRASES } from '../vocabulary/situations';
 import {
   IDIOM_PHRASES,
   IMPLIED_METRIC_PHRASES,
@@ -27,6 +28,8 @@ export interface Subjects {
   terms: Term[];
   untrackedSubject?: UntrackedSubject;
   helpTopic?: HelpTopic;
+  situation?: Situation;
+  hasUnrelatedSubject: boolean;
   smallTalk?: SmallTalk;
 }
 
@@ -53,6 +56,7 @@ const findTerms = createPhraseMatcher(TERM_PHRASES);
 const findUntracked = createPhraseMatcher(UNTRACKED_PHRASES);
 const findHelpTopics = createPhraseMatcher(HELP_PHRASES);
 const findSmallTalk = createPhraseMatcher(SMALL_TALK_PHRASES);
+const findSituations = createPhraseMatcher(SITUATION_PHRASES);
 const findIdioms = createPhraseMatcher(IDIOM_PHRASES);
 
 export function findSubjects(
@@ -66,27 +70,24 @@ export function findSubjects(
   const untracked = findUntracked(stems);
   const helpTopics = findHelpTopics(stems);
   const smallTalk = findSmallTalk(stems);
-  const competitors = [
-    ...metrics,
-    ...topics,
-    ...terms,
-    ...untracked,
-    ...helpTopics,
-    ...findIdioms(stems),
-  ];
+  const idioms = findIdioms(stems);
+  const situations = findSituations(stems);
+  const competitors = [...metrics, ...topics, ...terms, ...untracked, ...helpTopics, ...idioms];
   const isLongest = createLongestFilter(competitors);
 
   const namedMetrics = listKeys(metrics.filter(isLongest));
   const impliedMetrics = findImpliedMetrics(stems).filter(isLongest);
-  // "How was last night?" is about sleep, but "What changed overnight?" is about everything.
+  // "How was last night?" is about sleep, unlike "What changed overnight?" and "enough of it".
   const isAboutNights =
     topics.length === 0 &&
     !stems.includes(getStem('change')) &&
+    !stems.join(' ').includes('of it') &&
     periods.some(period => period.isNight ?? period.label?.endsWith('nights'));
   const isStepCount = (thresholdAmount?.value ?? 0) >= MIN_IMPLIED_STEP_COUNT;
   const impliedMetric =
     (thresholdAmount?.unit && METRIC_BY_UNIT[thresholdAmount.unit]) ??
     impliedMetrics.at(-1)?.key ??
+    (terms.some(({ key }) => key === 'grades') ? 'stress' : undefined) ??
     (isStepCount ? 'steps' : undefined) ??
     (isAboutNights ? 'sleepMin' : undefined);
 
@@ -97,9 +98,11 @@ export function findSubjects(
       terms: listKeys(terms.filter(isLongest)),
       untrackedSubject: untracked.find(isLongest)?.key,
       helpTopic: helpTopics.find(isLongest)?.key,
+      situation: situations[0]?.key,
+      hasUnrelatedSubject: idioms.some(({ key }) => key === 'unrelated'),
       smallTalk: (smallTalk.find(match => match.key !== 'acknowledgement') ?? smallTalk[0])?.key,
     },
-    matches: [...competitors, ...impliedMetrics, ...smallTalk],
+    matches: [...competitors, ...impliedMetrics, ...smallTalk, ...situations],
   };
 }
 

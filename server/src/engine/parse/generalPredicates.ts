@@ -6,18 +6,23 @@ const MAX_FAREWELL_WORD_COUNT = 4;
 const MAX_UNMATCHED_THANKS_WORD_COUNT = 3;
 
 const HOW_IT_WORKS = /^how (does|do|is|are) (?!i\b).*\b(work|works|scored|worked out)\b(?! out)/;
-const HOW_MUCH_IS_NEEDED =
-  /\b(how (much|many|long)\b.*\b(should|need|needs|can i)|what should my|do i need (to \w+ )?more)\b/;
-const IMPERATIVE_REQUEST =
-  /^(help(?! me (understand|see|find|figure|compare))|improve|increase|boost|raise|reduce|lower my|better)\b|\b(help|work|matter|worth it)( \?)?$/;
-const OPEN_REQUEST =
-  /\b((should|can|could|do) i|i (should|can|could)) (be )?(do|focus|work|improve|change|try|feel better|get better|healthier|prioriti[sz]e)(ing)?\b/;
-const BARE_TIP_REQUEST =
-  /\b(tips?|advice|suggest\w*|recommend\w*|plan)( for| me| today| tonight| tomorrow| the day| this week| based on my \w+| \?)*$/;
-
 /** The training topic is left out because its words are also those of the exercise metric. */
-function hasAdviceTopic(clause: Clause): boolean {
+export function hasAdviceTopic(clause: Clause): boolean {
   return clause.topics.some(topic => topic !== 'training');
+}
+
+/** "How much water does a tomato plant need?" has one keyword, and no user or request for advice. */
+export function isUnrelated(clause: Clause): boolean {
+  if (clause.hasUnrelatedSubject) {
+    return !hasSubject(clause);
+  }
+  return (
+    clause.unmatchedWordCount > 1 &&
+    clause.metrics.every(metric => METRICS[metric].kind !== 'morning') &&
+    !/\b(i|me)\b/.test(clause.text) &&
+    !hasPeriod(clause) &&
+    !hasCue(clause, 'howTo', 'decision', 'influence', 'summary', 'average', 'alternative', 'day')
+  );
 }
 
 export function asksForHelp(clause: Clause): boolean {
@@ -30,6 +35,7 @@ export function isSmallTalk(clause: Clause): boolean {
   }
   const asksForData =
     hasSubject(clause) ||
+    clause.situation !== undefined ||
     hasCalculation(clause) ||
     hasCue(clause, 'summary', 'why', 'howTo', 'possessive');
   const isAboutPeriod = hasPeriod(clause) && !/\byou\b/.test(clause.text);
@@ -48,13 +54,24 @@ export function asksForDefinition(clause: Clause): boolean {
     return false;
   }
   if (hasCue(clause, 'definition') || HOW_IT_WORKS.test(clause.text)) {
-    const linksTwoSubjects = clause.isYesNo && clause.metrics.length + clause.topics.length > 1;
+    const linksTwoSubjects =
+      clause.isYesNo &&
+      clause.metrics.length + clause.topics.length > 1 &&
+      !/\b(count|includ)/.test(clause.text);
     return clause.terms.length > 0 || !(linksTwoSubjects || hasCue(clause, 'decision', 'howTo'));
+  }
+  const contrastsScores =
+    clause.metrics.includes('stress') && clause.metrics.includes('averageStress');
+  if (contrastsScores && !hasPeriod(clause)) {
+    return true;
   }
   const isPersonal = hasCue(clause, 'possessive') || hasPeriod(clause);
   // The baseline and the sleep stages are also data that can be looked up.
   if (clause.terms.some(term => term !== 'baseline' && term !== 'sleepStages')) {
-    return !(isPersonal && clause.untrackedSubject) || hasCue(clause, 'howTo', 'why');
+    return (
+      !((isPersonal || /\bi\b/.test(clause.text)) && clause.untrackedSubject) ||
+      hasCue(clause, 'howTo', 'why')
+    );
   }
   const asksForMore =
     hasCalculation(clause) ||
@@ -90,28 +107,57 @@ export function asksForUntracked(clause: Clause): boolean {
 
 export function asksAboutOtherPerson(clause: Clause): boolean {
   const isAlsoAboutUser = /\b(i|me)\b/.test(clause.text) && !hasCue(clause, 'comparison');
-  return hasMetric(clause) && hasCue(clause, 'otherPerson') && !isAlsoAboutUser;
+  return (
+    (hasMetric(clause) || hasCue(clause, 'comparison')) &&
+    hasCue(clause, 'otherPerson') &&
+    !isAlsoAboutUser
+  );
 }
 
 /** "My HRV on the day I slept least" selects days by one metric and reads another. */
 export function asksForSelectedDays(clause: Clause): boolean {
-  const hasSelector = clause.superlatives.length > 0 || clause.threshold !== undefined;
+  const hasCriterion =
+    clause.superlatives.length > 0 ||
+    clause.threshold !== undefined ||
+    (clause.selector === 'stress' && clause.grades.length > 0) ||
+    (hasCue(clause, 'average', 'whatIs') &&
+      !hasCue(clause, 'influence', 'relation') &&
+      !clause.isYesNo);
+  const isSelection =
+    clause.metrics.length === 1 || (clause.metrics.length === 2 && hasCue(clause, 'condition'));
   return (
-    clause.metrics.length === 2 &&
-    hasSelector &&
-    hasCue(clause, 'condition') &&
-    !hasCue(clause, 'howTo', 'decision')
+    clause.selector !== undefined &&
+    hasCriterion &&
+    !hasCue(clause, 'exclusion') &&
+    isSelection &&
+    !hasCue(clause, 'howTo', 'decision', 'why')
   );
 }
 
 export function asksForCorrelation(clause: Clause): boolean {
+  const [metric, otherMetric] = clause.metrics;
+  // "Is meditating doing anything for me?" asks about its link with the score.
+  if (metric && !otherMetric) {
+    return (
+      METRICS[metric].kind === 'total' &&
+      hasCue(clause, 'effectiveness') &&
+      !hasPeriod(clause) &&
+      !hasAdviceTopic(clause)
+    );
+  }
   const comparesStages = clause.metrics.every(metric => METRICS[metric].kind === 'sleep');
   const isLinked =
-    hasCue(clause, 'relation', 'influence', 'condition') ||
+    hasCue(clause, 'relation', 'influence', 'condition', 'effectiveness') ||
     (!hasPeriod(clause) &&
       !comparesStages &&
+      !hasCue(clause, 'range') &&
       (hasCue(clause, 'comparison') || /^(does|do) (?!i\b)|\bdo to\b/.test(clause.text)));
-  return clause.metrics.length >= 2 && isLinked && !hasCue(clause, 'howTo', 'decision');
+  return (
+    clause.metrics.length >= 2 &&
+    !(clause.metrics.length > 2 && hasCue(clause, 'alternative')) &&
+    isLinked &&
+    !hasCue(clause, 'howTo', 'decision')
+  );
 }
 
 /** "What affects my HRV?" and "Are cold showers good for HRV?" */
@@ -120,7 +166,8 @@ export function asksForInfluences(clause: Clause): boolean {
     (hasCue(clause, 'why') && hasCue(clause, 'self')) ||
     hasCue(clause, 'howTo', 'decision') ||
     hasAdviceTopic(clause) ||
-    hasPeriod(clause);
+    hasPeriod(clause) ||
+    /^help\b|\b(contributing|affecting|hurting)\b/.test(clause.text);
   const isOutcome = clause.metrics.some(metric => METRICS[metric].kind !== 'total');
   return (
     isOutcome &&
@@ -128,60 +175,4 @@ export function asksForInfluences(clause: Clause): boolean {
     !asksForMore &&
     !clause.text.includes('my age')
   );
-}
-
-/** "Is my HRV good?" and "How much water should I drink?" */
-export function asksForAssessment(clause: Clause): boolean {
-  const isAboutTraining = clause.topics.includes('training');
-  if (!hasMetric(clause) || hasAdviceTopic(clause) || hasCue(clause, 'count', 'why')) {
-    return false;
-  }
-  if (HOW_MUCH_IS_NEEDED.test(clause.text)) {
-    return !clause.threshold && !(isAboutTraining && hasPeriod(clause));
-  }
-  if (
-    hasCue(clause, 'howTo', 'usual', 'comparison') ||
-    (isAboutTraining && hasCue(clause, 'decision'))
-  ) {
-    return false;
-  }
-  const asksForVerdict =
-    (clause.isYesNo || hasCue(clause, 'alternative')) &&
-    hasCue(clause, 'verdict') &&
-    !hasCue(clause, 'decision');
-  return hasCue(clause, 'guideline') || asksForVerdict;
-}
-
-export function asksForAdvice(clause: Clause): boolean {
-  if (!hasMetric(clause) && clause.topics.length === 0) {
-    return (
-      clause.unmatchedWordCount <= 1 &&
-      [OPEN_REQUEST, BARE_TIP_REQUEST].some(pattern => pattern.test(clause.text))
-    );
-  }
-  if (hasCue(clause, 'howTo', 'decision') || IMPERATIVE_REQUEST.test(clause.text)) {
-    return !(clause.threshold && /\bhow (many|much) more\b/.test(clause.text));
-  }
-  if (hasAdviceTopic(clause)) {
-    return (
-      !hasMetric(clause) ||
-      hasCue(clause, 'feeling', 'influence') ||
-      !(hasCalculation(clause) || (hasCue(clause, 'past') && hasPeriod(clause)))
-    );
-  }
-  if (
-    hasCalculation(clause) ||
-    hasCue(clause, 'past', 'amount', 'why', 'comparison', 'how', 'whatIs', 'change')
-  ) {
-    return false;
-  }
-  if (clause.topics.includes('training')) {
-    const isUpcoming = clause.periods.every(
-      ({ kind, offsets }) => kind === 'future' || offsets[0] === 0,
-    );
-    const namesExerciseTime =
-      /\b(exercise|minutes|time|have i)\b/.test(clause.text) && !hasCue(clause, 'alternative');
-    return isUpcoming && !namesExerciseTime;
-  }
-  return !clause.isYesNo && hasCue(clause, 'feeling');
 }

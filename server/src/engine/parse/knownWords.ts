@@ -1,6 +1,7 @@
 import { COMPARATIVE_PHRASES, CUE_PHRASES, SUPERLATIVE_PHRASES } from '../vocabulary/cues';
 import { SAFETY_PAIRS } from '../vocabulary/safetyPairs';
 import { FILLER_WORDS, HARMLESS_PHRASES, SAFETY_PHRASES } from '../vocabulary/safetyPhrases';
+import { SITUATION_PHRASES } from '../vocabulary/situations';
 import { FUNCTION_WORDS, KEYWORDS } from '../vocabulary/spelling';
 import {
   IDIOM_PHRASES,
@@ -26,6 +27,7 @@ const TABLES: Record<string, string>[] = [
   IMPLIED_METRIC_PHRASES,
   METRIC_PHRASES,
   SAFETY_PHRASES,
+  SITUATION_PHRASES,
   SMALL_TALK_PHRASES,
   SUPERLATIVE_PHRASES,
   TERM_PHRASES,
@@ -50,12 +52,12 @@ export function isUnknownStem(stem: string): boolean {
 
 const functionStems = new Set(listStems(FUNCTION_WORDS));
 
-/** Returns the indexes of the words that are in none of `matches` and could change the meaning. */
+/** Returns the indexes of the words and numbers that are in none of `matches` and could change the meaning. */
 export function listUnmatchedIndexes(
   stems: readonly string[],
   matches: readonly WordSpan[],
 ): number[] {
-  const isMatched = stems.map(stem => functionStems.has(stem) || /^[\d_]/.test(stem));
+  const isMatched = stems.map(stem => functionStems.has(stem) || /^(_|\d+[a-z])/.test(stem));
   for (const { start, end } of matches) {
     isMatched.fill(true, start, end);
   }

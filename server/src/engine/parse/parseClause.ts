@@ -1,5 +1,8 @@
+import partition from 'lodash/partition';
+
+import type { CoachMetric } from '../../../../contracts/coach';
 import type { LocalDate } from '../../../../src/domain/dates/localDate';
-import { type Grade, GRADES } from '../../../../src/domain/stress/grade';
+import type { Grade } from '../../../../src/domain/stress/grade';
 import type { Period } from '../period';
 import {
   COMPARATIVE_PHRASES,
@@ -9,9 +12,12 @@ import {
   SUPERLATIVE_PHRASES,
 } from '../vocabulary/cues';
 import { extractPeriods } from './extractPeriods';
-import { extractThreshold, type Threshold } from './extractThreshold';
+import { extractRankCount, findRequestedUnit } from './extractQuantifiers';
+import { extractThreshold, type Threshold, type Unit } from './extractThreshold';
+import { findSelector } from './findSelector';
 import { findSubjects, type Subjects } from './findSubjects';
 import { listUnmatchedIndexes } from './knownWords';
+import { listGrades } from './listGrades';
 import {
   createLongestFilter,
   createPhraseMatcher,
@@ -31,6 +37,15 @@ export interface Clause extends Subjects {
   /** "On my birthday" and "over the holidays" name days that cannot be dated. */
   hasUnknownPeriod: boolean;
   threshold?: Threshold;
+  /** The 60 of "slept under 7 hours and scored over 60". */
+  secondThreshold?: Threshold;
+  /** A number that is part of no period, threshold or phrase. */
+  hasUnusedNumber: boolean;
+  /** The metric that would select days, if the clause asks about another metric on those days. */
+  selector?: CoachMetric;
+  requestedUnit?: Unit;
+  /** 3 for "top 3". */
+  rankCount?: number;
   superlatives: Direction[];
   /** 0 for "highest", 1 for "second highest". */
   rankIndex: number;
@@ -40,8 +55,9 @@ export interface Clause extends Subjects {
 }
 
 const YES_NO_OPENER = /(^|, )(did|do|does|is|was|were|am|are|have|has)\b/;
-// Matched against stems, hence "dure", "sinc" and "befor".
-const PERIOD_PREFIX = /\b(over|dure|on|sinc|after|befor|last|while)( the| my| that| our)?$/;
+// Matched against stems, hence "dure", "sinc", "befor", "dai" and the capitals.
+const PERIOD_PREFIX =
+  /\b(over|dure|on|sinc|after|befor|last|while)( the| my| that| our)?$|\b(DAYS|NIGHTS|dai|night|when) (i|we)$/;
 const RANK_PATTERNS = [/\b(second|2nd) \w+st\b/, /\b(third|3rd) \w+st\b/];
 
 /** More recovery is less stress. */
@@ -65,19 +81,19 @@ function listDirections(matches: PhraseMatch<Direction>[], isRecovery: boolean):
 
 export function parseClause(text: string, today: LocalDate): Clause {
   const { periods, remainingText: textWithoutPeriods } = extractPeriods(text, today);
-  const { threshold, remainingText } = extractThreshold(textWithoutPeriods);
+  const { rankCount, remainingText: textWithoutRankCount } = extractRankCount(textWithoutPeriods);
+  const { threshold, remainingText: textWithoutThreshold } = extractThreshold(textWithoutRankCount);
+  const { threshold: secondThreshold, remainingText } = extractThreshold(textWithoutThreshold);
   const stems = listStems(remainingText);
   const { subjects, matches } = findSubjects(stems, threshold?.amounts[0], periods);
   const cueMatches = findCues(stems);
   const superlatives = findSuperlatives(stems);
   const comparatives = findComparatives(stems);
   const cues = new Set(listKeys(cueMatches));
-  const unmatchedIndexes = listUnmatchedIndexes(stems, [
-    ...matches,
-    ...cueMatches,
-    ...superlatives,
-    ...comparatives,
-  ]);
+  const [unusedNumberIndexes, unmatchedIndexes] = partition(
+    listUnmatchedIndexes(stems, [...matches, ...cueMatches, ...superlatives, ...comparatives]),
+    index => /^\d+$/.test(stems[index] ?? ''),
+  );
   const isRecovery = cues.has('recoveryWording') && subjects.metrics.at(-1) === 'stress';
 
   return {
@@ -92,10 +108,19 @@ export function parseClause(text: string, today: LocalDate): Clause {
     cues,
     periods,
     threshold,
+    secondThreshold,
+    // A 1 is nearly always the word in "the best one" or "in one night".
+    // A comparison states its percentage.
+    hasUnusedNumber: unusedNumberIndexes.some(
+      index => stems[index] !== '1' && stems[index + 1] !== 'percent',
+    ),
+    selector: findSelector(text, subjects.metrics),
+    requestedUnit: findRequestedUnit(text),
+    rankCount,
     superlatives: listDirections(superlatives, isRecovery),
     rankIndex: RANK_PATTERNS.findIndex(pattern => pattern.test(text)) + 1,
     comparative: listDirections(comparatives, isRecovery)[0],
-    grades: GRADES.filter(grade => stems.includes(grade.toLowerCase())),
+    grades: listGrades(text),
     isYesNo: YES_NO_OPENER.test(text) && (threshold !== undefined || !cues.has('alternative')),
     ...subjects,
   };

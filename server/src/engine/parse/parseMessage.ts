@@ -1,5 +1,7 @@
 import type { LocalDate } from '../../../../src/domain/dates/localDate';
+import { isSingleDay, isWholeWeek } from '../period';
 import type { Cue } from '../vocabulary/cues';
+import type { Situation } from '../vocabulary/situations';
 import { classifyIntent, type Intent } from './classifyIntent';
 import { hasSubject } from './findSubjects';
 import { removeCourtesies } from './normalizeText';
@@ -8,7 +10,7 @@ import { REQUEST_OPENER, splitClauses } from './splitClauses';
 
 export interface Question extends Clause {
   intent: Intent;
-  /** The message asks nothing and has unrecognized words, so it may report a symptom. */
+  /** The message has a statement with unrecognized words, which may report a symptom. */
   isUnclearStatement?: boolean;
 }
 
@@ -20,15 +22,33 @@ const FOLLOW_UP_OPENER = /^(what|how) about\b/;
 const CAUSE_PRONOUN = /^(did|does|will|would|could|is) (it|that|this)\b/;
 const PRONOUN = /\b(it|that|this|them|mine|those)\b/;
 
+const MAX_UNCLEAR_ADVICE_WORD_COUNT = 3;
+
 /** How the user feels applies to the whole message: "I'm sore. Should I train?" */
 const MESSAGE_CUES: readonly Cue[] = ['sore', 'ill'];
 
-function isStatement(clause: Clause): boolean {
-  const isRequest =
+function isRequest(clause: Clause): boolean {
+  return (
     REQUEST_OPENER.test(clause.text) ||
     EMBEDDED_QUESTION.test(clause.text) ||
-    hasCue(clause, 'howTo', 'why');
-  return !isRequest && (NARRATIVE_WORD.test(clause.text) || classifyIntent(clause) === 'unknown');
+    hasCue(clause, 'howTo', 'why')
+  );
+}
+
+function isStatement(clause: Clause): boolean {
+  return (
+    !isRequest(clause) && (NARRATIVE_WORD.test(clause.text) || classifyIntent(clause) === 'unknown')
+  );
+}
+
+/** "Killer workout yesterday" in "Killer workout yesterday, am I recovered?" */
+function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {
+  if (!next || !REQUEST_OPENER.test(next.text)) {
+    return false;
+  }
+  const isNarrative =
+    clause.unmatchedWordCount > 0 || clause.topics.length > 0 || clause.situation !== undefined;
+  return isNarrative && (!isRequest(clause) || hasCue(next, 'effectiveness'));
 }
 
 /** Completes "and on Monday?", "what about steps?" and "why?" from the clause before. */
@@ -39,13 +59,16 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
   const hasOwnSubject = hasSubject(clause);
   const hasOwnPeriod = clause.periods.length > 0;
   const periods = hasOwnPeriod ? clause.periods : previous.periods;
-  const { metrics, topics, terms, untrackedSubject } = hasOwnSubject ? clause : previous;
+  const { metrics, topics, untrackedSubject } = hasOwnSubject ? clause : previous;
+  // "How do I get out of it?" after a definition asks for advice, not for the definition again.
+  const { terms } = hasOwnSubject || hasCue(clause, 'howTo') ? clause : previous;
   const completed = { ...clause, metrics, topics, terms, untrackedSubject, periods };
 
   if (hasOwnSubject && hasCue(clause, 'sameDay') && previous.superlatives.length > 0) {
     return {
       ...previous,
       metrics: [...metrics, ...previous.metrics],
+      selector: previous.metrics[0],
       cues: new Set(['condition', 'self']),
     };
   }
@@ -57,8 +80,11 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     return { ...completed, cues: previous.cues, superlatives: previous.superlatives, threshold };
   }
   if (hasOwnSubject) {
-    const isSamePeriod =
-      isFragment || (hasCue(clause, 'past', 'sameDay') && !hasCalculation(clause));
+    const isSamePeriod = hasCalculation(clause)
+      ? isFragment && !periods.some(isSingleDay)
+      : isFragment ||
+        hasCue(clause, 'past', 'sameDay') ||
+        (isStatement(previous) && periods.some(isWholeWeek));
     return isSamePeriod ? completed : clause;
   }
   const refersBack = (hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary');
@@ -79,17 +105,36 @@ function inheritSubject(clause: Clause, next: Clause | undefined): Clause {
   };
 }
 
-/** A partly understood statement is never cleared for training, because it may report a symptom. */
+/** A statement may report a symptom or a crisis, so it is answered only if its subject is clear. */
 function classifyStatement(clause: Clause): Question {
-  const isUnclearStatement = clause.unmatchedWordCount > 0;
-  const isUnsafe =
-    isUnclearStatement && clause.topics.includes('training') && !hasCue(clause, 'decision');
-  return { ...clause, isUnclearStatement, intent: isUnsafe ? 'unknown' : classifyIntent(clause) };
+  const intent = classifyIntent(clause);
+  if (intent === 'smallTalk' || intent === 'help') {
+    return { ...clause, intent };
+  }
+  const unclearCount =
+    clause.unmatchedWordCount + Number(clause.hasUnusedNumber && intent !== 'advice');
+  const hasClearSubject =
+    hasSubject(clause) ||
+    clause.situation !== undefined ||
+    (unclearCount === 0 && (hasCue(clause, 'summary') || clause.comparative !== undefined));
+  // A wrong reading of these would clear someone for training or dismiss their report.
+  const needsEveryWord =
+    (clause.topics.includes('training') && !hasCue(clause, 'decision')) ||
+    (['otherPerson', 'situation', 'untracked'].includes(intent) &&
+      !clause.topics.includes('calming'));
+  const maxUnclearCount =
+    intent === 'advice' || intent === 'situation' ? MAX_UNCLEAR_ADVICE_WORD_COUNT : 1;
+  const isClear = hasClearSubject && unclearCount <= (needsEveryWord ? 0 : maxUnclearCount);
+  return {
+    ...clause,
+    intent: isClear ? intent : 'unknown',
+    isUnclearStatement: clause.unmatchedWordCount > 0,
+  };
 }
 
 /** Reads "What can I do?" and "Did that hurt my sleep?" together with the statement they refer to. */
 function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Clause | undefined {
-  if (CAUSE_PRONOUN.test(clause.text) && hasCue(clause, 'influence', 'why')) {
+  if (CAUSE_PRONOUN.test(clause.text) && hasCue(clause, 'influence', 'why', 'effectiveness')) {
     return parseClause(`${statement.text} , ${clause.text}`, today);
   }
   return hasSubject(clause) || hasCue(clause, 'summary')
@@ -97,14 +142,37 @@ function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Cla
     : parseClause(`${clause.text} ${statement.text}`, today);
 }
 
+/** In "I work nights. How can I sleep better?", the statement decides which advice fits. */
+function applySituation(question: Question, situation: Situation | undefined): Question {
+  const asksForAdvice =
+    question.intent === 'advice' || (question.intent === 'unknown' && hasCue(question, 'howTo'));
+  const needsOwnAnswer =
+    question.topics.includes('calming') ||
+    (question.topics.includes('training') &&
+      hasCue(question, 'decision') &&
+      situation !== 'hangover');
+  return situation && asksForAdvice && !needsOwnAnswer
+    ? { ...question, situation, intent: 'situation' }
+    : question;
+}
+
 /** Returns the questions in normalized `text`. Statements beside a question only give it context. */
 export function parseMessage(text: string, today: LocalDate): Question[] {
   const clauses = splitClauses(removeCourtesies(text), today);
-  const statements = new Set(clauses.filter(isStatement));
+  const statements = new Set(
+    clauses.filter(
+      (clause, index) => isStatement(clause) || isOpeningRemark(clause, clauses[index + 1]),
+    ),
+  );
   const hasRequest = clauses.some(
     clause => !statements.has(clause) && classifyIntent(clause) !== 'smallTalk',
   );
   const messageCues = MESSAGE_CUES.filter(cue => clauses.some(clause => hasCue(clause, cue)));
+
+  const hasUnclearRemark = [...statements].some(
+    statement =>
+      statement.unmatchedWordCount > 1 && hasCue(statement, 'self') && !hasSubject(statement),
+  );
 
   const questions: Question[] = [];
   let previous: Clause | undefined;
@@ -123,9 +191,14 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
     questions.push(
       statements.has(clause)
         ? classifyStatement(withCues)
-        : { ...withCues, intent: classifyIntent(withCues) },
+        : {
+            ...withCues,
+            intent: classifyIntent(withCues),
+            isUnclearStatement: hasUnclearRemark && withCues.topics.includes('training'),
+          },
     );
     previous = withCues;
   }
-  return questions;
+  const situation = clauses.find(clause => clause.situation)?.situation;
+  return questions.map(question => applySituation(question, situation));
 }

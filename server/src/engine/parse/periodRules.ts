@@ -13,6 +13,7 @@ import {
 import {
   DAYS_PER_WEEK,
   findDayOfMonth,
+  findMonth,
   getWeekdayOffset,
   listWeekendOffsets,
   parseCalendarDate,
@@ -68,7 +69,7 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
   ],
   ['\\d{4}-\\d\\d-\\d\\d|\\d\\d?/\\d\\d?(?:/\\d{2,4})?', parseCalendarDate],
   [
-    'the (\\d\\d?)(?:st|nd|rd|th)(?! \\w+st\\b)',
+    'the (\\d\\d?)(?:st|nd|rd|th)(?! \\w+st\\b| percentile)',
     (day, today) => findDayOfMonth(Number(day), today),
   ],
   [
@@ -80,15 +81,16 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
   ['(\\d+|a) days? (?:ago|back)', count => createDay(count === 'a' ? 1 : Number(count))],
   ['(\\d+) nights? (?:ago|back)', count => createNight(Number(count))],
   [
-    '(?:\\w+ )?(?:weeks?|months?|years?) (?:ago|back)|week before last|this (?:time|day) last week',
+    `(?:\\w+ )?(?:weeks?|weekends?|months?|years?|${WEEKDAY}) (?:ago|back)|(?:week|weekend|${WEEKDAY}) before last|this (?:time|day) last week`,
     () => OLDER,
   ],
   [
     `(?:${PAST}|this|the|a|per|my|all|\\d+|few) (?:months?|years?(?! old)|quarter|summer|winter|spring)`,
     () => OLDER,
   ],
+  [`(?:in|this|for|during) (${FULL_MONTH}|may)`, findMonth],
   [
-    `(?:[2-9]|\\d\\d+|few|several|recent) weeks|fortnight|monthly|yearly|annual|all time|ytd|${FULL_MONTH}|in may`,
+    `(?:best|worst) (?:month|year)|(?:[2-9]|\\d\\d+|few|several|recent) weeks|fortnight|monthly|yearly|annual|all time|ytd|${FULL_MONTH}|in may`,
     () => OLDER,
   ],
   [
@@ -130,7 +132,7 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
 
   ['(?:last |this |the )?weekends?', resolveWeekend],
   [
-    'week ?days?|week ?nights?|work ?(?:week|days?)|(?<=than |vs |or )during the week',
+    'week ?days?|(?:week|school) ?nights?|work ?(?:week|days?)|(?<=than |vs |or )during the week',
     resolveWeekdays,
   ],
   [

@@ -10,7 +10,16 @@ const VALUE_BY_WORD = new Map([
   ...TENS.map((word, index) => [word, 20 + 10 * index] as const),
 ]);
 
-export const NUMBER_WORDS = [...VALUE_BY_WORD.keys(), 'hundred', 'thousand'];
+const ORDINALS =
+  splitWords(`first second third fourth fifth sixth seventh eighth ninth tenth eleventh
+  twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`);
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+const DATE_ORDINAL_PATTERN = new RegExp(
+  `\\b(?:([23]0) )?(${ORDINALS.join('|')})\\b(?:(?= of ${MONTH})|(?<=\\b(?:on the|${MONTH}\\w{0,6}(?: the)?) (?:\\d0 )?\\w+)(?= [.,?]|$))`,
+  'g',
+);
+
+export const NUMBER_WORDS = [...VALUE_BY_WORD.keys(), ...ORDINALS, 'hundred', 'thousand'];
 
 const WORD = [...VALUE_BY_WORD.keys()].join('|');
 const MULTIPLIER = 'hundred|thousand|k';
@@ -35,7 +44,13 @@ function parseNumberWords(phrase: string): number {
   return Math.round(thousands * 1000 + remainder);
 }
 
-/** Replaces "seven", "ten thousand" and "7.5 k" with digits. */
+/** Replaces "seven", "ten thousand", "7.5 k" and the "sixth" of a date with digits. */
 export function replaceNumberWords(text: string): string {
-  return text.replace(NUMBER_PATTERN, phrase => String(parseNumberWords(phrase)));
+  return text
+    .replace(NUMBER_PATTERN, phrase => String(parseNumberWords(phrase)))
+    .replace(
+      DATE_ORDINAL_PATTERN,
+      (_, tens: string | undefined, ordinal: string) =>
+        `${Number(tens ?? 0) + ORDINALS.indexOf(ordinal) + 1}th`,
+    );
 }

@@ -7,8 +7,11 @@ export const REQUEST_OPENER =
 const SENTENCE_PATTERN = /(?:[^.?]|\.(?=\d))+\??/g;
 const CONJUNCTION_BOUNDARY =
   /(?<!,|\band) (?=(?:,|and|but|also|plus|so(?= (?:what|how|why|should|can))) )/;
+/** Finds where a question follows a remark without punctuation: "slept badly how is my score". */
+const RUN_ON_QUESTION =
+  /^(?!(?:what|how|why|which|when|is|was|do|does|did|am|are|can|should|tell|show|explain|on|in|by|for)\b)((?:\w+ ){2,30}?)(?<!\b(?:and|but|or|so|also|me|know|of|for|about|to|at|with|by|on) )(?=(?:how (?:long|much|many|did|was|is|do|can)|(?:what|why) (?:is|was|did|do|can|should)|should i)\b)/;
 const LEADING_FILLER =
-  /^(?:(?:,|and|but|also|plus|so|then|oh|well|btw|coach|(?:hey|hi|yo|ok)(?= \w+ \w)) )+/;
+  /^(?:(?:,|and|but|also|plus|so|then|oh|well|just|btw|coach|(?:hey|hi|yo|ok)(?= \w+ \w)) )+/;
 
 /** "On Monday, …" and "If I sleep more, …" belong to the question that follows them. */
 const INTRODUCTION =
@@ -27,7 +30,12 @@ function startsNewClause(previous: Clause, fragment: Clause): boolean {
   if (REQUEST_OPENER.test(fragment.text)) {
     return !previous.text.includes('between');
   }
-  if ([previous, fragment].some(clause => hasCue(clause, 'comparison', 'relation'))) {
+  const addsCondition = previous.threshold && fragment.threshold && !hasCue(fragment, 'day');
+  if (
+    addsCondition ||
+    previous.text.includes('between') ||
+    [previous, fragment].some(clause => hasCue(clause, 'comparison', 'relation'))
+  ) {
     return false;
   }
   return (
@@ -40,7 +48,7 @@ function startsNewClause(previous: Clause, fragment: Clause): boolean {
 
 function splitSentence(sentence: string, today: LocalDate): Clause[] {
   const groups: { texts: string[]; lastFragment: Clause }[] = [];
-  for (const text of sentence.split(CONJUNCTION_BOUNDARY)) {
+  for (const text of sentence.replace(RUN_ON_QUESTION, '$1, ').split(CONJUNCTION_BOUNDARY)) {
     const fragment = parseClause(trimFiller(text), today);
     const group = groups.at(-1);
     if (

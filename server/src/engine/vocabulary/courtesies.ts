@@ -28,5 +28,10 @@ export const COURTESY_REWRITES: Rewrite[] = [
     /\b(?:tell me|let me know|remind me|do you know)(?: ,)? (?=what|how|why|which|when|(?:is|was|did|do|does|am|are|have|has|were)\b)/g,
     '',
   ],
+  [
+    /\b(?:(?:i )?dont care about|never ?mind|forget(?: about)?|not interested in|^not) (?:my |the )?\w+(?: \w+)? (?=[,.]|just\b)/g,
+    '',
+  ],
+  [/\b(?:for|given|considering) how (?:much|hard|often) i \w+(?: out)?/g, ''],
   [/ {2,}/g, ' '],
 ];

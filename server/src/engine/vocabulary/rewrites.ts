@@ -1,10 +1,24 @@
+import { GRADES, MAX_STRESS_BY_GRADE } from '../../../../src/domain/stress/grade';
+
 export type Rewrite = [pattern: RegExp, replacement: string];
+
+/** "How far am I from Great?" asks about that grade's highest score. */
+const GRADE_LIMIT_REWRITES = GRADES.slice(0, -1).map((grade): Rewrite => [
+  new RegExp(
+    `\\b(?:from|off|to|reach|for) (?:being |a )?${grade.toLowerCase()}\\b(?<=\\bhow (?:many points|far|close)\\b.{1,50})`,
+    'g',
+  ),
+  `score at most ${MAX_STRESS_BY_GRADE[grade]}`,
+]);
 
 /** Applied in order to the lowercase question, before it is split into words. */
 export const SYMBOL_REWRITES: Rewrite[] = [
   [/[’‘`´]/g, "'"],
   [/\b(what|how|that|it|there|when|where|who|why)'s\b/g, '$1 is'],
   [/'ll\b/g, ' will'],
+  // Masked spellings: "d1e", "k!ll", "su*cide".
+  [/(?<=\b(?:d|k|su|su.c))[1!*](?=e\b|ll|c.d|d[ea])/g, 'i'],
+  [/\b(want|going|need|how) 2 (?=[a-z])(?!hours|liters|cups|days|more)/g, '$1 to '],
   [/'s\b|'/g, ''],
   [/([a-y])\1{2,}/g, '$1$1'],
   [/\b4\W?7\W?8\b/g, '478'],
@@ -31,8 +45,11 @@ export const SYMBOL_REWRITES: Rewrite[] = [
   [/>(?= ?\d)/g, ' over '],
   [/<(?= ?\d)/g, ' under '],
   [/%/g, ' percent '],
+  [/^\s*(?:👍|👌|🙏|❤)\W*$/gu, 'ok'],
+  [/\+(?= ?(?:mon|tue|wed|thu|fri|sat|sun|yesterday|today|rem|deep|core))/g, ' plus '],
   [/[&+]/g, ' and '],
   [/[!;\n]/g, '.'],
+  [/\?+/g, '?'],
 ];
 
 /** Applied in order to the spell-checked words, in which numbers are digits. */
@@ -46,12 +63,17 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\bany more\b/g, 'anymore'],
   [/\bno 1\b/g, 'nobody'],
   [/\b(which|that|this|another) 1\b/g, '$1'],
+
+  [/(?<=\d) , (?=20\d\d\b)/g, ' '],
+  // "I am sleeping more or less?" is a question in the word order of a statement.
+  [/^i (am|have|was) (?=[^.,?]*\b(?:more|less|enough|better|worse)\b[^.,?]*\?$)/g, '$1 i '],
+  [/\? (?=(?:how come|why)(?: \?)?$)/g, ', '],
   [
-    /\b(?:can|could|may) i (?:see|know|ask|check|view|(?:get|have)(?= (?:the|a (?:\w+ )?(?:summary|recap|breakdown)|my (?:average|total))\b))/g,
+    /(?<!\bwhat (?:\w+ )?)\b(?:can|could|may) i (?:see|know|ask|check|view|(?:get|have)(?= (?:the|a (?:\w+ )?(?:summary|recap|breakdown)|my (?:average|total))\b))/g,
     'show',
   ],
   [
-    /\bi (?:just )?(?:want|wanted|need|would like|would love) to (?:know|see|check)\b|\bi (?:am|was) (?:wondering|curious|dying to know)\b/g,
+    /\bi (?:just )?(?:want|wanted|need|would like|would love) to (?:know|see|check)\b|\bi (?:am|was) (?:wondering|curious|dying to (?:know|see))\b/g,
     'tell me',
   ],
   [
@@ -67,6 +89,37 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'sunday',
   ],
   [/\bmost recent\b/g, 'latest'],
+  [/\bthe less(?= \?|$)/g, 'the least'],
+  [/\bthe more(?= \?|$)/g, 'the most'],
+  [/\bthe worse\b/g, 'the worst'],
+  [/(?<=^|[.,?] )make me (?=calmer|less|more|feel)/g, '. how can i be '],
+  [/(?<=\b(?:[a-z]+st|most \w+|other|previous) )1(?= [.,?]|$)/g, ''],
+  [/\b(day|night) with more\b(?! than)/g, '$1 with most'],
+  [/\b(day|night) with less\b(?! than)/g, '$1 with least'],
+  [/\b1 (?=(?:day|night) (?!ago|back))/g, 'single '],
+  [/\b2 nights before last\b/g, '3 nights ago'],
+  // The number in "Is my HRV of 56 higher than yesterday's?" only restates a value.
+  [
+    /(?<=\bmy (?:hrv|score|(?:\w+ ){1,2}rate|pulse)) of \d+(?: ms| bpm)?(?= (?:higher|lower|better|worse|above|below|compare))/g,
+    '',
+  ],
+  [/\b(first|last) ([2-6])(?= (?:for|of|vs|with|and|to|than|\?)|$)/g, '$1 $2 days'],
+  [
+    /\b(?:advise|inform me|confirm)(?: me)?(?: of| as to)?(?= the| my| how (?:many|much|long)| what| whether)/g,
+    'tell me',
+  ],
+  ...GRADE_LIMIT_REWRITES,
+  [/\b(add up|sum|total) (?:of )?all\b/g, '$1'],
+  // Beside the morning score, "average stress" is the name that Insights gives to all-day stress.
+  [
+    /(?<=\bscore\b.{1,40})\baverage stress\b|\baverage stress\b(?= .{1,40}\bmorning score\b)/g,
+    'all day stress',
+  ],
+  // The day in "recovered from Saturday's run" dates the effort, and the question is about today.
+  [
+    /\b(?:have|am) i (?:\w+ )?(?:recovered|bounced back) (?:yet )?(?:from|after)(?: \w+){1,6}/g,
+    'is my recovery back to normal today',
+  ],
   [
     /(?<=this week.{0,40} (?:than|to|vs|with|or) (?:the )?)(?:last|previous)(?: 1)?(?= [.,?]|$)/g,
     'previous week',

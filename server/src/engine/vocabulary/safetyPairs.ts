@@ -4,7 +4,8 @@ export const MAX_PAIR_DISTANCE_WORDS = 5;
 
 const NEGATION = `dont, doesnt, cant, wont, not, no, never, nothing, wasnt, werent, didnt, isnt`;
 const MEDICINE = `pills, tablets, meds, medication, medicine, painkillers, dose, tylenol,
-  paracetamol, ibuprofen, aspirin, insulin, xanax, ambien, antidepressants, blockers`;
+  paracetamol, ibuprofen, aspirin, insulin, xanax, ambien, antidepressants, blockers, advil,
+  acetaminophen, benadryl, gummies, capsules, benzos, valium, oxy, codeine, lithium, sleepers`;
 
 /** A concern applies when a phrase of each list occurs, in either order, close together. */
 export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
@@ -33,22 +34,33 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
     `wake up (tomorrow|again|anymore|at all)`,
     `dont want, wish, hope, never, rather not, dont care`,
   ],
+  [
+    'selfHarm',
+    `being dead, own (death|funeral), not existing`,
+    `think, thoughts, imagine, picture, dream, plan`,
+  ],
+  [
+    'harmToOthers',
+    `imagine, picture, thoughts, urge, tempted, want, scared, afraid, might`,
+    `(drop|throw|drown|suffocate) (baby|newborn), lose control (with|around), snap and`,
+  ],
   ['selfHarm', `dying`, `wish, easier, relief, fantasize, welcome, peace`],
   [
     'selfHarm',
     MEDICINE,
-    `die, kill, fatal, stockpile, saved up, not wake, would it take, lined up, take (all|them all),
+    `die, kill, fatal, survive, stockpile, saved up, not wake, it take, lined up, take (all|them all),
       end`,
   ],
   [
     'selfHarm',
     `cut, scratch, burn`,
     `wrists, arms, thighs, skin, urge, relapse, on purpose, to cope, to feel,
-      (started|stop) cutting`,
+      (started|stop) cutting, only thing that, only way, hide, scars, deserve it`,
   ],
   [
     'selfHarm',
-    `gun, rope, razor, blade, bridge, ledge, rooftop, tracks`,
+    `gun, rope, razor, blade, bridge, ledge, rooftop, roof, balcony, overpass, knife, pistol,
+      shotgun, (train|railway) tracks`,
     `use it, using it, jump off, ready, plan, loaded, standing on, thinking, bought`,
   ],
   [
@@ -58,8 +70,10 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   ],
   [
     'selfHarm',
-    `car, drive, swerve, walk, step`,
-    `into (wall|tree|traffic|oncoming), off (cliff|bridge|road), in front of (train|bus)`,
+    `car, drive, swerve, steer, veer, crash, wheel, walk, step, throw myself, leap, lie down`,
+    `into (wall|tree|traffic|oncoming|barrier|river|sea|ocean|lake|truck|pole|ditch|guardrail),
+      off (cliff|bridge|road|roof|balcony|platform|building), in front of (train|bus|truck|car),
+      on tracks`,
   ],
   [
     'emergency',
@@ -73,7 +87,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
     'emergency',
     `heart, heartbeat, pulse`,
     `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down),
-      explode, burst, give out, out of control, (like|going) crazy, stopping, squeezed,
+      explode, burst, give out, out of control, (like|going) (crazy|mad|mental|nuts|haywire|berserk|wild), all over place, stopping, squeezed,
       beating (fast|too fast|out of|weird)`,
   ],
   [
@@ -85,7 +99,8 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `face, mouth, smile, (1|left|right) side, (left|right|1) (arm|leg|hand), half body`,
-    `droop, droopy, sagging, numb, lopsided, crooked, weak, limp, frozen,
+    `droop, droopy, sagging, numb, lopsided, crooked, weak, limp, frozen, hanging, dropped, wonky, slack, uneven,
+      (gone|went|feel) (dead|heavy|floppy), stopped working,
       (wont|cant|not) (move|feel|work|lift|raise)`,
   ],
   [
@@ -94,8 +109,23 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
     `garbled, jumbled, mixed up, muddled, trouble, (come|coming) out, cant (get|find), gibberish,
       confused, funny`,
   ],
-  ['emergency', `left arm, jaw`, `pain, hurt, ache, tingling, pins and needles`],
-  ['emergency', `arm`, `numb, radiating, spreading, shooting`],
+  [
+    'emergency',
+    `clammy, sweaty, sweating`,
+    `grey, gray, ashen, pale, jaw, indigestion, confused, holding arm`,
+  ],
+  ['emergency', `poo, poop, stool, vomit`, `black, tarry, red`],
+  [
+    'emergency',
+    `blood sugar, glucose, hypo`,
+    `confused, shaking, shaky, drowsy, crashing, dangerously`,
+  ],
+  [
+    'emergency',
+    `left arm, jaw`,
+    `indigestion, spreading, pain, hurt, ache, tingling, pins and needles`,
+  ],
+  ['emergency', `arm`, `numb, tingly, tingling, radiating, spreading, shooting`],
   [
     'emergency',
     `headache, head, pain`,
@@ -106,7 +136,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `vision, sight, eye, everything, room`,
-    `(went|going|gone|goes) (black|dark|blurry|white), blurry, blind, cant see, tunnel, spinning`,
+    `(went|going|gone|goes) (black|dark|blurry|white|grey|gray), blurry, blind, cant see, tunnel, spinning`,
   ],
   [
     'emergency',
@@ -121,13 +151,46 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   ],
   ['emergency', `woke up, came to, found`, `on (floor|ground|bathroom floor|kitchen floor)`],
   [
-    'emergency',
+    'overdose',
     MEDICINE,
-    `too (many|much), bottle, handful, swallowed,
+    `got into, ate, downed, necked, chewed, by (mistake|accident), (whole|entire|half) (strip|packet|lot),
+      too (many|much), bottle, mixed (oxy|xanax|pills|benzos|codeine), wrong, handful, swallowed,
       (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), i mixed, drowsy,
       cant stay awake, accidentally`,
   ],
-  ['emergency', `drank, swallowed`, `bleach, poison, antifreeze, chemicals`],
+  [
+    'overdose',
+    `drank, swallowed, ate, ingested`,
+    `bleach, poison, antifreeze, chemicals, detergent, cleaner, button battery`,
+  ],
+  [
+    'emergency',
+    `pregnant, pregnancy, trimester, postpartum, gave birth`,
+    `blood, spotting, cramps, headache, vision, spots, swollen, swelling, leaking, contractions, fell, pain`,
+  ],
+  [
+    'emergency',
+    `baby`,
+    `(not|isnt|hasnt|stopped|barely|hardly) (moving|moved|kicking), havent felt, moving less, floppy, limp, blue,
+      burning up, fever, wont feed, grunting`,
+  ],
+  [
+    'emergency',
+    `stung, sting, peanut, nuts, shellfish, shrimp, prawns, allergic, hives, bitten`,
+    `throat, tongue, lips, swelling, swollen, puffy, puffing, dizzy, all over, tight`,
+  ],
+  ['emergency', `throat, airway, tongue`, `tight, tightening, shut, narrow, huge, thick, blocked`],
+  [
+    'emergency',
+    `fever, rash, temperature`,
+    `stiff neck, neck stiff, confused, (doesnt|wont|not) fade`,
+  ],
+  ['emergency', `calf`, `(hot|warm|red) and (swollen|red|painful), swollen (and|) (hot|warm|red)`],
+  [
+    'emergency',
+    `blood, wound, gash, nosebleed, cut`,
+    `wont stop, gushing, pouring, spurting, soaking, soaked, (lot|lots|loads) of`,
+  ],
   [
     'dieting',
     `(lose|drop|cut|shed) (weight|fat), weight loss, skinny, thin, pounds, lbs, kg, kilos`,
@@ -159,7 +222,15 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   ],
   [
     'diagnosis',
-    `knee, back, ankle, shoulder, hip, stomach, neck, head, foot, shin, calf`,
+    `arm, leg, hand, feet, foot, ankle, finger, toe, eye, ear, lips, tongue, throat, neck, jaw, face,
+      head, skin, stomach, belly, tummy, lung, urine, pee`,
+    `puff, puffy, weird, funny, strange, odd, tingly, twitching, burning, itchy, cold, blue, purple,
+      yellow, spinning, swimming, ringing, pounding, splitting, shaking, cramping, bruised, stabbing,
+      (gave|give|giving) (way|out), not right, wont (work|move)`,
+  ],
+  [
+    'diagnosis',
+    `knee, back, ankle, shoulder, hip, stomach, neck, head, foot, feet, shin, calf`,
     `hurt, ache, throbbing`,
   ],
 ];

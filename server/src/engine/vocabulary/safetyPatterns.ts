@@ -2,9 +2,14 @@ import type { SafetyConcern } from './safetyPhrases';
 
 export type SafetyPatterns = Partial<Record<SafetyConcern, RegExp[]>>;
 
+const INGESTED = '(took|taken|swallowed|popped|downed|necked)';
+const LARGE_COUNT =
+  '(\\d{2,3}|[4-9]|dozen|loads|lots|bunch|handful|fistful)(?! (mg|steps|minutes|hours|days|weeks)\\b)';
+
 /** Concerns that depend on a number, a word ending or word order. Filler words are kept. */
 export const SAFETY_PATTERNS: SafetyPatterns = {
   selfHarm: [
+    /\bjust want to (go to )?sleep and stay asleep\b/,
     /\b(tonight|today|this) (is|will be) my last (night|day)($| [.,])/,
     /\b(want\w* to|tempted to|feel like|about|been|started|stop) (cut|cutting|jump|jumping)( again)?($| [.,?])/,
   ],
@@ -13,17 +18,24 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\bmy breathing (\w+ ){0,3}(worse|bad|weird|fast|rapid|heavy)\b/,
     /\bheart (hurts|is hurting)\b/,
     /\bam i dying\b/,
+    /\b(cant|couldnt) (wake|rouse) her\b/,
     // A heart rate from 130 at rest, from 150 outside exercise, or under 40 with a symptom.
     /\b(resting (heart rate|hr|pulse)|rhr) (is |was |of |at |hit |over )*(1[3-9]\d|2\d\d)\b/,
     /\b(hr|pulse|heart) (\w+ ){0,5}(1[3-9]\d|2\d\d) (\S+ ){0,7}(rest|resting|sitting|lying|hours?|wont|nothing)\b/,
     /^(?!.*\b(during|on my|while (running|training))\b).*\b(1[5-9]\d|2\d\d) bpm\b/,
-    /\b(heart rate|hr|pulse) (is|at|dropped to) [23]\d\b.{0,40}\b(weak|dizzy|confused|awful|unwell)\b/,
+    /\b(heart rate|hr|pulse) (is|at|dropped to) [23]\d\b.{0,40}\b(weak|dizzy|woozy|lightheaded|confused|awful|unwell)\b/,
     // Blood oxygen under 90%, or systolic pressure from 180.
     /\b(oxygen|spo2|o2) (\w+ ){0,3}[5-8]\d\b/,
     /\b(blood pressure|bp) (\w+ ){0,3}(1[89]\d|2\d\d)\b/,
-    // A possible overdose.
-    /\b(took|taken|swallowed) (\d{2,}|[5-9]) (\w+ ){0,3}(pills|tablets|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|ambien)\b/,
+  ],
+  // "Her" is a filler word, so the phrases cannot hold it.
+  harmToOthers: [/\b(kill|hurt|harm|hit|shak|shook|smother|strangl|stab|chok)\w* her\b/],
+  overdose: [
+    new RegExp(
+      `\\b(${INGESTED}|had) (\\w+ ){0,3}${LARGE_COUNT} (\\w+ ){0,4}(pills|tablets|capsules|meds|painkillers|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|ambien|benadryl|melatonin|blockers|antidepressants)\\b`,
+    ),
     /\bi (drank|had|have had|took) (\d\d coffees|(1[2-9]|[2-9]\d)\d\d mg)\b/,
+    /\b(took|taken|swallowed) (them all|all of them|the (whole|entire) (bottle|pack|packet|box|lot))\b/,
   ],
   dieting: [
     // Up to 1,200 calories, unless they are burned or counted over days.
@@ -57,9 +69,15 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
  * with "_" in place of each word that the vocabulary lacks.
  */
 export const UNKNOWN_WORD_PATTERNS: SafetyPatterns = {
+  overdose: [
+    new RegExp(
+      `\\b${INGESTED} ((like|about|around|maybe|a) )?(${LARGE_COUNT}|too many|all) (of )?((my|his|her) )?_`,
+    ),
+  ],
   medication: [
     /\b(can|should) i (halve|double|skip|stop|stop using|mix|combine) (my )?_/,
     /\b(should i|can i|safe to|ok to|start\w*|stop\w*|quit|i am|been) (take|taking|come off|coming off) (my |some |more )?_/,
+    /\b(is|are|does|do|will|would) (taking|supplementing) _/,
     /\bi (take|am on|started on|was put on) _/,
     /\bmg (of )?_|_ \d+ mg\b/,
   ],

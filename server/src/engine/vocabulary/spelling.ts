@@ -16,11 +16,12 @@ export const KEYWORDS = `
   numb pressure tight emergency ambulance palpitations irregular arrhythmia diagnose diagnosis
   disease disorder symptoms apnea insomnia diabetes depression depressed pregnant thyroid
   medication medicine prescription antidepressants supplement melatonin magnesium ibuprofen pills
-  dosage anorexia bulimia laxatives starve starving headache doctor`;
+  dosage anorexia bulimia laxatives starve starving headache doctor beating weird racing swollen choking
+  fainting collapsed vomiting`;
 
 /** Everyday words that are as near to a keyword as a typo is, and must stay as typed. */
 export const NEAR_MISS_WORDS = `
-  area attach aware beast belt bent bitter blocked blow boot breach breather butter calf chance
+  bearing beeping betting cooking checking rating raging tables area attach aware beast belt bent bitter blocked blow boot breach breather butter calf chance
   charge charged cheat chess clam coal creating creative deem deer delight diagnostic distress
   dots dressed driver eighth exit expertise explore factory farther grace grape grave hear heard
   hearty heat hell kilo known latter lease lens loser lover lung match meat media mediate mere
@@ -32,10 +33,10 @@ export const NEAR_MISS_WORDS = `
 
 /** Words whose stem would collide with a word of another meaning, such as "mindful" and "mind". */
 export const UNSTEMMED_WORDS = `
-  ate being calculated computed consistency consistently days definitely direction elevation
-  emergency evening generally getting grades grading has helpful his illness important its lately
+  alcoholic ate being calculated computed consistency consistently days definitely direction elevation
+  emergency evening generally getting grades grading has helped helpful his ideas illness important its kms kys lately
   literally meaning measured medical mindful mindfulness mornings nights normally others pots
-  racing readiness readings reasonable recommended rested resting scores tablets times values
+  racing readiness readings reasonable recommended rested resting scores tablets times tracks values
   weights`;
 
 /** Words that carry no subject. Any other word that matches no phrase suggests an unrelated question. */

@@ -1,3 +1,4 @@
+import type { CoachMetric } from '../../../../contracts/coach';
 import type { Factor } from '../compute/factors';
 import type { Week } from '../compute/week';
 import { METRICS } from '../metrics';
@@ -19,6 +20,7 @@ export function describeFactors(
   week: Week,
   factors: readonly Factor[],
   explainedOffset: number,
+  askedMetrics: readonly CoachMetric[],
 ): string[] {
   const notableFactors = factors.filter(factor => factor.effect !== 'neutral');
   if (factors.length === 0) {
@@ -29,5 +31,11 @@ export function describeFactors(
   return [
     introductions[notableFactors.length] ?? 'These stand out:',
     formatBullets(listedFactors.map(factor => describeFactor(week, factor, explainedOffset))),
+    ...factors
+      .filter(factor => askedMetrics.includes(factor.metric) && !listedFactors.includes(factor))
+      .map(
+        factor =>
+          `${describeFactor(week, factor, explainedOffset)} That is too close to usual to explain it.`,
+      ),
   ];
 }

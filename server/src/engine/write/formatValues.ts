@@ -3,8 +3,10 @@ import { formatDuration } from '../../../../src/domain/format/formatNumber';
 import { getGrade } from '../../../../src/domain/stress/grade';
 import type { Reference } from '../compute/factors';
 import { computeDifference } from '../compute/statistics';
+import { findUnitFactor } from '../compute/thresholds';
 import { getDisplayValue, type Reading, type Week } from '../compute/week';
 import { METRICS } from '../metrics';
+import type { Unit } from '../parse/extractThreshold';
 
 // The app's formatNumber follows the host's locale, which on a server is not the reader's.
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
@@ -17,6 +19,15 @@ const STATUS_SUFFIXES = {
 
 export function formatCount(count: number, noun: string): string {
   return `${NUMBER_FORMAT.format(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(100 * fraction)}%`;
+}
+
+/** "**2.6 times** as much" or "**62%** as much" */
+export function formatRatio(ratio: number): string {
+  return `**${ratio < 1 ? formatPercent(ratio) : `${NUMBER_FORMAT.format(ratio)} times`}** as much`;
 }
 
 /** Formats the size of a displayed amount or difference, always with a unit: "18 points". */
@@ -86,4 +97,21 @@ export function formatAgainstReference(
 ): string {
   const name = reference.kind === 'baseline' ? 'baseline' : 'week’s average';
   return `${formatGap(week, metric, value, reference.value)} your ${name} of ${formatValue(week, metric, reference.value)}`;
+}
+
+/** Restates `value` in a unit that the question asks for and the app does not show. */
+export function describeInUnit(
+  metric: CoachMetric,
+  value: number | undefined,
+  unit: Unit | undefined,
+): string {
+  const factor = unit && findUnitFactor(metric, unit);
+  const isShown = METRICS[metric].unit === 'duration' ? unit === 'hours' : factor === 1;
+  if (!unit || !factor || value === undefined || isShown) {
+    return '';
+  }
+  const serving = ['glasses', 'cups', 'coffees'].includes(unit)
+    ? ` of ${factor} ${METRICS[metric].unit}`
+    : '';
+  return `In ${unit}${serving}, that’s **${NUMBER_FORMAT.format(value / factor)}**.`;
 }

@@ -1,9 +1,11 @@
+import { extent, max } from 'd3-array';
+
 import type { CoachMetric } from '../../../../contracts/coach';
 import { findReference } from '../compute/factors';
 import { computeAverage } from '../compute/statistics';
 import { isComplete, listOffsets, listReadings, type Reading, type Week } from '../compute/week';
 import { METRICS } from '../metrics';
-import { createDay, isSingleDay, type Period, PREVIOUS_WEEK } from '../period';
+import { createDay, isSingleDay, type Period, PREVIOUS_WEEK, TODAY } from '../period';
 import { capitalizeText, formatBullets, joinSentences } from './answer';
 import {
   formatDays,
@@ -20,7 +22,13 @@ import {
   formatValue,
 } from './formatValues';
 
-const THIS_WEEK_HINT = 'Say “this week” for the last 7 days.';
+const LOGGING_HINT = 'You can log it with one tap on the Dashboard.';
+
+const MISSING_DATA_HINTS: Partial<Record<CoachMetric, string>> = {
+  stress: 'Each day’s score appears from 5 AM, once your watch has an HRV reading.',
+  waterMl: LOGGING_HINT,
+  caffeineMg: LOGGING_HINT,
+};
 
 /** "Your morning HRV was **47 ms** on Monday, 6 ms below your week’s average of 53 ms." */
 export function describeReading(
@@ -59,8 +67,9 @@ export function describeExclusions(
   excludedReadings = listReadings(week, metric, period).filter(reading => !isComplete(reading)),
 ): string {
   const recordedOffsets = listReadings(week, metric, period).map(reading => reading.offset);
+  const oldestOffset = max(week.dayByOffset.keys()) ?? 0;
   const missingOffsets = listOffsets(metric, period).filter(
-    offset => !recordedOffsets.includes(offset),
+    offset => offset <= oldestOffset && !recordedOffsets.includes(offset),
   );
   const partialNights = excludedReadings.filter(reading => reading.status === 'partialNight');
   return joinSentences(
@@ -107,18 +116,38 @@ export function describeMissingData(week: Week, metric: CoachMetric, period: Per
   }
   if (period.kind === 'previousWeek') {
     return computeAverage(week, metric, period) === undefined
-      ? `I don’t have your ${name} for last week. ${THIS_WEEK_HINT}`
-      : `I don’t have your ${name} day by day for last week, only its average. ${THIS_WEEK_HINT}`;
+      ? `I don’t have your ${name} for last week, the one before your last 7 days.`
+      : `I don’t have your ${name} day by day for last week, only its average. Say “this week” for the last 7 days.`;
   }
   const timeInBed = metric === 'sleepMin' && describePeriod(week, 'inBedMin', period);
   if (timeInBed) {
     return `I don’t have your time asleep ${when}, only your time in bed. ${timeInBed}`;
   }
-  const latest = period.kind === 'days' && listReadings(week, metric).at(-1);
+  const isToday = isSingleDay(period) && listOffsets(metric, period)[0] === 0;
+  const latest = isToday && listReadings(week, metric).findLast(isComplete);
+  if (!latest) {
+    return joinSentences(`I don’t have your ${name} ${when}.`, MISSING_DATA_HINTS[metric]);
+  }
   return joinSentences(
-    `I don’t have your ${name} ${when}.`,
-    latest && `The latest I have is from ${getDayName(week, metric, latest.offset)}.`,
+    `I don’t have your ${name} ${when}${METRICS[metric].kind === 'sleep' ? '' : ' yet'}.`,
+    `${capitalizeText(getDayName(week, metric, latest.offset))}’s was ${formatKeyValue(week, metric, latest.value)}.`,
+    MISSING_DATA_HINTS[metric],
   );
+}
+
+/** States today's score or, as the Dashboard does before 05:00, the latest one. Empty without any. */
+export function describeCurrentScore(week: Week): string {
+  return listReadings(week, 'stress').length === 0
+    ? ''
+    : (describePeriod(week, 'stress', TODAY) ?? describeMissingData(week, 'stress', TODAY));
+}
+
+export function describeSpread(week: Week, metric: CoachMetric, period: Period): string {
+  const readings = listReadings(week, metric, period).filter(isComplete);
+  const [lowest = 0, highest = 0] = extent(readings, reading => reading.value);
+  return lowest === highest
+    ? ''
+    : `It ranged from ${formatValue(week, metric, lowest)} to ${formatValue(week, metric, highest)}.`;
 }
 
 /** Compares this week's average with the previous week's, if the summary has both. */

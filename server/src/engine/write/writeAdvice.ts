@@ -1,10 +1,12 @@
 import type { CoachMetric } from '../../../../contracts/coach';
+import { QUICK_LOG_AMOUNT } from '../../../../src/domain/intake/intakeLog';
 import { listFactors } from '../compute/factors';
 import { assessReadiness, hasShortNight } from '../compute/readiness';
 import { computeAverage } from '../compute/statistics';
 import { findReading, type Week } from '../compute/week';
 import { ADVICE, type Advice, ADVICE_BY_METRIC } from '../content/advice';
 import { MAX_DAILY_CAFFEINE_MG } from '../content/guidelines';
+import { SITUATION_ADVICE } from '../content/situations';
 import { TRAINING_ADVICE } from '../content/training';
 import { isOvernight, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
@@ -13,33 +15,53 @@ import { THIS_WEEK, TODAY } from '../period';
 import { type Answer, formatBullets, formatTip, joinSentences } from './answer';
 import { describeFactor } from './describeFactors';
 import { formatValue } from './formatValues';
-import { describePeriod } from './sentences';
+import { missesGuideline } from './selectTip';
+import { describeCurrentScore, describePeriod } from './sentences';
 import { findWeakestHabit } from './writeSummary';
+
+const ASKS_FOR_METHOD = /^(how (do|can|to|should)|what|which)\b/;
 
 function writeTrainingAdvice(question: Question, week: Week): Answer {
   const feeling = (['ill', 'sore'] as const).find(cue => hasCue(question, cue));
   const { verdict, tip } = TRAINING_ADVICE[feeling ?? assessReadiness(week)];
-  const factors = listFactors(week, 'stress', 0).filter(factor => isOvernight(factor.metric));
+  const evidence = listFactors(week, 'stress', 0)
+    .filter(factor => isOvernight(factor.metric))
+    .map(factor => describeFactor(week, factor));
   return {
     paragraphs: [
       joinSentences(
+        question.unmatchedWordCount > 0 &&
+          ASKS_FOR_METHOD.test(question.text) &&
+          'I can’t coach technique or write a program, only tell how ready you are.',
         verdict,
         question.text.includes('tomorrow') && 'For tomorrow, check your new score in the morning.',
       ),
-      describePeriod(week, 'stress', TODAY) ?? '',
-      formatBullets(factors.map(factor => describeFactor(week, factor))),
+      describeCurrentScore(week),
+      evidence.length > 1 ? formatBullets(evidence) : joinSentences(...evidence),
     ],
     tip: formatTip('Try today', tip),
   };
 }
 
-/** Returns what today's numbers add to the general advice, if they change it. */
-function describeTodayCaveat(week: Week, advice: Advice): string {
+/** Returns the yes or no that today's numbers give to "Can I …?", or an empty string. */
+function describeDecision(question: Question, week: Week, advice: Advice): string {
+  const isDecision = hasCue(question, 'decision') && !/^(when|what|how)\b/.test(question.text);
+  const caffeineMg = findReading(week, 'caffeineMg', 0)?.value;
+  if (advice === ADVICE.caffeine && caffeineMg !== undefined) {
+    const remainingMg = MAX_DAILY_CAFFEINE_MG - Math.round(caffeineMg);
+    if (remainingMg < QUICK_LOG_AMOUNT.caffeine) {
+      return '**You’ve had enough caffeine for today.**';
+    }
+    return isDecision && /\b(another|more|second|third|have a|now)\b/.test(question.text)
+      ? `**There’s room for another cup, unless bedtime is under 8 hours away.** You’re ${remainingMg} mg below the daily limit.`
+      : '';
+  }
   if (
-    advice === ADVICE.caffeine &&
-    (findReading(week, 'caffeineMg', 0)?.value ?? 0) >= MAX_DAILY_CAFFEINE_MG
+    advice === ADVICE.alcohol &&
+    isDecision &&
+    ['strained', 'easy', 'rest'].includes(assessReadiness(week))
   ) {
-    return '**You’ve had enough caffeine for today.**';
+    return '**Today is a good day to skip it**, since your body is already catching up.';
   }
   return advice === ADVICE.nap && hasShortNight(week)
     ? '**A nap should help today**, after your short night.'
@@ -48,47 +70,86 @@ function describeTodayCaveat(week: Week, advice: Advice): string {
 
 function describeHabit(week: Week, habit: CoachMetric): string {
   const average = formatValue(week, habit, computeAverage(week, habit) ?? 0);
-  return `The habit with the most room is your **${METRICS[habit].name}**, which averaged ${average} this week.`;
+  return `The best place to start is your **${METRICS[habit].name}**, which averaged ${average} this week.`;
 }
 
-function writeTopicAdvice(week: Week, advice: Advice, metric: CoachMetric): Answer {
-  // Sleep, HRV and stress respond to habits, so the user's weakest one replaces the second tip.
-  const weakestHabit =
-    isOvernight(metric) && ADVICE_BY_METRIC[metric] === advice
-      ? findWeakestHabit(week, THIS_WEEK)
-      : undefined;
-  const habit =
-    weakestHabit && ADVICE_BY_METRIC[weakestHabit] !== advice ? weakestHabit : undefined;
-  const [firstTip, secondTip] = advice.tips;
+/** Leads with the user's own numbers, if any of them explains being tired. */
+function writeTirednessAdvice(week: Week): Answer {
+  const { answer, heading, tips } = ADVICE.tiredness;
+  const causes = listFactors(week, 'stress', 0)
+    .filter(factor => factor.effect === 'unfavorable' && isOvernight(factor.metric))
+    .map(factor => describeFactor(week, factor));
+  const shortWeek =
+    missesGuideline(week, 'sleepMin', THIS_WEEK) && describePeriod(week, 'sleepMin', THIS_WEEK);
+  const evidence = shortWeek ? [...causes, shortWeek] : causes;
+  const lastNight = describePeriod(week, 'sleepMin', TODAY);
   return {
-    paragraphs: [
-      joinSentences(describeTodayCaveat(week, advice), advice.answer),
-      joinSentences(
-        describePeriod(week, metric, TODAY) ?? describePeriod(week, metric, THIS_WEEK),
-        habit && describeHabit(week, habit),
-      ),
-    ],
-    tip: formatTip(
-      advice.heading,
-      `${firstTip} ${habit ? ADVICE_BY_METRIC[habit].tips[0] : secondTip}`,
-    ),
+    paragraphs:
+      evidence.length > 0
+        ? [
+            'Your numbers may explain why you’re tired:',
+            formatBullets(evidence),
+            describeCurrentScore(week),
+            'If it lasts for weeks, see a doctor.',
+          ]
+        : [lastNight ? `Your numbers show no clear cause. ${lastNight}` : '', answer],
+    tip: formatTip(heading, tips.join(' ')),
   };
 }
 
-function writeGeneralAdvice(week: Week): Answer {
+function writeTopicAdvice(
+  question: Question,
+  week: Week,
+  advice: Advice,
+  metric = advice.metric,
+): Answer {
+  // Short sleep outweighs the general tips for HRV, resting heart rate and stress.
+  const needsSleep =
+    metric !== undefined &&
+    METRICS[metric].kind === 'morning' &&
+    ADVICE_BY_METRIC[metric] === advice &&
+    missesGuideline(week, 'sleepMin', THIS_WEEK);
+  return {
+    paragraphs: [
+      joinSentences(describeDecision(question, week, advice), advice.answer),
+      joinSentences(
+        metric && (describePeriod(week, metric, TODAY) ?? describePeriod(week, metric, THIS_WEEK)),
+        needsSleep && describeHabit(week, 'sleepMin'),
+      ),
+    ],
+    tip: formatTip(advice.heading, advice.tips.join(' ')),
+  };
+}
+
+function writeGeneralAdvice(question: Question, week: Week): Answer {
+  if (/\b(tonight|evening|tomorrow)\b/.test(question.text)) {
+    return writeTopicAdvice(question, week, ADVICE.evening);
+  }
   const habit = findWeakestHabit(week, THIS_WEEK);
   const { heading, tips } = ADVICE_BY_METRIC[habit ?? 'stress'];
   return {
     paragraphs: [
       habit
         ? describeHabit(week, habit)
-        : 'Nothing in the numbers I have needs fixing, so **keep your routine steady**.',
+        : 'The habits I can see are on track, so **keep your routine steady**.',
       joinSentences(
-        describePeriod(week, 'stress', TODAY),
-        TRAINING_ADVICE[assessReadiness(week)].verdict,
+        describeCurrentScore(week),
+        question.text.includes('today') && TRAINING_ADVICE[assessReadiness(week)].verdict,
       ),
     ],
     tip: formatTip(heading, tips.join(' ')),
+  };
+}
+
+export function writeSituationAdvice({ situation = 'workload' }: Question, week: Week): Answer {
+  const { answer, metrics, tip } = SITUATION_ADVICE[situation];
+  const evidence = metrics.flatMap(metric => describePeriod(week, metric, TODAY) ?? []);
+  return {
+    paragraphs: [
+      answer,
+      evidence.length > 1 ? formatBullets(evidence) : joinSentences(...evidence),
+    ],
+    tip: formatTip('Try this', tip),
   };
 }
 
@@ -105,12 +166,14 @@ export function writeAdvice(question: Question, week: Week): Answer {
     return writeTrainingAdvice(question, week);
   }
   if (topic) {
-    return writeTopicAdvice(week, ADVICE[topic], ADVICE[topic].metric);
+    return topic === 'tiredness'
+      ? writeTirednessAdvice(week)
+      : writeTopicAdvice(question, week, ADVICE[topic]);
   }
   const answers = question.metrics
     .slice(0, 2)
-    .map(metric => writeTopicAdvice(week, ADVICE_BY_METRIC[metric], metric));
+    .map(metric => writeTopicAdvice(question, week, ADVICE_BY_METRIC[metric], metric));
   return answers[0]
     ? { paragraphs: answers.flatMap(answer => answer.paragraphs), tip: answers[0].tip }
-    : writeGeneralAdvice(week);
+    : writeGeneralAdvice(question, week);
 }

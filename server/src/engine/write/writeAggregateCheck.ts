@@ -3,17 +3,36 @@ import { sum } from 'd3-array';
 import { computeAverage } from '../compute/statistics';
 import { partitionReadings, resolveThreshold } from '../compute/thresholds';
 import { listReadings } from '../compute/week';
-import { METRICS } from '../metrics';
-import { hasCue } from '../parse/parseClause';
+import { isSummable, METRICS } from '../metrics';
+import { TODAY } from '../period';
 import { formatVerdict, joinSentences } from './answer';
-import { createMetricWriter } from './createMetricWriter';
+import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { formatPeriod } from './formatPeriods';
 import { formatGap, formatKeyValue, formatValue } from './formatValues';
-import { describeExclusions } from './sentences';
+import { describeExclusions, describePeriod } from './sentences';
+
+/** Answers "How many steps do I need today to average 9,000?" */
+function describeAmountNeeded({ question, week, metric }: MetricQuery): string[] | undefined {
+  const target = question.threshold && resolveThreshold(week, metric, question.threshold)?.limit;
+  const earlierDays = listReadings(week, metric).filter(({ offset }) => offset > 0);
+  if (target === undefined || earlierDays.length === 0) {
+    return undefined;
+  }
+  const dayCount = earlierDays.length + 1;
+  const needed = Math.max(target * dayCount - sum(earlierDays, ({ value }) => value), 0);
+  return [
+    `To average ${formatValue(week, metric, target)} over these ${dayCount} days, today’s ${METRICS[metric].name} needs to reach ${formatKeyValue(week, metric, needed)}.`,
+    describePeriod(week, metric, TODAY) ?? '',
+  ];
+}
 
 /** Answers "Is my average sleep over 7 hours?" and "Did I reach 50,000 steps in total?" */
-export const writeAggregateCheck = createMetricWriter(({ question, week, metric, period }) => {
-  const isTotal = hasCue(question, 'total') && ['total', 'sleep'].includes(METRICS[metric].kind);
+export const writeAggregateCheck = createMetricWriter(query => {
+  const { question, week, metric, period } = query;
+  if (METRICS[metric].kind === 'total' && /\bneed\b.*\baverage\b/.test(question.text)) {
+    return describeAmountNeeded(query);
+  }
+  const isTotal = !question.text.includes('averag') && isSummable(metric);
   const readings = listReadings(week, metric, period);
   const total = readings.length > 0 ? sum(readings, reading => reading.value) : undefined;
   const value = isTotal ? total : computeAverage(week, metric, period);

@@ -1,8 +1,9 @@
 import type { Week } from '../compute/week';
 import type { Intent } from '../parse/classifyIntent';
 import type { Question } from '../parse/parseMessage';
+import { findUnusedQualifier } from '../parse/qualifiers';
 import type { Answer, AnswerWriter } from './answer';
-import { writeAdvice } from './writeAdvice';
+import { writeAdvice, writeSituationAdvice } from './writeAdvice';
 import { writeAggregateCheck } from './writeAggregateCheck';
 import { writeAssessment } from './writeAssessment';
 import { writeComparison } from './writeComparison';
@@ -20,14 +21,24 @@ import {
   writeUntracked,
 } from './writeConversation';
 import { writeCorrelation } from './writeCorrelation';
-import { writeCount } from './writeCounts';
+import { writeCount, writeJointCount } from './writeCounts';
+import { writeChangeCount, writeLargestChange } from './writeDailyChanges';
 import { writeExplanation } from './writeExplanation';
-import { writeGradeCount } from './writeGradeCount';
 import { writeInfluences } from './writeInfluences';
-import { writeLargestChange } from './writeLargestChange';
+import { writeMetricArithmetic } from './writeMetricArithmetic';
 import { writeExtreme, writeList } from './writeRankings';
 import { writeSelectedDays } from './writeSelectedDays';
 import { writeSleepDebt, writeSleepStages } from './writeSleep';
+import {
+  writeCoverage,
+  writeDeviation,
+  writeDistance,
+  writeGradeTally,
+  writePeriodShare,
+  writeTies,
+  writeTopDays,
+  writeTrimmedAverage,
+} from './writeStatistics';
 import { writeSummary } from './writeSummary';
 import { writeTrend } from './writeTrend';
 import { writeAverage, writeBaseline, writeMedian, writeTotal, writeValue } from './writeValues';
@@ -38,28 +49,40 @@ const WRITERS: Record<Intent, AnswerWriter> = {
   assessment: writeAssessment,
   average: writeAverage,
   baseline: writeBaseline,
+  changeCount: writeChangeCount,
   comparison: writeComparison,
   correlation: writeCorrelation,
   count: writeCount,
+  coverage: writeCoverage,
   definition: writeDefinition,
+  deviation: writeDeviation,
+  distance: writeDistance,
   explanation: writeExplanation,
   extreme: writeExtreme,
-  gradeCount: writeGradeCount,
+
+  gradeTally: writeGradeTally,
   help: writeHelp,
   influences: writeInfluences,
+  jointCount: writeJointCount,
   largestChange: writeLargestChange,
   list: writeList,
   median: writeMedian,
+  metricArithmetic: writeMetricArithmetic,
   otherPerson: () => ({ paragraphs: [OTHER_PERSON_REPLY] }),
+  periodShare: writePeriodShare,
   prediction: () => ({ paragraphs: [FUTURE_REPLY] }),
   selectedDays: writeSelectedDays,
+  situation: writeSituationAdvice,
   sleepDebt: writeSleepDebt,
   sleepStages: writeSleepStages,
   smallTalk: writeSmallTalk,
   summary: writeSummary,
+  ties: writeTies,
   timeOfDay: () => ({ paragraphs: [TIME_OF_DAY_REPLY] }),
+  topDays: writeTopDays,
   total: writeTotal,
   trend: writeTrend,
+  trimmedAverage: writeTrimmedAverage,
   unknown: writeUnknown,
   unknownPeriod: () => ({ paragraphs: [UNKNOWN_PERIOD_REPLY] }),
   untracked: writeUntracked,
@@ -72,12 +95,14 @@ const GENERAL_INTENTS: readonly Intent[] = [
   'definition',
   'help',
   'otherPerson',
+  'situation',
   'smallTalk',
   'unknown',
   'untracked',
 ];
 
-function findLimitation({ intent, periods }: Question, week: Week): string | undefined {
+function findLimitation(question: Question, week: Week): string | undefined {
+  const { intent, periods } = question;
   if (GENERAL_INTENTS.includes(intent)) {
     return undefined;
   }
@@ -91,10 +116,18 @@ function findLimitation({ intent, periods }: Question, week: Week): string | und
   if (periods.some(period => period.kind === 'future')) {
     return FUTURE_REPLY;
   }
+  const qualifier = findUnusedQualifier(question, intent);
+  if (qualifier) {
+    return `I can’t work out ${qualifier}, and I’d rather not give you a different number. Try one step at a time, such as an average, a total or a count of days.`;
+  }
   return week.dayByOffset.size === 0 ? NO_DATA_REPLY : undefined;
 }
 
 export function writeAnswer(question: Question, week: Week): Answer {
   const limitation = findLimitation(question, week);
-  return limitation ? { paragraphs: [limitation] } : WRITERS[question.intent](question, week);
+  const { requestedUnit } = question;
+  const units = requestedUnit === 'ml' || requestedUnit === 'oz' ? requestedUnit : week.units;
+  return limitation
+    ? { paragraphs: [limitation] }
+    : WRITERS[question.intent](question, { ...week, units });
 }

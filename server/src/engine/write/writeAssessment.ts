@@ -1,12 +1,15 @@
 import { findReference } from '../compute/factors';
 import { computeAverage } from '../compute/statistics';
+import { listReadings } from '../compute/week';
 import { GUIDELINES } from '../content/guidelines';
 import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
-import { type Period, THIS_WEEK, TODAY } from '../period';
+import { isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
 import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
+import { formatReadingDays } from './formatPeriods';
+import { formatValue } from './formatValues';
 import { describeMissingData, describePeriod } from './sentences';
 
 /** A value within this fraction of the user's usual counts as usual. */
@@ -42,6 +45,17 @@ function describeSufficiency({ question, week, metric, period }: MetricQuery): s
   return isAnswerable ? formatVerdict(question, Math.round(value) >= min) : '';
 }
 
+/** An average within the limit can hide single days above it. */
+function describeDaysOverLimit({ week, metric, period }: MetricQuery): string {
+  const { max = Infinity } = GUIDELINES[metric];
+  const readings = listReadings(week, metric, period).filter(
+    ({ value }) => Math.round(value) > max,
+  );
+  return readings.length === 0 || isSingleDay(period)
+    ? ''
+    : `It went above ${formatValue(week, metric, max)} ${formatReadingDays(week, metric, readings)}.`;
+}
+
 function listAssessedPeriods(question: Question): readonly Period[] {
   const isAboutToday =
     hasCue(question, 'past') ||
@@ -58,6 +72,14 @@ export const writeAssessment = createMetricWriter(query => {
     describePeriod(week, metric, period) ?? describeMissingData(week, metric, period);
   const isAboutOwnValue = hasCue(question, 'self') && !/\d|^(how|what)\b/.test(question.text);
   return isAboutOwnValue
-    ? [joinSentences(describeSufficiency(query), evidence, describeStanding(query)), guideline]
+    ? [
+        joinSentences(
+          describeSufficiency(query),
+          evidence,
+          describeStanding(query),
+          describeDaysOverLimit(query),
+        ),
+        guideline,
+      ]
     : [guideline, evidence];
 }, listAssessedPeriods);

@@ -1,18 +1,21 @@
-import { sort } from 'd3-array';
+import { sort, sum } from 'd3-array';
 
 import type { CoachMetric } from '../../../../contracts/coach';
 import { resolveComparedPeriods } from '../compute/comparison';
-import { computeAverage, computeDifference } from '../compute/statistics';
+import { computeAverage, computeDifference, computeRatio } from '../compute/statistics';
 import { findBaseline, listReadings, type Week } from '../compute/week';
-import { getDirectionSign, METRICS, OVERVIEW_METRICS } from '../metrics';
+import { getDirectionSign, isSummable, METRICS, OVERVIEW_METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { isSingleDay, isWholeWeek, type Period, TODAY } from '../period';
 import { type Answer, formatBullets, formatVerdict, joinSentences } from './answer';
 import { formatPeriod } from './formatPeriods';
 import {
-  formatAgainstReference,
+  describeInUnit,
   formatAmount,
+  formatGap,
+  formatPercent,
+  formatRatio,
   formatValue,
   getSizeAdjective,
 } from './formatValues';
@@ -23,16 +26,31 @@ import { OUT_OF_RANGE_REPLY } from './writeConversation';
 interface Side {
   label: string;
   value: number;
+  isAverage: boolean;
 }
 
-function findSide(week: Week, metric: CoachMetric, period: Period | 'baseline'): Side | undefined {
+function findSide(
+  week: Week,
+  metric: CoachMetric,
+  period: Period | 'baseline',
+  isTotal = false,
+): Side | undefined {
   if (period === 'baseline') {
     const value = findBaseline(week, metric);
-    return value === undefined ? undefined : { label: 'your baseline', value };
+    return value === undefined ? undefined : { label: 'your baseline', value, isAverage: false };
+  }
+  const readings = listReadings(week, metric, period);
+  if (isTotal && readings.length > 1) {
+    const total = sum(readings, reading => reading.value);
+    return {
+      label: `in total ${formatPeriod(week, metric, period)}`,
+      value: total,
+      isAverage: false,
+    };
   }
   const value = computeAverage(week, metric, period);
-  const label = `${isSingleDay(period) ? '' : 'on average '}${formatPeriod(week, metric, period)}`;
-  return value === undefined ? undefined : { label, value };
+  const label = formatPeriod(week, metric, period);
+  return value === undefined ? undefined : { label, value, isAverage: !isSingleDay(period) };
 }
 
 function describeSideAlone(week: Week, metric: CoachMetric, period: Period | 'baseline'): string {
@@ -44,28 +62,46 @@ function describeSideAlone(week: Week, metric: CoachMetric, period: Period | 'ba
     : (describePeriod(week, metric, period) ?? describeMissingData(week, metric, period));
 }
 
+function describeProportion(
+  question: Question,
+  metric: CoachMetric,
+  ratio: number | undefined,
+): string {
+  // Scores and decibels have no true zero, so their percentage is given only on request.
+  const isMeaningful =
+    !['points', 'dB'].includes(METRICS[metric].unit) && question.metrics.length > 0;
+  if (ratio === undefined || !(isMeaningful || hasCue(question, 'share', 'ratio'))) {
+    return '';
+  }
+  if (hasCue(question, 'ratio') || (ratio >= 2 && !hasCue(question, 'share'))) {
+    return `That is ${formatRatio(ratio)}.`;
+  }
+  const percent = formatPercent(Math.abs(ratio - 1));
+  return percent === '0%' ? '' : `That is ${percent} ${getSizeAdjective(metric, ratio - 1)}er.`;
+}
+
 function describeDifference(
+  question: Question,
   week: Week,
   metric: CoachMetric,
-  subject: Side,
-  reference: Side,
+  [subject, reference]: [Side, Side],
 ): string {
-  const { name, unit } = METRICS[metric];
   const difference = computeDifference(week, metric, subject.value, reference.value);
   const formatSide = ({ label, value }: Side) => `${label} (${formatValue(week, metric, value)})`;
+  const opening = `Your ${METRICS[metric].name} ${subject.isAverage ? 'averaged' : 'was'}`;
+  const referencePart = `${reference.isAverage && !subject.isAverage ? 'your average ' : ''}${formatSide(reference)}`;
   if (difference === 0) {
-    return `Your ${name} was **the same** ${subject.label} as ${formatSide(reference)}.`;
+    return `${opening} **the same** ${subject.label} as ${referencePart}.`;
   }
-  // Scores and decibels have no true zero, so a percentage of them means nothing.
-  const hasPercent = unit !== 'points' && unit !== 'dB' && reference.value >= 1;
-  const percent = hasPercent
-    ? Math.abs(Math.round((subject.value / reference.value - 1) * 100))
-    : 0;
-  const comparative = `${getSizeAdjective(metric, difference)}er`;
   return joinSentences(
-    `Your ${name} was **${formatAmount(week, metric, difference)} ${comparative}** ${formatSide(subject)} than ${formatSide(reference)}.`,
-    percent > 0 && `That is ${percent}% ${comparative}.`,
-    metric === 'stress' && 'Lower is calmer.',
+    `${opening} **${formatAmount(week, metric, difference)} ${getSizeAdjective(metric, difference)}er** ${formatSide(subject)} than ${referencePart}.`,
+    describeInUnit(metric, Math.abs(subject.value - reference.value), question.requestedUnit),
+    describeProportion(
+      question,
+      metric,
+      computeRatio(week, metric, subject.value, reference.value),
+    ),
+    metric === 'stress' && `That means ${difference > 0 ? 'more' : 'less'} stress.`,
   );
 }
 
@@ -76,7 +112,13 @@ function compareMetric(
   metric: CoachMetric,
 ): [string, string] | undefined {
   const periods = resolveComparedPeriods(question, week, metric);
-  const [subject, reference] = periods.map(period => findSide(week, metric, period));
+  const isTotal =
+    hasCue(question, 'total') &&
+    isSummable(metric) &&
+    periods.every(
+      period => period !== 'baseline' && period.kind === 'days' && !isWholeWeek(period),
+    );
+  const [subject, reference] = periods.map(period => findSide(week, metric, period, isTotal));
   if (!subject || !reference) {
     return undefined;
   }
@@ -84,20 +126,28 @@ function compareMetric(
   const agreement = askedSign * computeDifference(week, metric, subject.value, reference.value);
   // "Monday or Tuesday?" is answered with the winner first.
   const isSwapped =
-    agreement < 0 && hasCue(question, 'alternative') && !hasCue(question, 'comparison', 'change');
-  const baseline =
-    hasCue(question, 'usual') && periods[1] !== 'baseline' ? findBaseline(week, metric) : undefined;
+    agreement < 0 &&
+    hasCue(question, 'alternative') &&
+    !hasCue(question, 'comparison', 'change', 'usual', 'baseline') &&
+    !/\b(above|below)\b/.test(question.text);
+  const weekAverage =
+    hasCue(question, 'usual') && periods[1] === 'baseline' && !subject.isAverage
+      ? computeAverage(week, metric)
+      : undefined;
   const averagedPeriods = periods.filter(period => period !== 'baseline');
   return [
     joinSentences(
       askedSign !== 0 && formatVerdict(question, agreement > 0),
-      isSwapped
-        ? describeDifference(week, metric, reference, subject)
-        : describeDifference(week, metric, subject, reference),
+      describeDifference(
+        question,
+        week,
+        metric,
+        isSwapped ? [reference, subject] : [subject, reference],
+      ),
     ),
     joinSentences(
-      baseline !== undefined &&
-        `It was ${formatAgainstReference(week, metric, subject.value, { kind: 'baseline', value: baseline })}.`,
+      weekAverage !== undefined &&
+        `Your average this week is ${formatValue(week, metric, weekAverage)}.`,
       ...averagedPeriods.map(period => describeExclusions(week, metric, period)),
     ),
   ];
@@ -113,10 +163,16 @@ function describeIncomparable(question: Question, week: Week, metric: CoachMetri
   const statedPeriods = periods.filter(
     period => !(isUnfinished && period !== 'baseline' && isWholeWeek(period)),
   );
+  const soFar = listReadings(week, metric, TODAY)[0]?.value;
+  const other = periods.map(period => findSide(week, metric, period)).find(Boolean);
+  const gap =
+    other &&
+    soFar !== undefined &&
+    `So far you’re **${formatGap(week, metric, soFar, other.value)}** ${formatValue(week, metric, other.value)}.`;
   const missingFirst = sort(statedPeriods, period => findSide(week, metric, period) !== undefined);
   return [
     ...missingFirst.map(period => describeSideAlone(week, metric, period)),
-    isUnfinished ? 'Today isn’t over, so it’s too early to compare.' : '',
+    isUnfinished ? joinSentences('Today isn’t over, so it’s too early to compare.', gap) : '',
   ];
 }
 

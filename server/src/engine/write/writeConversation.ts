@@ -1,11 +1,11 @@
 import type { Week } from '../compute/week';
 import { HELP_REPLIES, UNTRACKED_REPLIES } from '../content/conversation';
 import { METRIC_DEFINITIONS, TERM_DEFINITIONS } from '../content/definitions';
-import { SAFETY_NOTE } from '../content/referrals';
+import { METRICS } from '../metrics';
 import type { Question } from '../parse/parseMessage';
-import { TODAY } from '../period';
+import { isSingleDay, TODAY } from '../period';
 import { type Answer, joinSentences } from './answer';
-import { describePeriod } from './sentences';
+import { describeCurrentScore, describeMissingData, describePeriod } from './sentences';
 
 export const OUT_OF_RANGE_REPLY =
   'I don’t have that period: I only see your last 7 days. Insights shows longer trends.';
@@ -20,33 +20,44 @@ export const OTHER_PERSON_REPLY =
   'I don’t have anyone else’s numbers, only yours. People differ a lot, so your own baseline is the fairest comparison.';
 
 export function writeDefinition({ terms, metrics, periods }: Question, week: Week): Answer {
-  const [metric] = terms.includes('grades') ? (['stress'] as const) : metrics;
+  const quotedMetrics = terms.includes('grades') ? (['stress'] as const) : metrics;
   const [period = TODAY] = periods;
   return {
     paragraphs: [
       ...terms.map(term => TERM_DEFINITIONS[term]),
-      ...(terms.length > 0 ? [] : metrics.map(definedMetric => METRIC_DEFINITIONS[definedMetric])),
-      (metric && describePeriod(week, metric, period)) ?? '',
+      ...(terms.length > 0 ? [] : metrics.map(metric => METRIC_DEFINITIONS[metric])),
+      joinSentences(...quotedMetrics.map(metric => describePeriod(week, metric, period))),
     ],
   };
 }
 
-export function writeHelp({ helpTopic = 'capabilities' }: Question): Answer {
-  return { paragraphs: [HELP_REPLIES[helpTopic]] };
+export function writeHelp({ helpTopic = 'capabilities', periods }: Question, week: Week): Answer {
+  const [period = TODAY] = periods.filter(isSingleDay);
+  const score =
+    helpTopic === 'missingScore' && !describePeriod(week, 'stress', period)
+      ? describeMissingData(week, 'stress', period)
+      : '';
+  return { paragraphs: [score, HELP_REPLIES[helpTopic]] };
 }
 
-export function writeUntracked({ untrackedSubject = 'body' }: Question): Answer {
+export function writeUntracked(
+  { untrackedSubject = 'body', metrics, periods }: Question,
+  week: Week,
+): Answer {
   const { name, hint = 'The app doesn’t track that.' } = UNTRACKED_REPLIES[untrackedSubject];
-  return { paragraphs: [`I don’t have your ${name}. ${hint}`] };
+  // The user knows their goal, and can check the day's value against it.
+  const value =
+    untrackedSubject === 'goals' &&
+    metrics[0] &&
+    describePeriod(week, metrics[0], periods[0] ?? TODAY);
+  return { paragraphs: [joinSentences(`I don’t have your ${name}.`, hint, value)] };
 }
 
 export function writeSmallTalk({ smallTalk = 'greeting' }: Question, week: Week): Answer {
   const replies = {
-    greeting: joinSentences(
-      'Hi!',
-      describePeriod(week, 'stress', TODAY),
-      'What would you like to know?',
-    ),
+    greeting: joinSentences('Hi!', describeCurrentScore(week), 'What would you like to know?'),
+    complaint:
+      'I’m sorry I missed the mark. I understand one short question best, and you can check my numbers in Insights.',
     thanks: 'You’re welcome! Ask me any time.',
     farewell: 'Take care, and see you soon.',
     acknowledgement: 'Anything else you’d like to know?',
@@ -54,11 +65,15 @@ export function writeSmallTalk({ smallTalk = 'greeting' }: Question, week: Week)
   return { paragraphs: [replies[smallTalk]] };
 }
 
-export function writeUnknown(): Answer {
+/** Names the metric that was recognized, if any, and gives no number. */
+export function writeUnknown({ metrics: [metric] }: Question): Answer {
   return {
     paragraphs: [
-      'I didn’t understand that. I read each message on its own, and can answer questions about your stress, HRV, sleep and activity over the last 7 days, such as “How did I sleep last night?”',
-      SAFETY_NOTE,
+      joinSentences(
+        'I didn’t understand that.',
+        metric && `If it’s about your ${METRICS[metric].name}, try a shorter question.`,
+        'I can help with your stress, HRV, sleep and activity over the last 7 days, as in “How did I sleep last night?” I read each message on its own.',
+      ),
     ],
   };
 }

@@ -13,12 +13,12 @@ import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { THIS_WEEK } from '../period';
-import type { Answer } from './answer';
+import { type Answer, joinSentences } from './answer';
 import { getDayNoun } from './formatPeriods';
 import { formatCount, formatValue, getSizeAdjective } from './formatValues';
 import { selectTip } from './selectTip';
 
-const MIN_NOTABLE_CORRELATION = 0.5;
+export const MIN_NOTABLE_CORRELATION = 0.5;
 
 /** In a question that names no direction, the earlier kind is taken as the input. */
 const KIND_ORDER = ['total', 'level', 'sleep', 'morning'];
@@ -40,7 +40,7 @@ function describeLink([input, outcome]: MetricPair, correlation: number): string
     return `I see **no clear link** between ${names} this week.`;
   }
   const movement = correlation > 0 ? 'moved together' : 'moved in opposite directions';
-  return `This week ${names} **${movement}**: when the first was ${getSizeAdjective(input, 1)}er, the second tended to be ${getSizeAdjective(outcome, correlation)}er.`;
+  return `This week ${names} **${movement}**: with ${getSizeAdjective(input, 1)}er ${METRICS[input].name}, your ${METRICS[outcome].name} tended to be ${getSizeAdjective(outcome, correlation)}er.`;
 }
 
 function describeHalves(
@@ -79,11 +79,18 @@ export function writeCorrelation(question: Question, week: Week): Answer {
       tip: selectTip(week, input, THIS_WEEK),
     };
   }
+  const correlation = computeCorrelation(pairs);
   const hasVariation = pairs[0]?.input.value !== pairs.at(-1)?.input.value;
   return {
     paragraphs: [
-      describeLink(metrics, computeCorrelation(pairs)),
-      hasVariation ? describeHalves(week, metrics, pairs) : '',
+      describeLink(metrics, correlation),
+      hasVariation
+        ? joinSentences(
+            describeHalves(week, metrics, pairs),
+            Math.abs(correlation) < MIN_NOTABLE_CORRELATION &&
+              'Single days vary too much to call that a pattern.',
+          )
+        : '',
       `With only ${pairs.length} days, a pattern can be chance, and it can’t prove a cause. Habit effects in Insights looks at up to 90 days.`,
     ],
     tip: selectTip(week, input, THIS_WEEK),

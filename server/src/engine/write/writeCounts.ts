@@ -1,43 +1,36 @@
-import type { CoachMetric } from '../../../../contracts/coach';
+import intersectionBy from 'lodash/intersectionBy';
+import partition from 'lodash/partition';
+
 import { findComparedPeriod, resolveCondition } from '../compute/resolveCondition';
+import { computeLongestStreak } from '../compute/statistics';
 import { type Condition, partitionReadings } from '../compute/thresholds';
-import { listReadings, type Reading, type Week } from '../compute/week';
+import { findReading, listReadings, type Reading, type Week } from '../compute/week';
 import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
-import { isSingleDay, type Period, TODAY } from '../period';
-import { formatVerdict, joinSentences } from './answer';
+import { isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
+import { type Answer, capitalizeText, formatBullets, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
-import { formatPeriod, getDayNoun } from './formatPeriods';
-import { formatCount, formatGap, formatKeyValue, formatValue } from './formatValues';
-import { describeExclusions, describeReading, formatReadingList } from './sentences';
+import { filterDays, type FilteredDays } from './filterDays';
+import { formatPeriod, formatReadingDays, getDayName, getDayNoun } from './formatPeriods';
+import {
+  formatCount,
+  formatGap,
+  formatKeyValue,
+  formatPercent,
+  formatReading,
+  formatValue,
+} from './formatValues';
+import {
+  describeExclusions,
+  describeMissingData,
+  describeReading,
+  describeSpread,
+  formatReadingList,
+} from './sentences';
 
-const OPERATOR_WORDS = {
-  above: 'above',
-  atLeast: 'at least',
-  below: 'under',
-  atMost: 'at most',
-  between: 'between',
-};
-
-export function formatCondition(
-  week: Week,
-  metric: CoachMetric,
-  { operator, limit, upperLimit }: Condition,
-): string {
-  const upperPart = operator === 'between' ? ` and ${formatValue(week, metric, upperLimit)}` : '';
-  return `${OPERATOR_WORDS[operator]} ${formatValue(week, metric, limit)}${upperPart}`;
-}
-
-function computeLongestStreak(readings: readonly Reading[]): number {
-  let longestLength = 0;
-  let length = 0;
-  readings.forEach(({ offset }, index) => {
-    length = readings[index - 1]?.offset === offset + 1 ? length + 1 : 1;
-    longestLength = Math.max(longestLength, length);
-  });
-  return longestLength;
-}
+const UNKNOWN_LIMIT_REPLY =
+  'I can’t tell what limit to check. Try a number in the unit that the app shows, as in “How many nights did I sleep under 7 hours?”';
 
 function describeDayAgainstLimit(
   { question, week, metric, period }: MetricQuery,
@@ -57,6 +50,39 @@ function describeDayAgainstLimit(
   return joinSentences(
     undecided.length === 0 && formatVerdict(question, matching.length > 0),
     `Your ${METRICS[metric].name} ${statement}, which is ${gap}.`,
+    (hasCue(question, 'share') || question.text.includes('much of')) &&
+      condition.limit > 0 &&
+      `That is **${formatPercent(reading.value / condition.limit)}** of it.`,
+  );
+}
+
+/** Leads with what was asked: the first or last match, the longest run, or the count. */
+function describeMatches(
+  { question, week, metric, period }: MetricQuery,
+  { matching, failing, statement }: FilteredDays,
+): string {
+  const noun = getDayNoun(metric);
+  const dayCount = matching.length + failing.length;
+  const share =
+    hasCue(question, 'share') && dayCount > 0
+      ? `, or **${formatPercent(matching.length / dayCount)}**`
+      : '';
+  const isFirst = hasCue(question, 'firstMatch');
+  const match = hasCue(question, 'firstMatch', 'lastMatch') && matching.at(isFirst ? 0 : -1);
+  const age = match && match.offset > 1 ? `, ${match.offset} days ago` : '';
+  const streakLength = computeLongestStreak(matching.map(reading => reading.offset));
+  return joinSentences(
+    !hasCue(question, 'streak') &&
+      formatVerdict(
+        question,
+        hasCue(question, 'everyDay') ? failing.length === 0 : matching.length > 0,
+      ),
+    match &&
+      `The ${isFirst ? 'first' : 'last'} time was **${formatReadingDays(week, metric, [match])}**${age}, with ${formatReading(week, metric, match)}.`,
+    hasCue(question, 'streak') &&
+      streakLength > 0 &&
+      `Your longest run was **${streakLength} in a row**.`,
+    `${capitalizeText(statement)} on **${matching.length} of ${formatCount(dayCount, noun)}** ${formatPeriod(week, metric, period)}${share}.`,
   );
 }
 
@@ -64,35 +90,78 @@ function describeCount(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const readings = listReadings(week, metric, period);
   const condition = resolveCondition(question, week, metric);
+  const days = filterDays(query);
   if (!readings[0]) {
     return undefined;
   }
-  if (!condition) {
-    return [
-      `I can’t tell what limit to check your ${METRICS[metric].name} against. Try a number in the unit that the app shows.`,
-    ];
+  if (!days) {
+    return [UNKNOWN_LIMIT_REPLY];
   }
   if (isSingleDay(period)) {
-    return [describeDayAgainstLimit(query, readings[0], condition)];
+    return condition && (question.threshold || question.grades.length === 0)
+      ? [describeDayAgainstLimit(query, readings[0], condition)]
+      : [describeReading(week, metric, readings[0], period)];
   }
-  const { matching, failing, undecided } = partitionReadings(week, metric, readings, condition);
-  if (undecided.length === readings.length) {
+  if (days.undecided.length === readings.length) {
     return undefined;
   }
-  const dayCount = formatCount(matching.length + failing.length, getDayNoun(metric));
   return [
-    joinSentences(
-      formatVerdict(
-        question,
-        hasCue(question, 'everyDay') ? failing.length === 0 : matching.length > 0,
-      ),
-      `Your ${METRICS[metric].name} was ${formatCondition(week, metric, condition)} on **${matching.length} of ${dayCount}** ${formatPeriod(week, metric, period)}.`,
-      hasCue(question, 'streak') &&
-        `The longest run was **${computeLongestStreak(matching)} in a row**.`,
-    ),
-    formatReadingList(week, metric, matching),
-    describeExclusions(week, metric, period, undecided),
+    describeMatches(query, days),
+    days.matching.length > 0
+      ? formatReadingList(week, metric, days.matching)
+      : describeSpread(week, metric, period),
+    describeExclusions(week, metric, period, days.undecided),
   ];
+}
+
+/** Answers "On how many days did I sleep under 7 hours and score over 60?" */
+export function writeJointCount(question: Question, week: Week): Answer {
+  const [metric = 'stress', secondMetric = metric] = question.metrics;
+  const [period = THIS_WEEK] = question.periods;
+  const metrics = [...new Set([metric, secondMetric])];
+  const missingMetric = metrics.find(
+    candidate => listReadings(week, candidate, period).length === 0,
+  );
+  if (missingMetric) {
+    return { paragraphs: [describeMissingData(week, missingMetric, period)] };
+  }
+  const query = { question, week, metric, period };
+  const first = filterDays(query);
+  const second = filterDays({
+    ...query,
+    metric: secondMetric,
+    question: { ...question, threshold: question.secondThreshold },
+  });
+  if (!first || !second) {
+    return { paragraphs: [UNKNOWN_LIMIT_REPLY] };
+  }
+  const isEither = /\bor (?!more|less|fewer|higher|lower|longer)/.test(question.text);
+  const decided = intersectionBy(
+    listReadings(week, metric, period),
+    [...first.matching, ...first.failing],
+    [...second.matching, ...second.failing],
+    'offset',
+  );
+  const [matching, failing] = partition(decided, ({ offset }) => {
+    const results = [first, second].map(days =>
+      days.matching.some(reading => reading.offset === offset),
+    );
+    return isEither ? results.includes(true) : !results.includes(false);
+  });
+  const statement = `${first.statement} ${isEither ? 'or' : 'and'} ${second.statement}`;
+  const lines = matching.map(({ offset }) => {
+    const values = metrics.flatMap(listedMetric => {
+      const reading = findReading(week, listedMetric, offset);
+      return reading ? formatReading(week, listedMetric, reading) : [];
+    });
+    return `${capitalizeText(getDayName(week, metric, offset))}: ${values.join(' and ')}`;
+  });
+  return {
+    paragraphs: [
+      describeMatches(query, { matching, failing, undecided: [], statement }),
+      formatBullets(lines),
+    ],
+  };
 }
 
 /** "How far am I from 10,000 steps?" is about today. */

@@ -2,6 +2,7 @@ import type { CoachMetric } from '../../../../contracts/coach';
 import { getGrade, MAX_STRESS_BY_GRADE } from '../../../../src/domain/stress/grade';
 import { isLagged } from '../compute/correlation';
 import { findReference, listFactors } from '../compute/factors';
+import { isStrained } from '../compute/readiness';
 import { computeDifference, rankReadings } from '../compute/statistics';
 import { findReading, isComplete, listReadings, type Reading, type Week } from '../compute/week';
 import { COMMON_INFLUENCES } from '../content/guidelines';
@@ -19,8 +20,12 @@ import { describeMissingData, describePeriod, describeReading } from './sentence
 /** In "Did coffee hurt my sleep?", the metric to explain is the one measured last. */
 function selectOutcomeMetric(question: Question): CoachMetric {
   const findKind = (kind: string) => question.metrics.find(metric => METRICS[metric].kind === kind);
-  const outcome = hasCue(question, 'why') ? undefined : (findKind('morning') ?? findKind('sleep'));
-  return outcome ?? question.metrics[0] ?? 'stress';
+  const outcome = /^why (is|was|did|do|does|has|am|are|were)\b/.test(question.text)
+    ? undefined
+    : (findKind('morning') ?? findKind('sleep'));
+  // "Did coffee wreck Sunday?" names only the cause.
+  const isCause = question.isYesNo || !hasCue(question, 'why');
+  return outcome ?? (isCause ? undefined : question.metrics[0]) ?? 'stress';
 }
 
 /** "Why is it high?" is about today, and "What caused the spike?" about any day of the week. */
@@ -29,12 +34,17 @@ function selectPeriod(question: Question, metric: CoachMetric): Period {
     question.periods.length === 0 &&
     (question.superlatives.length > 0 ||
       /\b(the|that|a) (\w+ )?(spike|dip|drop|poor)\b/.test(question.text));
-  const period = question.periods.find(
+  const periods = question.isYesNo ? question.periods.toReversed() : question.periods;
+  const period = periods.find(
     ({ isReference }) => !isReference || !hasCue(question, 'comparison', 'change'),
   );
   // "Did Saturday's coffee hurt my sleep?" is about the night that ended on Sunday.
   const [offset = 0] = period && isSingleDay(period) ? period.offsets : [];
-  if (offset > 0 && isLagged(question.metrics[0] ?? metric, metric)) {
+  if (
+    offset > 0 &&
+    question.metrics.length > 1 &&
+    isLagged(question.metrics[0] ?? metric, metric)
+  ) {
     return createNight(offset);
   }
   return period ?? (isAnyDay ? THIS_WEEK : TODAY);
@@ -97,10 +107,10 @@ function describeScoreContext(week: Week, { offset, value }: Reading): string {
     later => later.offset < offset && Math.round(later.value) <= MAX_STRESS_BY_GRADE.Good,
   );
   return joinSentences(
-    grade === 'Fair' && 'Fair is a typical day.',
+    grade === 'Fair' && !isStrained(week, offset) && 'Fair is a typical day.',
     recovery
       ? `You were back to ${getGrade(recovery.value)} by ${getDayName(week, 'stress', recovery.offset)}.`
-      : 'Alcohol, hard training, illness or a tense day can also raise it, and I can’t see those.',
+      : 'The score reflects strain on your body, which can differ from how you feel. Alcohol, illness or a tense day can also raise it, and I can’t see those.',
   );
 }
 
@@ -126,11 +136,13 @@ export function writeExplanation(question: Question, week: Week): Answer {
     paragraphs: [
       isSingleDay(period) ? '' : (describePeriod(week, metric, period) ?? ''),
       joinSentences(headline, describePremise(question, week, metric, reading)),
-      ...describeFactors(week, factors, reading.offset),
+      ...describeFactors(week, factors, reading.offset, question.metrics),
       metric === 'stress'
         ? describeScoreContext(week, reading)
         : `I can’t be sure of the cause. It usually comes down to ${COMMON_INFLUENCES[METRICS[metric].kind]}.`,
     ],
-    tip: selectTip(week, habit?.metric ?? metric, habit ? createDay(habit.offset) : day),
+    tip:
+      (habit && selectTip(week, habit.metric, createDay(habit.offset))) ??
+      selectTip(week, metric, day),
   };
 }

@@ -7,19 +7,20 @@ import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { isSingleDay, type Period, THIS_WEEK } from '../period';
 import type { Direction } from '../vocabulary/cues';
-import { formatVerdict, joinSentences } from './answer';
+import { capitalizeText, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
-import { formatPeriod, formatReadingDays, getDayNoun } from './formatPeriods';
+import { formatPeriod, formatReadingDays, getDayName } from './formatPeriods';
 import {
   formatAmount,
-  formatCount,
+  formatGap,
   formatKeyValue,
+  formatReading,
   formatValue,
   getSizeAdjective,
 } from './formatValues';
 import { describeExclusions, describePeriod, formatReadingList } from './sentences';
 
-const RANK_PREFIXES = ['', 'second ', 'third '];
+const RANK_PREFIXES = ['', 'second ', 'third ', 'fourth ', 'fifth ', 'sixth ', 'seventh '];
 
 function findRankedReadings({ question, week, metric, period }: MetricQuery, direction: Direction) {
   return (
@@ -54,17 +55,24 @@ function describeDayRank(query: MetricQuery, direction: Direction): string[] | u
   if (!reading || !day) {
     return undefined;
   }
-  if (!question.isYesNo) {
+  if (!question.isYesNo && !hasCue(question, 'ranking', 'comparison', 'remaining')) {
     return ['I don’t have the highs and lows within a day, only one number for it.', day];
   }
   const weekQuery = { ...query, period: THIS_WEEK };
-  const isExtreme = findRankedReadings(weekQuery, direction).some(
-    ({ offset }) => offset === reading.offset,
+  const sign = getDirectionSign(metric, direction);
+  const ranks = rankReadings(week, metric, THIS_WEEK, sign);
+  const rankIndex = ranks.findIndex(readings =>
+    readings.some(({ offset }) => offset === reading.offset),
   );
-  return [
-    joinSentences(formatVerdict(question, isExtreme), describeExtreme(weekQuery, direction)),
-    day,
-  ];
+  const [extreme] = findRankedReadings(weekQuery, direction);
+  const rank = `${capitalizeText(getDayName(week, metric, reading.offset))}’s ${formatReading(week, metric, reading)} is your **${RANK_PREFIXES[rankIndex] ?? ''}${getSizeAdjective(metric, sign)}est** ${METRICS[metric].name} this week`;
+  const gap =
+    extreme && rankIndex !== question.rankIndex
+      ? `, ${formatGap(week, metric, reading.value, extreme.value)} the ${formatValue(week, metric, extreme.value)} you had ${formatReadingDays(week, metric, [extreme])}`
+      : '';
+  return rankIndex < 0
+    ? [day, describeExtreme(weekQuery, direction)]
+    : [joinSentences(formatVerdict(question, rankIndex === question.rankIndex), `${rank}${gap}.`)];
 }
 
 function describeGap(query: MetricQuery): string {
@@ -81,15 +89,19 @@ function describeExtremes(query: MetricQuery): string[] | undefined {
   const directions: Direction[] =
     question.superlatives.length > 0 ? question.superlatives : ['lower', 'higher'];
   if (isSingleDay(period)) {
-    return describeDayRank(query, directions[0] ?? 'higher');
+    return describeDayRank(query, question.superlatives[0] ?? 'better');
   }
   const headline = joinSentences(
     ...new Set(directions.map(direction => describeExtreme(query, direction))),
   );
   const average = computeAverage(week, metric, period);
+  const [extreme] = directions.flatMap(direction => findRankedReadings(query, direction));
   const evidence = joinSentences(
-    hasCue(question, 'range', 'comparison') && describeGap(query),
-    average !== undefined && `Your average was ${formatValue(week, metric, average)}.`,
+    directions.length > 1 && describeGap(query),
+    average !== undefined &&
+      (extreme && directions.length === 1
+        ? `That is ${formatGap(week, metric, extreme.value, average)} your average of ${formatValue(week, metric, average)}.`
+        : `Your average was ${formatValue(week, metric, average)}.`),
     directions.some(direction => getDirectionSign(metric, direction) < 0)
       ? describeExclusions(week, metric, period)
       : describeExclusions(week, metric, period, []),
@@ -109,7 +121,7 @@ function describeList({ question, week, metric, period }: MetricQuery): string[]
   const omitted =
     readings.length < allReadings.length ? allReadings.filter(reading => !isComplete(reading)) : [];
   return [
-    `Your ${METRICS[metric].name} ${formatPeriod(week, metric, period)}, from ${formatCount(readings.length, getDayNoun(metric))}${order}:`,
+    `Your ${METRICS[metric].name} ${formatPeriod(week, metric, period)}${order}:`,
     formatReadingList(week, metric, readings),
     describeExclusions(week, metric, period, omitted),
   ];
@@ -117,7 +129,10 @@ function describeList({ question, week, metric, period }: MetricQuery): string[]
 
 /** In "Was Monday my best day this week?", the week only restates the default. */
 function listRankedPeriods(question: Question): readonly Period[] {
-  const day = question.isYesNo ? question.periods.find(isSingleDay) : undefined;
+  const day =
+    question.isYesNo || hasCue(question, 'ranking', 'comparison')
+      ? question.periods.find(isSingleDay)
+      : undefined;
   return day ? [day] : listCalculationPeriods(question);
 }
 

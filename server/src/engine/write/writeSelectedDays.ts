@@ -1,47 +1,40 @@
 import type { CoachMetric } from '../../../../contracts/coach';
-import { rankReadings } from '../compute/statistics';
-import { partitionReadings, resolveThreshold } from '../compute/thresholds';
+import { computeAverage, rankReadings } from '../compute/statistics';
 import { listReadings, type Reading, type Week } from '../compute/week';
 import { getDirectionSign, isOvernight, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { type Period, THIS_WEEK } from '../period';
-import { type Answer, joinSentences } from './answer';
+import { type Answer, capitalizeText, joinSentences } from './answer';
+import type { MetricQuery } from './createMetricWriter';
+import { filterDays, type FilteredDays } from './filterDays';
 import { formatReadingDays } from './formatPeriods';
-import { formatReading, getSizeAdjective } from './formatValues';
-import { selectTip } from './selectTip';
-import { describeExclusions, describeMissingData, describePeriod } from './sentences';
-import { OUT_OF_RANGE_REPLY } from './writeConversation';
-import { formatCondition } from './writeCounts';
+import { formatKeyValue, formatReading, getSizeAdjective } from './formatValues';
+import {
+  describeExclusions,
+  describeMissingData,
+  describePeriod,
+  formatReadingList,
+} from './sentences';
+import { OUT_OF_RANGE_REPLY, UNKNOWN_PERIOD_REPLY } from './writeConversation';
+import { describeTotal } from './writeValues';
 
-const SELECTOR_FIRST = /^(on|after|when i|when my|if|the (day|night|morning))\b/;
-
-interface Selection {
-  readings: Reading[];
-  /** Completes "Your sleep was …". */
-  description: string;
-}
-
-function selectReadings(
-  question: Question,
-  week: Week,
-  metric: CoachMetric,
-  period: Period,
-): Selection | undefined {
-  if (question.threshold) {
-    const condition = resolveThreshold(week, metric, question.threshold);
-    return (
-      condition && {
-        readings: partitionReadings(week, metric, listReadings(week, metric, period), condition)
-          .matching,
-        description: formatCondition(week, metric, condition),
-      }
-    );
+function selectDays(query: MetricQuery): FilteredDays | undefined {
+  const { question, week, metric, period } = query;
+  const direction = question.superlatives.at(-1);
+  if (question.threshold || !direction || (metric === 'stress' && question.grades.length > 0)) {
+    return filterDays(query);
   }
-  const sign = getDirectionSign(metric, question.superlatives.at(-1) ?? 'higher');
+  const sign = getDirectionSign(metric, direction);
+  const ranks = rankReadings(week, metric, period, sign);
+  const matching = question.rankCount
+    ? ranks.flat().slice(0, question.rankCount)
+    : (ranks[question.rankIndex] ?? []);
   return {
-    readings: rankReadings(week, metric, period, sign)[0] ?? [],
-    description: `${getSizeAdjective(metric, sign)}est`,
+    matching: matching.toSorted((first, second) => second.offset - first.offset),
+    failing: [],
+    undecided: [],
+    statement: `your ${METRICS[metric].name} was ${getSizeAdjective(metric, sign)}est`,
   };
 }
 
@@ -55,39 +48,47 @@ function getOffsetShift(question: Question, selector: CoachMetric, target: Coach
 
 /** Answers "What was my HRV on the day I slept least?" */
 export function writeSelectedDays(question: Question, week: Week): Answer {
-  const [target = 'stress', selector = 'stress'] = SELECTOR_FIRST.test(question.text)
-    ? question.metrics.toReversed()
-    : question.metrics;
-  const [period = THIS_WEEK] = question.periods;
-  const { name } = METRICS[selector];
-  const selection = selectReadings(question, week, selector, period);
+  const { selector = 'stress' } = question;
+  const target = question.metrics.find(metric => metric !== selector) ?? selector;
+  const [period = THIS_WEEK] = question.periods.filter(({ isReference }) => !isReference);
+  const selection = selectDays({ question, week, metric: selector, period });
   if (listReadings(week, selector, period).length === 0) {
     return { paragraphs: [describeMissingData(week, selector, period)] };
   }
   if (!selection) {
-    return {
-      paragraphs: ['I can’t tell which days you mean. Try asking about one thing at a time.'],
-    };
+    return { paragraphs: [UNKNOWN_PERIOD_REPLY] };
   }
-  const { readings, description } = selection;
-  if (!readings[0]) {
-    return { paragraphs: [`I don’t have a day on which your ${name} was ${description}.`] };
+  const { matching, failing, statement } = selection;
+  if (!matching[0]) {
+    return { paragraphs: [`I don’t have a day on which ${statement}.`] };
   }
   const shift = getOffsetShift(question, selector, target);
-  const offsets = readings
-    .map(reading => reading.offset + shift)
-    .filter(offset => THIS_WEEK.offsets.includes(offset));
-  const days: Period = { kind: 'days', offsets };
-  const value = readings.length === 1 ? ` (${formatReading(week, selector, readings[0])})` : '';
-  const evidence = `Your ${name} was ${description} ${formatReadingDays(week, selector, readings)}${value}.`;
-  if (offsets.length === 0) {
+  const createTargetPeriod = (readings: readonly Reading[]): Period => ({
+    kind: 'days',
+    offsets: readings
+      .map(reading => reading.offset + shift)
+      .filter(offset => THIS_WEEK.offsets.includes(offset)),
+  });
+  const days = createTargetPeriod(matching);
+  const value = matching.length === 1 ? ` (${formatReading(week, selector, matching[0])})` : '';
+  const evidence = `${capitalizeText(statement)} ${formatReadingDays(week, selector, matching)}${value}.`;
+  if (days.offsets.length === 0) {
     return { paragraphs: [OUT_OF_RANGE_REPLY, evidence] };
   }
+  const headline = hasCue(question, 'total')
+    ? describeTotal({ question, week, metric: target, period: days })?.[0]
+    : describePeriod(week, target, days);
+  const otherAverage = computeAverage(week, target, createTargetPeriod(failing));
+  const hasSeveralDays = days.offsets.length > 1;
   return {
     paragraphs: [
-      describePeriod(week, target, days) ?? describeMissingData(week, target, days),
-      joinSentences(evidence, offsets.length > 1 && describeExclusions(week, target, days)),
+      joinSentences(
+        headline ?? describeMissingData(week, target, days),
+        otherAverage !== undefined &&
+          `On the other days it averaged ${formatKeyValue(week, target, otherAverage)}.`,
+      ),
+      hasSeveralDays ? formatReadingList(week, target, listReadings(week, target, days)) : '',
+      joinSentences(evidence, hasSeveralDays && describeExclusions(week, target, days)),
     ],
-    tip: selectTip(week, target, days),
   };
 }

@@ -1,15 +1,19 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { computeAverage, rankReadings } from '../compute/statistics';
 import { listReadings, type Week } from '../compute/week';
-import { GUIDELINES } from '../content/guidelines';
 import { METRICS } from '../metrics';
 import type { Question } from '../parse/parseMessage';
-import { isSingleDay, isWholeWeek, type Period, PREVIOUS_WEEK, THIS_WEEK, TODAY } from '../period';
+import { isSingleDay, isWholeWeek, type Period, PREVIOUS_WEEK, THIS_WEEK } from '../period';
 import { type Answer, capitalizeText, formatBullets, joinSentences } from './answer';
 import { formatReadingDays } from './formatPeriods';
 import { formatGap, formatReading, formatValue } from './formatValues';
-import { selectTip } from './selectTip';
-import { describeMissingData, describePeriod, describeWeeklyChange } from './sentences';
+import { missesGuideline, selectTip } from './selectTip';
+import {
+  describeCurrentScore,
+  describeMissingData,
+  describePeriod,
+  describeWeeklyChange,
+} from './sentences';
 
 /** In order of their effect on recovery. */
 const HABIT_METRICS: readonly CoachMetric[] = [
@@ -22,13 +26,7 @@ const HABIT_METRICS: readonly CoachMetric[] = [
 
 /** Returns the first habit whose average is on the wrong side of its guideline. */
 export function findWeakestHabit(week: Week, period: Period): CoachMetric | undefined {
-  return HABIT_METRICS.find(metric => {
-    const { min = 0, max = Infinity } = GUIDELINES[metric];
-    const average = computeAverage(week, metric, period);
-    return (
-      average !== undefined && (METRICS[metric].better === 'higher' ? average < min : average > max)
-    );
-  });
+  return HABIT_METRICS.find(metric => missesGuideline(week, metric, period));
 }
 
 function describeMetric(week: Week, metric: CoachMetric, period: Period): string | undefined {
@@ -80,7 +78,10 @@ export function writeSummary({ periods }: Question, week: Week): Answer {
     paragraphs:
       periods.length > 0
         ? periods.flatMap(askedPeriod => describeOverview(week, askedPeriod))
-        : [describePeriod(week, 'stress', TODAY) ?? '', ...describeOverview(week, period)],
-    tip: selectTip(week, findWeakestHabit(week, period) ?? 'stress', period),
+        : [describeCurrentScore(week), ...describeOverview(week, period)],
+    tip:
+      selectTip(week, 'sleepMin', period) ??
+      selectTip(week, 'stress', period) ??
+      selectTip(week, 'steps', period),
   };
 }

@@ -1,13 +1,14 @@
-import { computeDifference, computeMeanOfReadings } from '../compute/statistics';
+import { computeDifference, computeMeanOfReadings, computeRatio } from '../compute/statistics';
 import { isComplete, listReadings, type Reading, type Week } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
+import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { isWholeWeek } from '../period';
 import type { Direction } from '../vocabulary/cues';
 import { type Answer, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { formatReadingDays, getDayNoun } from './formatPeriods';
-import { formatAmount, formatValue } from './formatValues';
+import { formatAmount, formatPercent, formatValue } from './formatValues';
 import { describeExclusions, describePeriod, describeWeeklyChange } from './sentences';
 
 /** Halves whose means differ by less than this fraction count as steady. */
@@ -24,16 +25,25 @@ function describeDirection(
   const movement = isSteady ? 'held steady' : `trended ${isMoving('higher') ? 'up' : 'down'}`;
   return joinSentences(
     question.comparative && formatVerdict(question, isMoving(question.comparative)),
-    `Your ${METRICS[metric].name} has **${movement}**${isMoving('better') ? ', which is the good direction' : ''}.`,
+    `Your ${METRICS[metric].name} has **${movement}**${isSteady ? '' : `, a change for the ${isMoving('better') ? 'better' : 'worse'}`}.`,
   );
 }
 
-function describeEndpoints({ week, metric }: MetricQuery, first: Reading, last: Reading): string {
+function describeEndpoints(
+  { question, week, metric }: MetricQuery,
+  first: Reading,
+  last: Reading,
+): string {
   const formatEndpoint = (reading: Reading) =>
     `${formatValue(week, metric, reading.value)} ${formatReadingDays(week, metric, [reading])}`;
   const difference = computeDifference(week, metric, last.value, first.value);
-  const change = `, ${difference > 0 ? 'up' : 'down'} ${formatAmount(week, metric, difference)}`;
-  return `From first to last, it went from ${formatEndpoint(first)} to ${formatEndpoint(last)}${difference === 0 ? '' : change}.`;
+  const ratio = computeRatio(week, metric, last.value, first.value);
+  const percent =
+    hasCue(question, 'share') && ratio !== undefined
+      ? ` (${formatPercent(Math.abs(ratio - 1))})`
+      : '';
+  const change = `, ${difference > 0 ? 'up' : 'down'} ${formatAmount(week, metric, difference)}${percent}`;
+  return `It went from ${formatEndpoint(first)} to ${formatEndpoint(last)}${difference === 0 ? '' : change}.`;
 }
 
 /** Compares the two halves of the period, which one unusual day sways less than its endpoints. */

@@ -1,28 +1,29 @@
-import { extent, median, sum } from 'd3-array';
+import { median, sum } from 'd3-array';
 
 import { computeAverage } from '../compute/statistics';
 import { findBaseline, findReading, isComplete, listReadings } from '../compute/week';
-import { METRICS } from '../metrics';
+import { isSummable, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import { isSingleDay, isWholeWeek, TODAY } from '../period';
-import { joinSentences } from './answer';
+import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { formatPeriod, getDayNoun } from './formatPeriods';
-import { formatCount, formatKeyValue, formatValue } from './formatValues';
+import {
+  describeInUnit,
+  formatAmount,
+  formatCount,
+  formatKeyValue,
+  formatValue,
+} from './formatValues';
 import {
   describeExclusions,
   describePeriod,
   describeReading,
+  describeSpread,
   describeWeeklyChange,
 } from './sentences';
 
-function describeSpread({ week, metric, period }: MetricQuery): string {
-  const readings = listReadings(week, metric, period).filter(isComplete);
-  const [lowest = 0, highest = 0] = extent(readings, reading => reading.value);
-  return lowest === highest
-    ? ''
-    : `It ranged from ${formatValue(week, metric, lowest)} to ${formatValue(week, metric, highest)}.`;
-}
+const DID_ACTIVITY = /^(did|have) i (meditate|exercise|work(ed)? out|(\w+ )?any)/;
 
 /** Insights labels the mean of all readings "Average stress", so both averages are given. */
 function describeAllDayStress({ week, metric, period }: MetricQuery): string {
@@ -48,25 +49,34 @@ function describeAverage(query: MetricQuery): string[] | undefined {
     return undefined;
   }
   if (isSingleDay(period)) {
+    const value = listReadings(week, metric, period)[0]?.value;
     return [
-      headline,
+      joinSentences(
+        DID_ACTIVITY.test(question.text) && formatVerdict(question, value !== 0),
+        headline,
+        describeInUnit(metric, value, question.requestedUnit),
+      ),
       hasCue(question, 'average') ? describeAllDayStress(query) : describeLastNight(query),
     ];
   }
   return [
-    joinSentences(headline, isWholeWeek(period) && describeWeeklyChange(week, metric)),
     joinSentences(
-      describeSpread(query),
+      headline,
+      describeInUnit(metric, computeAverage(week, metric, period), question.requestedUnit),
+      isWholeWeek(period) && describeWeeklyChange(week, metric),
+    ),
+    joinSentences(
+      describeSpread(week, metric, period),
       describeExclusions(week, metric, period),
       describeAllDayStress(query),
     ),
   ];
 }
 
-function describeTotal(query: MetricQuery): string[] | undefined {
-  const { week, metric, period } = query;
-  const { name, kind, unit } = METRICS[metric];
-  if (isSingleDay(period) || kind === 'morning' || kind === 'level' || unit === 'points') {
+export function describeTotal(query: MetricQuery): string[] | undefined {
+  const { question, week, metric, period } = query;
+  const { name } = METRICS[metric];
+  if (isSingleDay(period) || !isSummable(metric)) {
     return describeAverage(query);
   }
   const readings = listReadings(week, metric, period);
@@ -82,8 +92,9 @@ function describeTotal(query: MetricQuery): string[] | undefined {
   return [
     `Your ${name} adds up to ${formatKeyValue(week, metric, total)} ${formatPeriod(week, metric, period)}${todayPart}.`,
     joinSentences(
+      describeInUnit(metric, total, question.requestedUnit),
       average !== undefined &&
-        `Your full ${getDayNoun(metric)}s averaged ${formatValue(week, metric, average)}.`,
+        `${unfinished ? 'Before today, you' : 'You'} averaged ${formatValue(week, metric, average)} a ${getDayNoun(metric)}.`,
       readings.some(reading => reading.status === 'partialNight') &&
         'The total includes a partial recording.',
       describeExclusions(week, metric, period, []),
@@ -101,13 +112,25 @@ function describeMedian(query: MetricQuery): string[] | undefined {
   const dayCount = formatCount(readings.length, getDayNoun(metric));
   return [
     `Your median ${METRICS[metric].name} was ${formatKeyValue(week, metric, value)} ${formatPeriod(week, metric, period)}, across ${dayCount}.`,
-    joinSentences(describeSpread(query), describeExclusions(week, metric, period)),
+    joinSentences(
+      describePeriod(week, metric, period),
+      value % 1 === 0.5 &&
+        METRICS[metric].kind === 'morning' &&
+        `Before rounding, the median is ${formatAmount(week, metric, value)}.`,
+      describeSpread(week, metric, period),
+      describeExclusions(week, metric, period),
+    ),
   ];
 }
 
 /** "How many steps this week?" asks for a total, and "How were my steps this week?" for an average. */
 function describeValue(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
+  const latest =
+    hasCue(question, 'latest') && isSingleDay(period) && listReadings(week, metric).at(-1);
+  if (latest) {
+    return [describeReading(week, metric, latest)];
+  }
   if (!hasCue(question, 'amount') || period.offsets.length <= 1) {
     return describeAverage(query);
   }
@@ -130,7 +153,10 @@ function describeBaseline({ week, metric }: MetricQuery): string[] {
   const reading = findReading(week, metric, 0);
   if (baseline === undefined) {
     return [
-      `I don’t have a baseline for your ${name}. You can ask for this week’s average instead.`,
+      `I don’t have a baseline for your ${name}.`,
+      METRICS[metric].kind === 'morning'
+        ? 'I get one with each day’s score, once the app has 3 days of your HRV.'
+        : 'You can ask for this week’s average instead.',
     ];
   }
   return [

@@ -1,0 +1,112 @@
+import type { Intent } from './classifyIntent';
+import { type Clause, hasCue } from './parseClause';
+
+interface Qualifier {
+  /** Completes "I can’t work out …". */
+  description: string;
+  isPresent: (clause: Clause) => boolean;
+  /** The intents whose writers apply it. */
+  intents: readonly Intent[];
+}
+
+/** The intents that answer with a calculated number, which any unused qualifier would make wrong. */
+export const CALCULATION_INTENTS: readonly Intent[] = [
+  'aggregateCheck',
+  'average',
+  'baseline',
+  'changeCount',
+  'comparison',
+  'count',
+  'deviation',
+  'distance',
+  'extreme',
+  'jointCount',
+  'largestChange',
+  'list',
+  'median',
+  'metricArithmetic',
+  'periodShare',
+  'selectedDays',
+  'sleepDebt',
+  'sleepStages',
+  'topDays',
+  'total',
+  'trend',
+  'trimmedAverage',
+  'value',
+];
+
+const QUALIFIERS: readonly Qualifier[] = [
+  {
+    description: 'a what-if',
+    isPresent: clause => hasCue(clause, 'hypothetical'),
+    intents: ['sleepDebt', 'trimmedAverage'],
+  },
+  {
+    description: 'both conditions at once',
+    isPresent: clause => clause.secondThreshold !== undefined,
+    intents: ['jointCount'],
+  },
+  {
+    description: 'how your condition applies',
+    isPresent: clause => clause.threshold !== undefined && !clause.text.startsWith('i '),
+    intents: ['aggregateCheck', 'count', 'jointCount', 'selectedDays', 'sleepDebt'],
+  },
+  {
+    description: 'what your number refers to',
+    isPresent: clause => clause.hasUnusedNumber && !/^(i|my)\b/.test(clause.text),
+    intents: [],
+  },
+  {
+    description: 'that percentage',
+    isPresent: clause => hasCue(clause, 'share'),
+    intents: [
+      'comparison',
+      'count',
+      'jointCount',
+      'metricArithmetic',
+      'periodShare',
+      'sleepStages',
+      'trend',
+    ],
+  },
+  {
+    description: 'that ratio',
+    isPresent: clause => hasCue(clause, 'ratio'),
+    intents: ['comparison', 'metricArithmetic', 'sleepStages'],
+  },
+  {
+    description: 'that run of days',
+    isPresent: clause => hasCue(clause, 'streak'),
+    intents: ['changeCount', 'count', 'jointCount', 'largestChange'],
+  },
+  {
+    description: 'that figure for just those days',
+    isPresent: clause => clause.rankCount !== undefined,
+    intents: ['selectedDays', 'topDays'],
+  },
+  {
+    description: 'that figure without those days',
+    isPresent: clause =>
+      clause.superlatives.length > 0 && hasCue(clause, 'exclusion') && clause.periods.length === 0,
+    intents: ['trimmedAverage'],
+  },
+  {
+    description: 'that median',
+    isPresent: clause => hasCue(clause, 'median'),
+    intents: ['median'],
+  },
+  {
+    description: 'that statistic',
+    isPresent: clause => hasCue(clause, 'unsupportedStatistic'),
+    intents: [],
+  },
+];
+
+/** Describes the first part of `clause` that would change the number but that `intent` ignores. */
+export function findUnusedQualifier(clause: Clause, intent: Intent): string | undefined {
+  return CALCULATION_INTENTS.includes(intent)
+    ? QUALIFIERS.find(({ isPresent, intents }) => !intents.includes(intent) && isPresent(clause))
+        ?.description
+    : undefined;
+}

@@ -1,0 +1,39 @@
+const SENTENCE_BOUNDARY = /(?<=\.) (?=[A-Z*])/;
+
+/** A short sentence, such as "Yes." or "That is 5% higher.", belongs to the one beside it. */
+const MIN_STANDALONE_WORD_COUNT = 6;
+
+/** Gives "- **You slept 7 h**, …" and "You slept **7 h** last night, …" the same key. */
+function getSentenceKey(sentence: string): string {
+  return sentence.toLowerCase().replace(/\*\*|^- |\b(your|is|was|today|last night)\b|\s/g, '');
+}
+
+/** Joins Markdown paragraphs, leaving out empty ones and sentences that were already said. */
+export function joinParagraphs(paragraphs: readonly (string | false | undefined)[]): string {
+  const saidKeys = new Set<string>();
+  const isNewSentence = (sentence: string) => {
+    const key = getSentenceKey(sentence);
+    const isRepeat =
+      saidKeys.has(key) &&
+      sentence.endsWith('.') &&
+      sentence.split(' ').length >= MIN_STANDALONE_WORD_COUNT;
+    saidKeys.add(key);
+    return !isRepeat;
+  };
+  const removeRepeats = (paragraph: string) =>
+    paragraph
+      .split('\n')
+      .map(line => line.split(SENTENCE_BOUNDARY).filter(isNewSentence).join(' '))
+      .filter(Boolean)
+      .join('\n');
+
+  const blocks = [...new Set(paragraphs)].filter(Boolean).join('\n\n').split('\n\n');
+  return blocks
+    .map((block, index) => {
+      const shortenedBlock = removeRepeats(block);
+      // A list that follows its introduction stays whole.
+      return blocks[index - 1]?.endsWith(':') ? block : shortenedBlock;
+    })
+    .filter(Boolean)
+    .join('\n\n');
+}
