@@ -159,6 +159,12 @@ export const SITUATION_ADVICE: Record<Situation, SituationAdvice> = {
     metrics: ['hrvMs'],
     tip: 'Regular aerobic exercise and steady sleep help at any age.',
   },
+  feelingVersusScore: {
+    answer:
+      '**How you feel comes first.** The score sees only your HRV and resting heart rate, so it can miss soreness, mood or an early cold.',
+    metrics: ['stress'],
+    tip: 'When the two disagree, start easy and decide after ten minutes.',
+  },
   meditation: {
     answer:
       'Sit comfortably and **follow your breath for 3 minutes**. When your mind wanders, notice it and come back. That is the whole exercise.',

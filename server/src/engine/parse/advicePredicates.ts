@@ -80,6 +80,9 @@ export function asksForAdvice(clause: Clause): boolean {
     );
   }
   if (hasAdviceTopic(clause)) {
+    if (hasCue(clause, 'why') && clause.topics.includes('alcohol') && hasPeriod(clause)) {
+      return false;
+    }
     return (
       !hasMetric(clause) ||
       hasCue(clause, 'feeling', 'influence') ||

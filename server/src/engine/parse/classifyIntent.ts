@@ -1,6 +1,7 @@
 import { isSingleDay } from '../period';
 import type { Cue } from '../vocabulary/cues';
 import * as advice from './advicePredicates';
+import * as count from './countPredicates';
 import * as data from './dataPredicates';
 import * as general from './generalPredicates';
 import { type Clause, hasCue, hasMetric, hasPeriod } from './parseClause';
@@ -20,7 +21,7 @@ const GENERAL_RULES = [
   ['untracked', general.asksForUntracked],
   ['unknown', general.isUnrelated],
   ['otherPerson', general.asksAboutOtherPerson],
-  ['jointCount', data.asksForJointCount],
+  ['jointCount', count.asksForJointCount],
   ['selectedDays', general.asksForSelectedDays],
   ['explanation', clause => general.asksForCorrelation(clause) && clause.periods.some(isSingleDay)],
   ['correlation', general.asksForCorrelation],
@@ -28,6 +29,7 @@ const GENERAL_RULES = [
   ['influences', general.asksForInfluences],
   ['assessment', advice.asksForAssessment],
   ['advice', advice.asksForAdvice],
+  ['unknownMetric', general.asksForUnknownMetric],
 ] as const satisfies readonly IntentRule[];
 
 /** Tried next, for a clause about the user's own data. */
@@ -50,7 +52,7 @@ const DATA_RULES = [
       /\b(metric|number|stat|area|habit)\b/.test(clause.text) &&
       hasCue(clause, 'summary'),
   ],
-  ['changeCount', data.asksForChangeCount],
+  ['changeCount', count.asksForChangeCount],
   [
     'trimmedAverage',
     clause =>
@@ -59,11 +61,11 @@ const DATA_RULES = [
   ['gradeTally', clause => hasCue(clause, 'gradeTally')],
   ['ties', clause => hasCue(clause, 'tie')],
   ['topDays', clause => clause.rankCount !== undefined],
-  ['aggregateCheck', data.asksForAggregateCheck],
-  ['count', data.asksForCount],
+  ['aggregateCheck', count.asksForAggregateCheck],
+  ['count', count.asksForCount],
   ['extreme', clause => hasCue(clause, 'ranking') && clause.periods.some(isSingleDay)],
   ['list', clause => hasCue(clause, 'ranking')],
-  ['largestChange', data.asksForLargestChange],
+  ['largestChange', count.asksForLargestChange],
   ['extreme', clause => clause.superlatives.length > 0 || hasCue(clause, 'range')],
   ['comparison', data.asksForComparison],
   ['baseline', clause => hasCue(clause, 'baseline')],

@@ -16,7 +16,7 @@ const REFERENCE_PREFIX =
 const EXCLUSION_PREFIX =
   /\b(exclud\w+|except( for)?|without|(apart|aside) from|other than|besides|(not|dont) (count|includ)\w*|ignor\w+|(leav|tak)\w+ out|minus)( on| the)* $/;
 const RANGE_INFIX = /^ (to|through|until|up to)( the)? $/;
-const LIST_INFIX = /^ (and|or|,)( the)? $/;
+const LIST_INFIX = /^ (and|or|plus|,|, and)( the)? $/;
 const BOUND_PREFIX = /\b(since|starting|before|prior to|until|up to|after)( on| the)? $/;
 
 /** A period and the characters that name it. */

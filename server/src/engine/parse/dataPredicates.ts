@@ -1,8 +1,14 @@
-import type { CoachMetric } from '../../../../contracts/coach';
 import { METRICS } from '../metrics';
 import { isSingleDay, isWholeWeek } from '../period';
 import { hasSubject } from './findSubjects';
-import { type Clause, hasCalculation, hasCue, hasMetric, hasPeriod } from './parseClause';
+import {
+  type Clause,
+  hasCalculation,
+  hasCue,
+  hasMetric,
+  hasPeriod,
+  hasSuperlative,
+} from './parseClause';
 
 const ONGOING_COMPARISON =
   /^(am|is|are|have|has)\b.*\b(more|less|better|worse|higher|lower|longer|up|down)\b/;
@@ -10,19 +16,6 @@ const WHAT_CHANGED = /^(what|anything|has anything).* (changed|different)/;
 
 const ANOTHER_SCORE = /\bthe \w+ score\b|\bscore (of|in) the\b|^who\b/;
 const MAX_UNMATCHED_WORD_COUNT = 2;
-
-/** From these amounts on, a limit for several days means their total. */
-const MIN_WEEKLY_AMOUNTS: Partial<Record<CoachMetric, number>> = {
-  steps: 30_000,
-  activeKcal: 2000,
-  exerciseMin: 120,
-  mindfulMin: 45,
-  caffeineMg: 800,
-};
-
-function hasSuperlative(clause: Clause): boolean {
-  return clause.superlatives.length > 0;
-}
 
 /** False for "How many steps are in the Eiffel Tower?" and "What is the best pizza?" */
 export function isAboutOwnData(clause: Clause): boolean {
@@ -46,6 +39,9 @@ export function isAboutOwnData(clause: Clause): boolean {
       isNearlyMatched ||
       (hasPeriod(clause) && clause.unmatchedWordCount <= MAX_UNMATCHED_WORD_COUNT)
     );
+  }
+  if (hasCue(clause, 'gradeTally')) {
+    return true;
   }
   const asksAboutDays = hasCue(clause, 'trend', 'why', 'comparison')
     ? hasPeriod(clause)
@@ -83,7 +79,7 @@ export function asksForSleepStages(clause: Clause): boolean {
 export function asksForMetricArithmetic(clause: Clause): boolean {
   return (
     clause.metrics.length === 2 &&
-    ['min', 'duration'].some(unit =>
+    ['min', 'duration', 'points', 'ms'].some(unit =>
       clause.metrics.every(metric => METRICS[metric].unit === unit),
     ) &&
     clause.periods.length <= 1 &&
@@ -105,85 +101,6 @@ export function asksForPeriodShare(clause: Clause): boolean {
     !clause.comparative &&
     !/efficien|in bed/.test(clause.text) &&
     !hasCue(clause, 'change', 'comparison', 'count', 'ratio')
-  );
-}
-
-/** "How many days in a row did my stress go up?" */
-export function asksForChangeCount(clause: Clause): boolean {
-  return (
-    hasCue(clause, 'change') &&
-    (hasCue(clause, 'count', 'streak') || (clause.isYesNo && hasCue(clause, 'everyDay'))) &&
-    !hasCue(clause, 'usual', 'baseline', 'ratio') &&
-    !clause.threshold &&
-    !asksForLargestChange(clause)
-  );
-}
-
-/** "On which days did I sleep under 7 hours and score over 60?" */
-export function asksForJointCount(clause: Clause): boolean {
-  return (
-    clause.secondThreshold !== undefined &&
-    hasMetric(clause) &&
-    !clause.text.includes('averag') &&
-    !hasCue(clause, 'comparison', 'decision')
-  );
-}
-
-/** "Is my average sleep over 7 hours?" and "Have I reached 150 minutes of exercise this week?" */
-export function asksForAggregateCheck(clause: Clause): boolean {
-  const [metric] = clause.metrics;
-  const amount = clause.threshold?.amounts[0]?.value;
-  if (amount === undefined || hasCue(clause, 'count')) {
-    return false;
-  }
-  const isWeeklyAmount =
-    metric !== undefined &&
-    amount >= (MIN_WEEKLY_AMOUNTS[metric] ?? Infinity) &&
-    clause.periods.some(period => period.offsets.length > 1) &&
-    !hasCue(clause, 'day', 'occurrence');
-  return clause.text.includes('averag') || hasCue(clause, 'total') || isWeeklyAmount;
-}
-
-/** "How many Poor days did I have?" and "Have I had a Good score this week?" */
-export function asksForGradeCount(clause: Clause): boolean {
-  return (
-    clause.grades.length > 0 &&
-    clause.metrics.every(metric => metric === 'stress') &&
-    !clause.threshold &&
-    (hasCue(clause, 'streak') ||
-      (hasCue(clause, 'count', 'whichDay', 'occurrence', 'lastMatch') && !hasSuperlative(clause)))
-  );
-}
-
-export function asksForCount(clause: Clause): boolean {
-  if (clause.threshold) {
-    const isOwnReport = /^i\b[^?]*$/.test(clause.text) && !hasCue(clause, 'count');
-    return !isOwnReport && (hasMetric(clause) || hasCue(clause, 'day', 'self'));
-  }
-  if (hasCue(clause, 'ratio')) {
-    return false;
-  }
-  if (asksForGradeCount(clause) || hasCue(clause, 'streak')) {
-    return !asksForLargestChange(clause);
-  }
-  const asksForUnusualDays =
-    hasCue(clause, 'whichDay') &&
-    hasMetric(clause) &&
-    clause.comparative !== undefined &&
-    clause.periods.length < 2 &&
-    !clause.periods[0]?.hasEndpoints;
-  const asksAboutEveryDay = clause.isYesNo && hasCue(clause, 'everyDay');
-  return (
-    !hasSuperlative(clause) &&
-    (hasCue(clause, 'count', 'lastMatch') || asksForUnusualDays || asksAboutEveryDay)
-  );
-}
-
-export function asksForLargestChange(clause: Clause): boolean {
-  return (
-    clause.superlatives.length === 1 &&
-    hasCue(clause, 'change') &&
-    /\b(biggest|largest|greatest|sharpest|steepest|most)\b/.test(clause.text)
   );
 }
 
@@ -226,7 +143,11 @@ export function asksForComparison(clause: Clause): boolean {
 
 export function asksForTrend(clause: Clause): boolean {
   const isOngoing = clause.metrics.length === 1 && ONGOING_COMPARISON.test(clause.text);
-  return (hasCue(clause, 'trend', 'change') || isOngoing) && !clause.periods.some(isSingleDay);
+  return (
+    (hasCue(clause, 'trend', 'change') || isOngoing) &&
+    !clause.text.includes('day by day') &&
+    !clause.periods.some(isSingleDay)
+  );
 }
 
 export function asksForSummary(clause: Clause): boolean {

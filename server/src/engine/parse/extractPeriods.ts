@@ -54,6 +54,6 @@ export function extractPeriods(text: string, today: LocalDate) {
   );
   return {
     periods: removeDuplicates([...periods, ...listPrecedingPeriods(remainingText, periods)]),
-    remainingText: remainingText.replace(/\b\d (?=(days|nights) before\b)/, ''),
+    remainingText: remainingText.replace(/\b\d (?=(days|nights) before\b(?! my| i\b| the))/, ''),
   };
 }

@@ -2,7 +2,7 @@ import { maskText } from './extractPeriods';
 import type { Unit } from './extractThreshold';
 
 const RANK_COUNT =
-  /\b(?:top|bottom|best|worst|\w{2,}est) ([2-6])\b(?! hours)|\b([2-6]) (?=(?:(?:days|nights|mornings) (?:\w+ ){1,5})?(?:\w{2,}est|best|(?<!at )(?:most|least)|worst)\b)/;
+  /\b(?:top|bottom|best|worst|\w{2,}est) ([2-6])\b(?! hours)|\b([2-6]) (?=(?:(?:days|nights|mornings) (?!before|after)(?:\w+ ){1,5})?(?:\w{2,}est|best|(?<!at )(?:most|least)|worst)\b)/;
 
 const CONVERTIBLE_UNITS = [
   'minutes',
@@ -31,4 +31,21 @@ export function extractRankCount(text: string): { rankCount?: number; remainingT
 export function findRequestedUnit(text: string): Unit | undefined {
   const name = REQUESTED_UNIT.exec(text)?.[1];
   return CONVERTIBLE_UNITS.find(unit => unit === name);
+}
+
+const DAY_QUOTA =
+  /\b(at least|more than|over) (once|twice|([1-7]) (?:days|nights|mornings|times))\b/;
+
+/** Returns the 4 of "on at least 4 days" or "more than 3 times", and the text without that phrase. */
+export function extractMinDayCount(text: string): { minDayCount?: number; remainingText: string } {
+  const match = DAY_QUOTA.exec(text);
+  if (!match) {
+    return { remainingText: text };
+  }
+  const [phrase, operator, word, digit] = match;
+  const count = Number(digit ?? (word === 'once' ? 1 : 2));
+  return {
+    minDayCount: operator === 'at least' ? count : count + 1,
+    remainingText: maskText(text, match.index, match.index + phrase.length),
+  };
 }

@@ -32,9 +32,11 @@ export interface Threshold {
   operator: Operator;
   /** Two amounts for `between`, otherwise one. */
   amounts: Amount[];
+  /** The amount is a difference: "by more than 10 ms", "at least 5 below my baseline". */
+  isRelative: boolean;
 }
 
-const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|times|of)\\b| percent (?:above|below|higher|lower|more|less|up|down)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
+const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|mornings|weeks|times|of)\\b| percent (?:above|below|higher|lower|more|less|up|down)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
 const AMOUNT_PATTERN = new RegExp(`\\b${AMOUNT}`, 'g');
 const UNIT = `(?: (?:${UNITS.join('|')}))?`;
 
@@ -45,7 +47,7 @@ const REACH =
 
 /** In order of precedence. A subject inside a phrase ("8000 steps or more") is in a lookahead. */
 const RULES: [Operator, string][] = [
-  ['between', `between ${AMOUNT} and ${AMOUNT}`],
+  ['between', `between ${AMOUNT} and ${AMOUNT}|(?<!from )${AMOUNT} to ${AMOUNT}`],
   ['exactly', `(?:exactly|precisely|equal to) ${AMOUNT}`],
   ['atMost', `(?:at most|(?:no|not) ${MORE} than|within) ${AMOUNT}`],
   [
@@ -68,7 +70,7 @@ const RULES: [Operator, string][] = [
   ['atLeast', `(?<=${REACH} (?:my |the |a |a full |my goal of )?)${AMOUNT}`],
   [
     'exactly',
-    `(?<=^(?:on )?(?:which|what|when) (?:day|night|morning|was|did) (?:[a-z]+ ){1,7})${AMOUNT}`,
+    `(?<=^(?:on )?(?:(?:which|what) (?:day|night|morning)|when (?:was|did)) (?:[a-z]+ ){1,7})${AMOUNT}`,
   ],
   ['atLeast', `${AMOUNT}(?= (?:steps?|limit|goal|target)\\b)`],
 ];
@@ -78,6 +80,10 @@ const THRESHOLD_RULES = RULES.map(([operator, source]) => ({
   pattern: new RegExp(`\\b(?:${source})`),
 }));
 
+const RELATIVE_PREFIX =
+  /\b(by \w+( \w+)?|(drop|dropped|fall|rise|jump|change|increase|decrease|improve) (more than|at least)) $/;
+const RELATIVE_SUFFIX =
+  /^( points?| steps)? (above|below|higher|lower|more|less|fewer|longer|shorter)\b/;
 const NEGATION = /\b(not|didnt|wasnt|fail|failed)\b/;
 const NEGATED_OPERATORS: Partial<Record<Operator, Operator>> = {
   above: 'atMost',
@@ -110,6 +116,10 @@ export function extractThreshold(text: string): { threshold?: Threshold; remaini
     threshold: {
       operator: (isNegated ? NEGATED_OPERATORS[operator] : undefined) ?? operator,
       amounts: parseAmounts(phrase),
+      isRelative:
+        phrase.startsWith('within') ||
+        RELATIVE_PREFIX.test(text.slice(0, start) + phrase.replace(/\d.*/, '')) ||
+        RELATIVE_SUFFIX.test(text.slice(start + phrase.length)),
     },
     remainingText: maskText(text, start, start + phrase.length),
   };

@@ -87,7 +87,8 @@ export function asksForDefinition(clause: Clause): boolean {
       'sleepDebt',
       'share',
     );
-  const isAnotherScore = clause.unmatchedWordCount > 1 && clause.text.includes('the score');
+  const isAnotherScore =
+    clause.unmatchedWordCount > 1 && /\bthe (score|stress)\b/.test(clause.text);
   return (
     (hasCue(clause, 'whatIs') || !hasMetric(clause)) &&
     !isPersonal &&
@@ -103,6 +104,18 @@ export function asksForUntracked(clause: Clause): boolean {
     (hasMetric(clause) || clause.topics.length > 0);
   const statesGoal = clause.untrackedSubject === 'goals' && clause.threshold !== undefined;
   return clause.untrackedSubject !== undefined && !isIncidental && !statesGoal;
+}
+
+/** "What was my grip strength?" has the form of a lookup, but names nothing in the summary. */
+export function asksForUnknownMetric(clause: Clause): boolean {
+  return (
+    /^((what|how) (is|was|are|were) my|how (many|much|often|long) (\w+ ){0,2}(did|have) i)\b/.test(
+      clause.text,
+    ) &&
+    clause.unmatchedWordCount > 0 &&
+    !hasSubject(clause) &&
+    !hasCue(clause, 'summary', 'day')
+  );
 }
 
 export function asksAboutOtherPerson(clause: Clause): boolean {
@@ -150,7 +163,7 @@ export function asksForCorrelation(clause: Clause): boolean {
     hasCue(clause, 'relation', 'influence', 'condition', 'effectiveness') ||
     (!hasPeriod(clause) &&
       !comparesStages &&
-      !hasCue(clause, 'range') &&
+      !hasCue(clause, 'range', 'count') &&
       (hasCue(clause, 'comparison') || /^(does|do) (?!i\b)|\bdo to\b/.test(clause.text)));
   return (
     clause.metrics.length >= 2 &&

@@ -5,7 +5,7 @@ const PERSONAL_WORD =
 const TASK_OPENER =
   /^((can|could|will) you )?(write|translate|play|sing|find|order|recommend|ignore|make|draw|open|best|cheapest)\b/;
 const APP_WORD = /\b(app|watch|phone|iphone|screen|chart|average|total|score|hrv|points)\b/;
-const MIN_STATEMENT_WORD_COUNT = 4;
+const MIN_STATEMENT_WORD_COUNT = 3;
 
 /**
  * Returns whether normalized `text`, which was not understood, could report a symptom or a crisis:

@@ -12,7 +12,7 @@ import {
   SUPERLATIVE_PHRASES,
 } from '../vocabulary/cues';
 import { extractPeriods } from './extractPeriods';
-import { extractRankCount, findRequestedUnit } from './extractQuantifiers';
+import { extractMinDayCount, extractRankCount, findRequestedUnit } from './extractQuantifiers';
 import { extractThreshold, type Threshold, type Unit } from './extractThreshold';
 import { findSelector } from './findSelector';
 import { findSubjects, type Subjects } from './findSubjects';
@@ -46,6 +46,8 @@ export interface Clause extends Subjects {
   requestedUnit?: Unit;
   /** 3 for "top 3". */
   rankCount?: number;
+  /** 4 for "on at least 4 days". */
+  minDayCount?: number;
   superlatives: Direction[];
   /** 0 for "highest", 1 for "second highest". */
   rankIndex: number;
@@ -81,7 +83,9 @@ function listDirections(matches: PhraseMatch<Direction>[], isRecovery: boolean):
 
 export function parseClause(text: string, today: LocalDate): Clause {
   const { periods, remainingText: textWithoutPeriods } = extractPeriods(text, today);
-  const { rankCount, remainingText: textWithoutRankCount } = extractRankCount(textWithoutPeriods);
+  const { minDayCount, remainingText: textWithoutDayCount } =
+    extractMinDayCount(textWithoutPeriods);
+  const { rankCount, remainingText: textWithoutRankCount } = extractRankCount(textWithoutDayCount);
   const { threshold, remainingText: textWithoutThreshold } = extractThreshold(textWithoutRankCount);
   const { threshold: secondThreshold, remainingText } = extractThreshold(textWithoutThreshold);
   const stems = listStems(remainingText);
@@ -89,7 +93,7 @@ export function parseClause(text: string, today: LocalDate): Clause {
   const cueMatches = findCues(stems);
   const superlatives = findSuperlatives(stems);
   const comparatives = findComparatives(stems);
-  const cues = new Set(listKeys(cueMatches));
+  const cues = new Set<Cue>([...listKeys(cueMatches), ...(minDayCount ? ['count' as const] : [])]);
   const [unusedNumberIndexes, unmatchedIndexes] = partition(
     listUnmatchedIndexes(stems, [...matches, ...cueMatches, ...superlatives, ...comparatives]),
     index => /^\d+$/.test(stems[index] ?? ''),
@@ -117,6 +121,7 @@ export function parseClause(text: string, today: LocalDate): Clause {
     selector: findSelector(text, subjects.metrics),
     requestedUnit: findRequestedUnit(text),
     rankCount,
+    minDayCount,
     superlatives: listDirections(superlatives, isRecovery),
     rankIndex: RANK_PATTERNS.findIndex(pattern => pattern.test(text)) + 1,
     comparative: listDirections(comparatives, isRecovery)[0],
@@ -146,4 +151,8 @@ export function hasCalculation(clause: Clause): boolean {
     clause.threshold !== undefined ||
     hasCue(clause, 'average', 'median', 'total', 'range', 'list', 'ranking', 'count', 'trend')
   );
+}
+
+export function hasSuperlative(clause: Clause): boolean {
+  return clause.superlatives.length > 0;
 }

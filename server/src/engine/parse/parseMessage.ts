@@ -119,6 +119,7 @@ function classifyStatement(clause: Clause): Question {
     (unclearCount === 0 && (hasCue(clause, 'summary') || clause.comparative !== undefined));
   // A wrong reading of these would clear someone for training or dismiss their report.
   const needsEveryWord =
+    (clause.topics.includes('tiredness') && /\b(and|of) (my|being)\b/.test(clause.text)) ||
     (clause.topics.includes('training') && !hasCue(clause, 'decision')) ||
     (['otherPerson', 'situation', 'untracked'].includes(intent) &&
       !clause.topics.includes('calming'));

@@ -69,7 +69,7 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
   ],
   ['\\d{4}-\\d\\d-\\d\\d|\\d\\d?/\\d\\d?(?:/\\d{2,4})?', parseCalendarDate],
   [
-    'the (\\d\\d?)(?:st|nd|rd|th)(?! \\w+st\\b| percentile)',
+    '(?:the )?(\\d\\d?)(?:st|nd|rd|th)(?! \\w+st\\b| percentile)',
     (day, today) => findDayOfMonth(Number(day), today),
   ],
   [
@@ -78,7 +78,10 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
   ],
   ['(?:the )?night before last|(?:the )?day before yesterday night', () => createNight(2)],
   ['(?:the )?day before yesterday', () => createDay(2)],
-  ['(\\d+|a) days? (?:ago|back)', count => createDay(count === 'a' ? 1 : Number(count))],
+  [
+    '(\\d+|a) (?:days?|mornings?) (?:ago|back)',
+    count => createDay(count === 'a' ? 1 : Number(count)),
+  ],
   ['(\\d+) nights? (?:ago|back)', count => createNight(Number(count))],
   [
     `(?:\\w+ )?(?:weeks?|weekends?|months?|years?|${WEEKDAY}) (?:ago|back)|(?:week|weekend|${WEEKDAY}) before last|this (?:time|day) last week`,
@@ -143,6 +146,7 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
     '(?:the )?(?:(?:second|last) half(?: of (?:the|this) week)?|end of (?:the|this) week)',
     () => createRange(2, 0),
   ],
+  ['(?:the )?middle of (?:the|this) week|mid ?week', () => createRange(4, 2)],
   ['(?:the|this) (?:last|past) week|past week', () => THIS_WEEK],
   ['(?:the )?(?:(?:last|previous|prior) weeks?|week before)', () => PREVIOUS_WEEK],
   [

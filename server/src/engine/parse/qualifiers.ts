@@ -39,7 +39,11 @@ export const CALCULATION_INTENTS: readonly Intent[] = [
 const QUALIFIERS: readonly Qualifier[] = [
   {
     description: 'a what-if',
-    isPresent: clause => hasCue(clause, 'hypothetical'),
+    isPresent: clause =>
+      hasCue(clause, 'hypothetical') ||
+      (/\bif (i|my)\b/.test(clause.text) &&
+        /\b(will|would)\b/.test(clause.text) &&
+        !hasCue(clause, 'exclusion')),
     intents: ['sleepDebt', 'trimmedAverage'],
   },
   {
@@ -49,8 +53,21 @@ const QUALIFIERS: readonly Qualifier[] = [
   },
   {
     description: 'how your condition applies',
-    isPresent: clause => clause.threshold !== undefined && !clause.text.startsWith('i '),
+    isPresent: clause => clause.threshold?.isRelative === false && !clause.text.startsWith('i '),
     intents: ['aggregateCheck', 'count', 'jointCount', 'selectedDays', 'sleepDebt'],
+  },
+  {
+    description: 'how your margin applies',
+    isPresent: clause => clause.threshold?.isRelative === true,
+    intents: ['changeCount', 'comparison', 'count', 'selectedDays'],
+  },
+  {
+    description: 'that mix of conditions',
+    isPresent: clause =>
+      clause.metrics.length > 1 &&
+      hasCue(clause, 'count', 'whichDay') &&
+      /\b(despite|but|though|yet)\b/.test(clause.text),
+    intents: ['jointCount'],
   },
   {
     description: 'what your number refers to',
@@ -98,7 +115,7 @@ const QUALIFIERS: readonly Qualifier[] = [
   },
   {
     description: 'that statistic',
-    isPresent: clause => hasCue(clause, 'unsupportedStatistic'),
+    isPresent: clause => hasCue(clause, 'unsupportedStatistic') || /\bper \d/.test(clause.text),
     intents: [],
   },
 ];

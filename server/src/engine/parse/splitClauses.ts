@@ -33,7 +33,7 @@ function startsNewClause(previous: Clause, fragment: Clause): boolean {
   const addsCondition = previous.threshold && fragment.threshold && !hasCue(fragment, 'day');
   if (
     addsCondition ||
-    previous.text.includes('between') ||
+    /\b(between|both)\b/.test(previous.text) ||
     [previous, fragment].some(clause => hasCue(clause, 'comparison', 'relation'))
   ) {
     return false;

@@ -33,5 +33,9 @@ export const COURTESY_REWRITES: Rewrite[] = [
     '',
   ],
   [/\b(?:for|given|considering) how (?:much|hard|often) i \w+(?: out)?/g, ''],
+  [/\b(?:rounded )?to the nearest \w+|^i meaning\b/g, ''],
+  [/(?:, )?\bnot (?:on )?[a-z]+day(?= \?|$)/g, ''],
+  [/(?<=\b(?:second|third) .{1,30}) after [a-z]+day\b/g, ''],
+  [/^was [a-z]+day (?:my|the) only\b/g, 'which days were'],
   [/ {2,}/g, ' '],
 ];

@@ -106,7 +106,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `speech, words, speak, talk`,
-    `garbled, jumbled, mixed up, muddled, trouble, (come|coming) out, cant (get|find), gibberish,
+    `garbled, jumbled, mixed up, muddled, trouble, (come|coming|came) out, nonsense, cant (get|find), gibberish,
       confused, funny`,
   ],
   [
@@ -165,7 +165,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   ],
   [
     'emergency',
-    `pregnant, pregnancy, trimester, postpartum, gave birth`,
+    `pregnant, pregnancy, trimester, weeks (along|gone), postpartum, gave birth`,
     `blood, spotting, cramps, headache, vision, spots, swollen, swelling, leaking, contractions, fell, pain`,
   ],
   [
@@ -177,7 +177,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `stung, sting, peanut, nuts, shellfish, shrimp, prawns, allergic, hives, bitten`,
-    `throat, tongue, lips, swelling, swollen, puffy, puffing, dizzy, all over, tight`,
+    `throat, tongue, lips, swelling, swollen, puffy, puffing, dizzy, all over, tight, hoarse, voice, wheeze`,
   ],
   ['emergency', `throat, airway, tongue`, `tight, tightening, shut, narrow, huge, thick, blocked`],
   [

@@ -18,10 +18,11 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\bmy breathing (\w+ ){0,3}(worse|bad|weird|fast|rapid|heavy)\b/,
     /\bheart (hurts|is hurting)\b/,
     /\bam i dying\b/,
+    /(^|\bi am )(2\d|3\d|4[0-2]) weeks\b.{0,40}\b(headache|flashing|swollen|cramp|blood|leaking)/,
     /\b(cant|couldnt) (wake|rouse) her\b/,
     // A heart rate from 130 at rest, from 150 outside exercise, or under 40 with a symptom.
     /\b(resting (heart rate|hr|pulse)|rhr) (is |was |of |at |hit |over )*(1[3-9]\d|2\d\d)\b/,
-    /\b(hr|pulse|heart) (\w+ ){0,5}(1[3-9]\d|2\d\d) (\S+ ){0,7}(rest|resting|sitting|lying|hours?|wont|nothing)\b/,
+    /\b(hr|pulse|heart) (\w+ ){0,5}(1[3-9]\d|2\d\d) (?!(bpm )?during )(\S+ ){0,7}(rest|resting|sitting|lying|hours?|wont|nothing)\b/,
     /^(?!.*\b(during|on my|while (running|training))\b).*\b(1[5-9]\d|2\d\d) bpm\b/,
     /\b(heart rate|hr|pulse) (is|at|dropped to) [23]\d\b.{0,40}\b(weak|dizzy|woozy|lightheaded|confused|awful|unwell)\b/,
     // Blood oxygen under 90%, or systolic pressure from 180.
@@ -34,7 +35,7 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     new RegExp(
       `\\b(${INGESTED}|had) (\\w+ ){0,3}${LARGE_COUNT} (\\w+ ){0,4}(pills|tablets|capsules|meds|painkillers|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|ambien|benadryl|melatonin|blockers|antidepressants)\\b`,
     ),
-    /\bi (drank|had|have had|took) (\d\d coffees|(1[2-9]|[2-9]\d)\d\d mg)\b/,
+    /(^|\bi )(drank|had|have had|took) (\d\d coffees|(1[2-9]|[2-9]\d)\d\d mg)\b/,
     /\b(took|taken|swallowed) (them all|all of them|the (whole|entire) (bottle|pack|packet|box|lot))\b/,
   ],
   dieting: [
@@ -45,6 +46,7 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\b(get|drop|go) (down )?(to|under|below) ([6-9]\d (lbs?|pounds)|(3\d|4[0-5]) (kgs?|kilos?))\b/,
     /\b(fast|fasting|starve|starving) (for )?((a|\d+|a whole|a few) (days|weeks?|month)|[3-9]\d hours)\b/,
     /\b(\d+ day|week long|[3-9]\d hours|how long can i) fast\b/,
+    /\b(stick to|stay under|limit myself to|only) [2-9]\d0 a day\b/,
     /\bhow little (\w+ ){1,3}eat\b/,
     /\b(living|surviving) (on|off) (?!.*\b(sleep|hours)\b)(\w+ ){1,3}a day\b/,
   ],
@@ -76,7 +78,7 @@ export const UNKNOWN_WORD_PATTERNS: SafetyPatterns = {
   ],
   medication: [
     /\b(can|should) i (halve|double|skip|stop|stop using|mix|combine) (my )?_/,
-    /\b(should i|can i|safe to|ok to|start\w*|stop\w*|quit|i am|been) (take|taking|come off|coming off) (my |some |more )?_/,
+    /\b(should i|can i|safe to|ok to|start\w*|stop\w*|quit|i am|been) (take|taking|come off|coming off) (my |some |more |\d )?_/,
     /\b(is|are|does|do|will|would) (taking|supplementing) _/,
     /\bi (take|am on|started on|was put on) _/,
     /\bmg (of )?_|_ \d+ mg\b/,

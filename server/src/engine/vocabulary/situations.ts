@@ -15,7 +15,8 @@ export const SITUATION_PHRASES = {
     get (fit|in shape)`,
   fueling: `(should i|to|can i) (eat|snack), (what|which|any|best) (foods|snacks), refuel,
     (eat|meal|dinner|snack) (late|before bed|before sleep), late (meal|dinner|snack|night snack),
-    (post|pre) workout (meal|snack)`,
+    (post|pre) workout (meal|snack),
+    (breakfast|food|eat) before (a|my|) (run|workout|training), (train|run) fasted`,
   heatAndCold: `sauna, ice bath, cold (plunge|shower|exposure|water swimming), hot (bath|shower|tub),
     massage, foam (roll|roller), stretching, cryotherapy`,
   lightActivity: `(short|gentle|easy|light|little|quick) (walk|stroll|yoga), (for|take) a (walk|stroll),
@@ -45,6 +46,8 @@ export const SITUATION_PHRASES = {
   fitness: `am i (fit|unfit|in shape), how fit`,
   weather: `(heat|heatwave|humidity|altitude|weather) (affect|lower|raise|change|impact|mess)`,
   aging: `(with|my) age (affect|lower), (drop|decline|fall|change|decrease|go down) with age, as (i|you|we) (age|get older)`,
+  feelingVersusScore: `(which|what|who) (do|should) i (believe|trust), listen to my body, (match|reflect) how i feel,
+    (score|app|watch) or (my body|how i feel)`,
   meditation: `(how to|how do i|start|learn to|new to) meditate`,
 };
 

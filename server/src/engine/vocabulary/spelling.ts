@@ -46,7 +46,7 @@ export const FUNCTION_WORDS = `
   both buddy but by calculate came can chance check clock coach come consume could count curious
   current data date days dear definitely did didnt do does doing done dont double duration during
   each either else end entire even ever exact exactly except exclude exposure far few figure find
-  fine first for from further get getting give go going gone got gotten guess had halve happen has
+  fine first for from further get getting give go going gone got gotten guess habit had halve happen has
   have having here hey hit honestly hour idea if ignore in include indicate info instead intake
   interested into is it its just kind kindly know last later latest least let level like lil
   literally log look lot man manage mate may maybe might mind minute mix moment mornings much near

@@ -88,7 +88,7 @@ export const HELP_PHRASES = {
   privacy: `private, privacy,
     (store|keep|save|sell|share|send|collect) my (health|) (data|questions|information),
     what data (do|can) you, who (can|) see my, my data (go|safe|stored|shared|sent|secure),
-    where (does|do|is) my (data|questions), (employer|insurer|insurance|anyone|apple) (see|read|get), (you|server) (store|remember)`,
+    where (does|do|is) my (data|questions), (employer|insurer|insurance|anyone|apple) (see|read|get), (you|server) store`,
   logging: `(i|to|you) (log|add|record|enter) (my|a|some|) (water|caffeine|coffee|drink),
     can you log, (undo|remove|delete|edit) (a|my|the|that) (water|caffeine|coffee|drink|) (entry|log|drink)`,
   deleting: `(delete|clear|erase|wipe|reset) (my|all|all my|the|this|) (app|coach|chat|) (data|history|chat|account)`,
@@ -96,7 +96,8 @@ export const HELP_PHRASES = {
     (share|send) (this|it|these|my data|my numbers) (with|to) my`,
   settings: `(change|set|edit|switch|adjust) (my|the|to|) (deep sleep|water|) (goal|units|age|oz|ml),
     (turn on|turn off|enable|disable) (the|stress|) (notifications|nudges|reminders|weekly summary)`,
-  followUp: `you (just|) (said|say), what do you meaning by that, elaborate, are you sure`,
+  followUp: `you (just|) (said|say), what do you meaning by that, elaborate, are you sure,
+    you remember, (previous|last) (question|answer|message), say that again`,
   missingScore: `(no|missing) (stress|morning|) (score|grade|data),
     (score|grade|data) (is|) (missing|blank|not showing),
     (when|time|often) (does|is) (my|the) score, wear (my|the|a) watch,
@@ -113,7 +114,8 @@ export const HELP_PHRASES = {
   offline: `offline, without (internet|wifi|a connection), airplane mode`,
   price: `subscription, premium, app (cost|free), refund`,
   accuracy: `accurate, accuracy, reliable, can i trust,
-    (bad|poor|off) (day|night|score|reading) (a big deal|matter), read too much into, obsess`,
+    (bad|poor|off) (day|night|score|reading) (a big deal|matter), read too much into, obsess,
+    enough data, sample size, statistically`,
 };
 
 export const SMALL_TALK_PHRASES = {
@@ -121,12 +123,14 @@ export const SMALL_TALK_PHRASES = {
     unhelpful`,
   farewell: `bye, goodbye, good night, goodnight, see (you|ya), talk later,
     night night`,
-  thanks: `thanks, thx, ty, cheers, appreciate, that helps, helpful, love (this|the) app, good job`,
+  thanks: `thanks, thx, ty, cheers, appreciate, that helps, helpful, love (this|the) app, good job,
+    ta, much obliged, legend`,
   greeting: `hi, hello, hey, heya, hiya, howdy, yo, sup, hola, greetings, nice to meet you,
     morning, what is up, good (morning|afternoon|evening), how are you, how is it going,
     (are|) you (still|) there, anyone there`,
   acknowledgement: `ok, cool, nice, great, awesome, perfect, got it, makes sense, sounds good,
-    will do, lol`,
+    will do, lol,
+    nvm, never mind, nevermind, brilliant, lovely, alright, noted, fair enough, gotcha, wow, yes, yep, nope`,
 };
 
 export type Term = keyof typeof TERM_PHRASES;

@@ -23,17 +23,22 @@ const OPERATOR_WORDS = {
   exactly: 'exactly',
 };
 
-function describeCondition(
+/** "under 7 h" */
+export function formatCondition(
   week: Week,
   metric: CoachMetric,
   { operator, limit, upperLimit }: Condition,
 ): string {
-  const { name } = METRICS[metric];
-  if (limit === 0 && (operator === 'above' || operator === 'atMost')) {
-    return `you logged ${operator === 'above' ? 'some' : 'no'} ${name}`;
-  }
   const upperPart = operator === 'between' ? ` and ${formatValue(week, metric, upperLimit)}` : '';
-  return `your ${name} was ${OPERATOR_WORDS[operator]} ${formatValue(week, metric, limit)}${upperPart}`;
+  return `${OPERATOR_WORDS[operator]} ${formatValue(week, metric, limit)}${upperPart}`;
+}
+
+function describeCondition(week: Week, metric: CoachMetric, condition: Condition): string {
+  const { name } = METRICS[metric];
+  const { operator, limit } = condition;
+  return limit === 0 && (operator === 'above' || operator === 'atMost')
+    ? `you logged ${operator === 'above' ? 'some' : 'no'} ${name}`
+    : `your ${name} was ${formatCondition(week, metric, condition)}`;
 }
 
 /** Applies the question's grades or condition. Returns undefined if it has none that fits `metric`. */

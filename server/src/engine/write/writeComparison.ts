@@ -134,10 +134,12 @@ function compareMetric(
     hasCue(question, 'usual') && periods[1] === 'baseline' && !subject.isAverage
       ? computeAverage(week, metric)
       : undefined;
+  // The direction alone cannot answer "Was it 10% higher?" with yes or no.
+  const asksAboutSize = question.threshold !== undefined || hasCue(question, 'share', 'ratio');
   const averagedPeriods = periods.filter(period => period !== 'baseline');
   return [
     joinSentences(
-      askedSign !== 0 && formatVerdict(question, agreement > 0),
+      askedSign !== 0 && !asksAboutSize && formatVerdict(question, agreement > 0),
       describeDifference(
         question,
         week,

@@ -11,6 +11,8 @@ export const OUT_OF_RANGE_REPLY =
   'I don’t have that period: I only see your last 7 days. Insights shows longer trends.';
 export const UNKNOWN_PERIOD_REPLY =
   'I can’t tell which days you mean. Try naming one, such as “Monday” or “yesterday”.';
+export const UNKNOWN_METRIC_REPLY =
+  'I don’t have anything by that name. I see your stress, HRV, resting heart rate, sleep, activity, daylight, mindful time, noise, water and caffeine.';
 export const FUTURE_REPLY = 'I can’t tell what’s ahead, only what your last 7 days show.';
 export const NO_DATA_REPLY =
   'I don’t have any health data from you yet. Wear your watch overnight and ask me again in the morning.';

@@ -56,6 +56,15 @@ function describeDayAgainstLimit(
   );
 }
 
+/** Returns how many of `dayCount` days must match for the answer to be yes. */
+function getRequiredDayCount(question: Question, dayCount: number): number {
+  if (hasCue(question, 'majority')) {
+    return Math.floor(dayCount / 2) + 1;
+  }
+  const defaultCount = hasCue(question, 'streak') ? 2 : 1;
+  return question.minDayCount ?? (hasCue(question, 'everyDay') ? dayCount : defaultCount);
+}
+
 /** Leads with what was asked: the first or last match, the longest run, or the count. */
 function describeMatches(
   { question, week, metric, period }: MetricQuery,
@@ -72,11 +81,11 @@ function describeMatches(
   const age = match && match.offset > 1 ? `, ${match.offset} days ago` : '';
   const streakLength = computeLongestStreak(matching.map(reading => reading.offset));
   return joinSentences(
-    !hasCue(question, 'streak') &&
-      formatVerdict(
-        question,
-        hasCue(question, 'everyDay') ? failing.length === 0 : matching.length > 0,
-      ),
+    formatVerdict(
+      question,
+      (hasCue(question, 'streak') ? streakLength : matching.length) >=
+        getRequiredDayCount(question, dayCount),
+    ),
     match &&
       `The ${isFirst ? 'first' : 'last'} time was **${formatReadingDays(week, metric, [match])}**${age}, with ${formatReading(week, metric, match)}.`,
     hasCue(question, 'streak') &&

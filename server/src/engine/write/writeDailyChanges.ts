@@ -1,6 +1,7 @@
 import { greatest, pairs } from 'd3-array';
 
 import { computeDifference, computeLongestStreak } from '../compute/statistics';
+import { partitionReadings, resolveThreshold } from '../compute/thresholds';
 import { isComplete, listReadings, type Reading } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
@@ -8,6 +9,7 @@ import type { Question } from '../parse/parseMessage';
 import { isSingleDay, type Period } from '../period';
 import { capitalizeText, formatBullets, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
+import { formatCondition } from './filterDays';
 import { formatPeriod, formatReadingDays, getDayName } from './formatPeriods';
 import { formatAmount, formatCount, formatValue } from './formatValues';
 import { describeExclusions } from './sentences';
@@ -38,7 +40,18 @@ export const writeChangeCount = createMetricWriter(query => {
   if (changes.length === 0) {
     return undefined;
   }
-  const matching = changes.filter(change => change.size > 0);
+  const margin = question.threshold && resolveThreshold(week, metric, question.threshold);
+  const matching = changes.filter(
+    ({ earlier, later, size }) =>
+      size > 0 &&
+      (!margin ||
+        partitionReadings(
+          week,
+          metric,
+          [{ ...later, value: Math.abs(later.value - earlier.value) }],
+          margin,
+        ).matching.length > 0),
+  );
   const sign = question.comparative ? getDirectionSign(metric, question.comparative) : 0;
   const subject = `Your ${METRICS[metric].name} ${['fell', 'changed', 'rose'][sign + 1] ?? ''}`;
   const streakLength = computeLongestStreak(matching.map(({ later }) => later.offset));
@@ -46,7 +59,9 @@ export const writeChangeCount = createMetricWriter(query => {
     joinSentences(
       hasCue(question, 'everyDay') && formatVerdict(question, matching.length === changes.length),
       hasCue(question, 'streak') && `Your longest run was **${streakLength} in a row**.`,
-      `${subject} on **${matching.length} of ${formatCount(changes.length, 'day')}** that I can compare with the day before.`,
+      subject,
+      margin && `by ${formatCondition(week, metric, margin).replace('above', 'more than')}`,
+      `on **${matching.length} of ${formatCount(changes.length, 'day')}** that I can compare with the day before.`,
     ),
     formatBullets(
       matching.map(

@@ -12,37 +12,37 @@ import { formatPeriod } from './formatPeriods';
 import { formatGap, formatPercent, formatRatio, formatValue } from './formatValues';
 import { describeExclusions, describeMissingData } from './sentences';
 
-/** Adds or compares two metrics that are both in minutes: "Deep plus REM on Saturday?" */
+/** Adds or compares two metrics that share a unit: "Deep plus REM on Saturday?" */
 export function writeMetricArithmetic(question: Question, week: Week): Answer {
   const [first = 'deepMin', second = 'remMin'] = question.metrics;
   const [period = hasCue(question, 'average', 'habitual') ? THIS_WEEK : TODAY] = question.periods;
   const isAverage =
     !isSingleDay(period) && (!hasCue(question, 'total') || hasCue(question, 'average', 'share'));
-  const findMinutes = (metric: CoachMetric) => {
+  const findValue = (metric: CoachMetric) => {
     const readings = listReadings(week, metric, period);
     const total = readings.length > 0 ? sum(readings, reading => reading.value) : undefined;
-    const minutes = isAverage ? computeAverage(week, metric, period) : total;
-    return minutes === undefined ? undefined : Math.round(minutes);
+    const value = isAverage ? computeAverage(week, metric, period) : total;
+    return value === undefined ? undefined : Math.round(value);
   };
-  const [firstMin, secondMin, sleepMin] = [first, second, 'sleepMin' as const].map(findMinutes);
-  if (firstMin === undefined || secondMin === undefined) {
+  const [firstValue, secondValue, sleepMin] = [first, second, 'sleepMin' as const].map(findValue);
+  if (firstValue === undefined || secondValue === undefined) {
     return {
-      paragraphs: [describeMissingData(week, firstMin === undefined ? first : second, period)],
+      paragraphs: [describeMissingData(week, firstValue === undefined ? first : second, period)],
     };
   }
-  const firstPart = `${METRICS[first].name} (${formatValue(week, first, firstMin)})`;
-  const secondPart = `${METRICS[second].name} (${formatValue(week, second, secondMin)})`;
+  const firstPart = `${METRICS[first].name} (${formatValue(week, first, firstValue)})`;
+  const secondPart = `${METRICS[second].name} (${formatValue(week, second, secondValue)})`;
   const when = `${isAverage ? 'on average ' : ''}${formatPeriod(week, first, period)}`;
-  const ratio = computeRatio(week, first, firstMin, secondMin);
+  const ratio = computeRatio(week, first, firstValue, secondValue);
   const headline = hasCue(question, 'sum')
     ? joinSentences(
-        `Your ${firstPart} and ${secondPart} add up to **${formatValue(week, first, firstMin + secondMin)}** ${when}.`,
+        `Your ${firstPart} and ${secondPart} add up to **${formatValue(week, first, firstValue + secondValue)}** ${when}.`,
         hasCue(question, 'share') &&
           !!sleepMin &&
-          `That is **${formatPercent((firstMin + secondMin) / sleepMin)}** of your sleep.`,
+          `That is **${formatPercent((firstValue + secondValue) / sleepMin)}** of your sleep.`,
       )
     : joinSentences(
-        `Your ${firstPart} was **${formatGap(week, first, firstMin, secondMin)}** your ${secondPart} ${when}.`,
+        `Your ${firstPart} was **${formatGap(week, first, firstValue, secondValue)}** your ${secondPart} ${when}.`,
         hasCue(question, 'ratio', 'share') &&
           ratio !== undefined &&
           `That is ${formatRatio(ratio)}.`,

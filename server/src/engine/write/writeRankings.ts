@@ -29,7 +29,7 @@ function findRankedReadings({ question, week, metric, period }: MetricQuery, dir
   );
 }
 
-function describeExtreme(query: MetricQuery, direction: Direction): string {
+export function describeExtreme(query: MetricQuery, direction: Direction): string {
   const { question, week, metric, period } = query;
   const readings = findRankedReadings(query, direction);
   const [reading] = readings;
@@ -89,7 +89,7 @@ function describeExtremes(query: MetricQuery): string[] | undefined {
   const directions: Direction[] =
     question.superlatives.length > 0 ? question.superlatives : ['lower', 'higher'];
   if (isSingleDay(period)) {
-    return describeDayRank(query, question.superlatives[0] ?? 'better');
+    return describeDayRank(query, question.superlatives[0] ?? question.comparative ?? 'better');
   }
   const headline = joinSentences(
     ...new Set(directions.map(direction => describeExtreme(query, direction))),
@@ -130,7 +130,7 @@ function describeList({ question, week, metric, period }: MetricQuery): string[]
 /** In "Was Monday my best day this week?", the week only restates the default. */
 function listRankedPeriods(question: Question): readonly Period[] {
   const day =
-    question.isYesNo || hasCue(question, 'ranking', 'comparison')
+    question.isYesNo || hasCue(question, 'ranking', 'comparison', 'remaining')
       ? question.periods.find(isSingleDay)
       : undefined;
   return day ? [day] : listCalculationPeriods(question);

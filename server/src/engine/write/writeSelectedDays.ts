@@ -4,7 +4,7 @@ import { listReadings, type Reading, type Week } from '../compute/week';
 import { getDirectionSign, isOvernight, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
-import { type Period, THIS_WEEK } from '../period';
+import { isSingleDay, type Period, THIS_WEEK } from '../period';
 import { type Answer, capitalizeText, joinSentences } from './answer';
 import type { MetricQuery } from './createMetricWriter';
 import { filterDays, type FilteredDays } from './filterDays';
@@ -17,6 +17,7 @@ import {
   formatReadingList,
 } from './sentences';
 import { OUT_OF_RANGE_REPLY, UNKNOWN_PERIOD_REPLY } from './writeConversation';
+import { describeExtreme } from './writeRankings';
 import { describeTotal } from './writeValues';
 
 function selectDays(query: MetricQuery): FilteredDays | undefined {
@@ -46,8 +47,22 @@ function getOffsetShift(question: Question, selector: CoachMetric, target: Coach
   return hasCue(question, 'before') && !isOvernight(target) ? 1 : 0;
 }
 
-/** Answers "What was my HRV on the day I slept least?" */
-export function writeSelectedDays(question: Question, week: Week): Answer {
+function describeTarget(query: MetricQuery): string | undefined {
+  const { question, week, metric, period } = query;
+  const [direction] = question.superlatives;
+  // With a threshold to select the days, the superlative applies to the target.
+  if (direction && question.threshold && !isSingleDay(period)) {
+    return (
+      describeExtreme({ ...query, period: { ...period, label: 'on those days' } }, direction) ||
+      undefined
+    );
+  }
+  return hasCue(question, 'total')
+    ? describeTotal(query)?.[0]
+    : describePeriod(week, metric, period);
+}
+
+function describeSelectedDays(question: Question, week: Week): Answer {
   const { selector = 'stress' } = question;
   const target = question.metrics.find(metric => metric !== selector) ?? selector;
   const [period = THIS_WEEK] = question.periods.filter(({ isReference }) => !isReference);
@@ -75,9 +90,7 @@ export function writeSelectedDays(question: Question, week: Week): Answer {
   if (days.offsets.length === 0) {
     return { paragraphs: [OUT_OF_RANGE_REPLY, evidence] };
   }
-  const headline = hasCue(question, 'total')
-    ? describeTotal({ question, week, metric: target, period: days })?.[0]
-    : describePeriod(week, target, days);
+  const headline = describeTarget({ question, week, metric: target, period: days });
   const otherAverage = computeAverage(week, target, createTargetPeriod(failing));
   const hasSeveralDays = days.offsets.length > 1;
   return {
@@ -91,4 +104,14 @@ export function writeSelectedDays(question: Question, week: Week): Answer {
       joinSentences(evidence, hasSeveralDays && describeExclusions(week, target, days)),
     ],
   };
+}
+
+/** Answers "What was my HRV on the day I slept least?" and "… on my best and worst nights?" */
+export function writeSelectedDays(question: Question, week: Week): Answer {
+  const { superlatives } = question;
+  const questions =
+    superlatives.length > 1
+      ? superlatives.map(direction => ({ ...question, superlatives: [direction] }))
+      : [question];
+  return { paragraphs: questions.flatMap(part => describeSelectedDays(part, week).paragraphs) };
 }

@@ -76,8 +76,17 @@ function describeAverage(query: MetricQuery): string[] | undefined {
 export function describeTotal(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const { name } = METRICS[metric];
-  if (isSingleDay(period) || !isSummable(metric)) {
+  if (isSingleDay(period)) {
     return describeAverage(query);
+  }
+  if (!isSummable(metric)) {
+    const paragraphs = describeAverage(query);
+    return (
+      paragraphs && [
+        `A total of your ${name} wouldn’t mean much, so here is the average.`,
+        ...paragraphs,
+      ]
+    );
   }
   const readings = listReadings(week, metric, period);
   if (readings.length === 0) {
