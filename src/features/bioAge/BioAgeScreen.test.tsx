@@ -43,6 +43,14 @@ it('lists what each input adds', async () => {
   );
 });
 
+it('has a remainder row when the estimate is clamped', async () => {
+  await renderBioAge(createConstantSamples(190, 60));
+
+  expect(listSpokenTexts()).toContain(
+    'End of the scale, The estimate stops at ±15 years, +5.5 yrs',
+  );
+});
+
 it('says that it is calibrating on the first day', async () => {
   await renderBioAge([createHrvSample('03:00', 45)]);
 

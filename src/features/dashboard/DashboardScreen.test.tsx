@@ -62,6 +62,12 @@ describe('the score', () => {
     expect(queryButton(/stress \d+ of 100/)).not.toBeOnTheScreen();
   });
 
+  it('is announced for 05:00 during the first night', async () => {
+    await renderDashboard({ now: '04:30', samples: [createHrvSample('03:00', 40)] });
+
+    expect(screen.getByText(/It appears at 5:00 AM\.$/)).toBeOnTheScreen();
+  });
+
   it('gets another prompt when the mascot is tapped', async () => {
     await renderDashboard({ samples: createScoreSamples(50) });
 
@@ -102,6 +108,14 @@ describe('the cards', () => {
         'Caffeine, 95 mg',
       ]),
     );
+  });
+
+  it('speak the values of the debrief, missing ones included', async () => {
+    await renderDashboard({ samples: createScoreSamples(34) });
+
+    expect(getButton(/^Your morning debrief/)).toHaveAccessibilityValue({
+      text: 'HRV, 56 ms, Usually 40. Resting HR, no data. Deep sleep, no data, Goal 90',
+    });
   });
 
   it('show a dash for a metric with no data', async () => {

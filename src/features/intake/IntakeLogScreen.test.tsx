@@ -6,7 +6,12 @@ import { runAction } from '../../../test/helpers/rendering';
 import { renderScreen } from '../../../test/helpers/renderScreen';
 import { deliverWatchMessage, setClockTime } from '../../../test/helpers/runningApp';
 import { createSample, parseTime } from '../../../test/helpers/samples';
-import { getAdjustable, listSpokenTexts, queryButton } from '../../../test/helpers/screenQueries';
+import {
+  getAdjustable,
+  getButton,
+  listSpokenTexts,
+  queryButton,
+} from '../../../test/helpers/screenQueries';
 import { pressControl } from '../../../test/helpers/userActions';
 import { createIntakeLog } from '../../actions/intake/createIntakeLog';
 import { IntakeLogScreen } from './IntakeLogScreen';
@@ -51,6 +56,14 @@ describe('the entries', () => {
     await deliverWatchMessage(createWatchDrink(createUuid(), parseTime('06:45')));
 
     expect(listSpokenTexts()).toContain('250 ml, 6:45 AM · from your watch');
+  });
+
+  it('of an earlier date name it in their buttons', async () => {
+    await renderWaterEntry();
+
+    await setClockTime('2027-01-09 00:00');
+
+    expect(getButton('Delete 250 ml at 7:30 AM, Yesterday')).toBeOnTheScreen();
   });
 
   it('become yesterday’s at midnight', async () => {

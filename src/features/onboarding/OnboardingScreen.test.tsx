@@ -111,6 +111,7 @@ describe('the connect step', () => {
 
     await pressControl('Continue without Health');
 
+    expect(screen.getByText(/^Apple Health isn’t available\./)).toBeOnTheScreen();
     expect(getButton('Add 250 ml of water')).toBeOnTheScreen();
   });
 });
