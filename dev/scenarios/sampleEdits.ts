@@ -112,6 +112,15 @@ export function shiftLastNight(type: NumericSampleType, amount: number): SampleE
     );
 }
 
+export function shiftYesterdayRestingHr(amount: number): SampleEdit {
+  return (samples, today) =>
+    samples.map(sample =>
+      sample.type === 'restingHeartRate' && getLocalDate(sample.startMs) === shiftDate(today, -1)
+        ? { ...sample, value: sample.value + amount }
+        : sample,
+    );
+}
+
 export function removeSleepBetween(startHours: number, endHours: number): SampleEdit {
   return (samples, today) => {
     const range = {

@@ -14,6 +14,7 @@ import {
   removeWatchOn,
   setTodayStress,
   shiftLastNight,
+  shiftYesterdayRestingHr,
 } from './sampleEdits';
 import type { Scenario } from './Scenario';
 import { logMorningEntries, tagHabits } from './userActions';
@@ -49,10 +50,10 @@ export const SCENARIOS = {
     sampleEdits: [setTodayStress(34)],
     configureFakes: suspendSyncAfter(4),
   },
-  great: { sampleEdits: [setTodayStress(18)] },
-  good: { sampleEdits: [setTodayStress(34)] },
+  great: { sampleEdits: [shiftYesterdayRestingHr(-7), setTodayStress(18)] },
+  good: { sampleEdits: [shiftYesterdayRestingHr(-4), setTodayStress(34)] },
   fair: { sampleEdits: [setTodayStress(52)] },
-  poor: { sampleEdits: [setTodayStress(70)] },
+  poor: { sampleEdits: [shiftYesterdayRestingHr(5), setTodayStress(70)] },
   afternoon: {
     ...AFTERNOON,
     performActions: async (services, _fakes, today) => {

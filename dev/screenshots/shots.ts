@@ -93,8 +93,9 @@ export const SHOTS: Record<string, [ScenarioName, ...Step[]]> = {
   'sleep-no-stages': ['no-stages', openSleep],
   'sleep-in-bed-only': ['in-bed-only', openSleep],
   'sleep-split-night': ['split-night', openSleep],
+  'sleep-nap': ['split-night', openSleep, scrollToHeading('Sleep quality')],
   'sleep-partial': ['partial-data', openSleep],
-  'sleep-no-heart-rate': ['no-heart-rate', openSleep],
+  'sleep-no-heart-rate': ['no-heart-rate', openSleep, scrollToHeading('Overnight heart rate')],
   'sleep-none': ['no-hrv', openSleep],
 
   'insights-day': ['full-history', openInsights, selectPeriod('Day')],

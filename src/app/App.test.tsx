@@ -19,7 +19,7 @@ describe('a database that fails to open', () => {
   });
 
   it('is explained', () => {
-    expect(screen.getByRole('heading', { name: 'Couldn’t open your data' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Couldn’t load data' })).toBeOnTheScreen();
   });
 
   it('opens on "Try again"', async () => {

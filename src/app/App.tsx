@@ -44,8 +44,8 @@ export function App({ startup }: { startup: Startup }) {
       <SafeAreaProviderCompat>
         {state.status === 'failed' && (
           <ErrorScreen
-            title="Couldn’t open your data"
-            message="Nothing has been deleted. Check that your iPhone has some free storage, then try again."
+            title="Couldn’t load data"
+            message="Nothing was deleted. Check your iPhone’s storage and try again."
             onRetry={state.onRetry}
           />
         )}

@@ -6,12 +6,13 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { type Toast, ToastContext } from '../hooks/useToast';
 import { Button } from '../ui/controls/Button';
+import { Touchable } from '../ui/controls/Touchable';
 import { AppText } from '../ui/text/AppText';
-import { DARK_THEME, LIGHT_THEME } from '../ui/theme/themes';
-import { PILL_RADIUS, SCREEN_MARGIN, TOUCH_TARGET } from '../ui/theme/tokens';
-import { ThemeOverrideContext, useTheme } from '../ui/theme/useTheme';
+import { DARK_THEME } from '../ui/theme/themes';
+import { CARD_RADIUS } from '../ui/theme/tokens';
+import { ThemeOverrideContext } from '../ui/theme/useTheme';
 
-const TOAST_DURATION_MS = 6000;
+const TOAST_DURATION_MS = 5000;
 
 function ToastView({
   toast: { message, action },
@@ -20,8 +21,7 @@ function ToastView({
   toast: Toast;
   onDismiss: () => void;
 }) {
-  const inverseTheme = useTheme().isDark ? LIGHT_THEME : DARK_THEME;
-  const top = useSafeAreaInsets().top + 4;
+  const top = useSafeAreaInsets().top + 6;
 
   function handleAction() {
     onDismiss();
@@ -29,26 +29,25 @@ function ToastView({
   }
 
   return (
-    <ThemeOverrideContext value={inverseTheme}>
-      <Animated.View
-        entering={FadeInUp.duration(200)}
-        style={[styles.toast, { top, backgroundColor: inverseTheme.card }]}
-      >
-        <AppText
-          role="alert"
-          variant="callout"
-          weight="semibold"
-          style={[styles.message, !action && styles.messageWithoutAction]}
+    <ThemeOverrideContext value={DARK_THEME}>
+      <Animated.View entering={FadeInUp.duration(200)} style={[styles.toast, { top }]}>
+        <Touchable
+          label={message}
+          accessibilityHint="Dismisses this message"
+          onPress={onDismiss}
+          style={styles.message}
         >
-          {message}
-        </AppText>
-        {action && <Button variant="plain" label={action.label} onPress={handleAction} />}
+          <AppText role="alert" weight="semibold">
+            {message}
+          </AppText>
+        </Touchable>
+        {action && <Button variant="secondary" label={action.label} onPress={handleAction} />}
       </Animated.View>
     </ThemeOverrideContext>
   );
 }
 
-/** Shows the latest toast at the top, where it covers neither the drink buttons nor Back. */
+/** Shows the latest toast as a banner at the top, where Undo cannot cover a drink button. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
@@ -79,13 +78,14 @@ const styles = StyleSheet.create({
   anchor: { position: 'absolute', top: 0, left: 0, right: 0 },
   toast: {
     position: 'absolute',
-    left: SCREEN_MARGIN + TOUCH_TARGET,
-    right: SCREEN_MARGIN + TOUCH_TARGET,
+    left: 10,
+    right: 10,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: PILL_RADIUS,
+    paddingRight: 10,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: DARK_THEME.control,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
-  message: { flex: 1, paddingVertical: 14, paddingLeft: 18 },
-  messageWithoutAction: { paddingRight: 18, textAlign: 'center' },
+  message: { flex: 1, padding: 20 },
 });

@@ -1,3 +1,5 @@
+export const MISSING_VALUE_TEXT = '—';
+
 const MINUS_SIGN = '−';
 
 // Constructing an Intl.NumberFormat is slow in Hermes, so each precision has one instance.
@@ -39,7 +41,9 @@ export function formatCount(count: number, singularNoun: string): string {
 
 /** Returns a dash without the unit for null. */
 export function getQuantities(value: number | null, unit = ''): Quantity[] {
-  return [value === null ? { value: '—', unit: '' } : { value: formatNumber(value), unit }];
+  return [
+    value === null ? { value: MISSING_VALUE_TEXT, unit: '' } : { value: formatNumber(value), unit },
+  ];
 }
 
 export function joinQuantities(quantities: readonly Quantity[]): string {

@@ -28,7 +28,10 @@ export function getVitalName(key: VitalKey): string {
 export function getVitalQuantity({ key, value, usual }: VitalAssessment): Quantity {
   const { unit, fractionDigits } = VITAL_FORMATS[key];
   if (key === 'wristTemperatureC' && usual) {
-    return { value: formatSignedNumber(value - usual.mean, fractionDigits), unit };
+    return {
+      value: formatSignedNumber(value - usual.mean, fractionDigits),
+      unit: `${unit} vs usual`,
+    };
   }
   return { value: formatNumber(value, fractionDigits), unit };
 }

@@ -21,7 +21,7 @@ function createConstantSamples(hrvMs, restingHr) {
 it.each([
   [70, 55, '30.5, 3.5 yrs younger than 34'],
   [30, 70, '39.5, 5.5 yrs older than 34'],
-  [52, 59, '34.0, Right on 34'],
+  [52, 59, '34.0, Matches your age of 34'],
 ])(
   'shows an HRV of %i ms and a resting rate of %i bpm as "%s"',
   async (hrvMs, restingHr, expectedText) => {
@@ -54,7 +54,7 @@ it('has a remainder row when the estimate is clamped', async () => {
 it('says that it is calibrating on the first day', async () => {
   await renderBioAge([createHrvSample('03:00', 45)]);
 
-  expect(screen.getByText('Calibrating')).toBeOnTheScreen();
+  expect(screen.getByText('Calibrating · a first guess')).toBeOnTheScreen();
 });
 
 it('has an empty state without a score', async () => {

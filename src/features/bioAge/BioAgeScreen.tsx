@@ -28,6 +28,7 @@ import { ValueRow } from '../../ui/layout/ValueRow';
 import { AppText } from '../../ui/text/AppText';
 import { Badge } from '../../ui/text/Badge';
 import { Caption } from '../../ui/text/Caption';
+import type { ToneName } from '../../ui/theme/themes';
 import { useTheme } from '../../ui/theme/useTheme';
 import { AgeRuler } from './AgeRuler';
 
@@ -55,7 +56,6 @@ function ContributionsCard({
         icon: Hourglass,
         tone: 'Great',
         title: 'What shapes it',
-        detail: isCalibrating ? 'Calibrating' : null,
       }}
       footnote={
         isCalibrating ? 'These are typical values until I have three days of your own.' : null
@@ -83,6 +83,13 @@ function ContributionsCard({
   );
 }
 
+function getTone(bioAge: BioAge | null): ToneName {
+  if (!bioAge || bioAge.isCalibrating) {
+    return 'accent';
+  }
+  return bioAge.deltaYears > 0 ? 'Fair' : 'Great';
+}
+
 export function BioAgeScreen() {
   const { tones } = useTheme();
   const { age } = useSettings();
@@ -99,20 +106,27 @@ export function BioAgeScreen() {
     return null;
   }
   const bioAge = computeBioAge(age, scores, scoreDate);
-  const tone = bioAge && bioAge.deltaYears > 0 ? 'Fair' : 'Great';
+  const tone = getTone(bioAge);
   return (
     <Screen backdropColor={tones[tone].backdrop}>
       {bioAge ? (
         <>
           <Column accessible align="center" gap={2}>
-            <AppText variant="hero">{formatNumber(bioAge.estimatedAge, 1)}</AppText>
+            {bioAge.isCalibrating && (
+              <AppText weight="semibold" color="accent">
+                Calibrating · a first guess
+              </AppText>
+            )}
+            <AppText variant="hero" color={bioAge.isCalibrating ? 'secondary' : 'primary'}>
+              {formatNumber(bioAge.estimatedAge, 1)}
+            </AppText>
             <Badge
               variant="body"
               tone={tone}
               isOnBackdrop
               label={
                 bioAge.deltaYears === 0
-                  ? `Right on ${age}`
+                  ? `Matches your age of ${age}`
                   : `${describeBioAgeDelta(bioAge.deltaYears)} than ${age}`
               }
             />
@@ -136,9 +150,7 @@ export function BioAgeScreen() {
           onChange={nextAge => updateSettings({ age: nextAge })}
         />
       </Card>
-      <Caption align="center">
-        A wellness estimate from your last 7 days, not a medical test.
-      </Caption>
+      <Caption align="center">A 7-day wellness estimate, not a medical test.</Caption>
     </Screen>
   );
 }

@@ -1,18 +1,22 @@
 import Lock from 'lucide-react-native/icons/lock';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Button } from '../../ui/controls/Button';
+import { TouchableCard } from '../../ui/layout/Card';
+import { CardHeader } from '../../ui/layout/CardHeader';
 import { Column } from '../../ui/layout/Column';
-import { Notice } from '../../ui/layout/Notice';
 import { useIsCompactHeight } from '../../ui/layout/useIsCompactHeight';
 import { Mascot } from '../../ui/mascot/Mascot';
 import { CHEERFUL_MASCOT } from '../../ui/mascot/mascotAppearance';
 import { AppText } from '../../ui/text/AppText';
+import { Caption } from '../../ui/text/Caption';
 import { Paragraph } from '../../ui/text/Paragraph';
+
+const SENT_DATA_SUMMARY =
+  'Your words, 7 days of daily totals, your usual levels and a random ID. Never your age or single readings.';
 
 export function CoachIntroduction() {
   const navigation = useAppNavigation();
-  const mascotSize = useIsCompactHeight() ? 72 : 140;
+  const mascotSize = useIsCompactHeight() ? 96 : 170;
   return (
     <>
       <Column align="center" gap={2} style={{ flexGrow: 1, justifyContent: 'center' }}>
@@ -22,18 +26,21 @@ export function CoachIntroduction() {
         </AppText>
         <Paragraph align="center">I answer with your own numbers.</Paragraph>
       </Column>
-      <Notice
-        icon={Lock}
-        tone="Great"
-        title="What a question sends"
-        message="Your words, 7 days of daily totals, your usual levels and a random ID. Never your age or single readings."
+      <TouchableCard
+        label="See exactly what is sent"
+        accessibilityHint={SENT_DATA_SUMMARY}
+        onPress={() => navigation.navigate('CoachData')}
+        style={{ gap: 4 }}
       >
-        <Button
-          variant="secondary"
-          label="See exactly what is sent"
-          onPress={() => navigation.navigate('CoachData')}
+        <CardHeader
+          icon={Lock}
+          tone="Great"
+          title="What a question sends"
+          detail="See all"
+          hasChevron
         />
-      </Notice>
+        <Caption>{SENT_DATA_SUMMARY}</Caption>
+      </TouchableCard>
     </>
   );
 }

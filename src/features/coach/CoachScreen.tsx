@@ -29,15 +29,17 @@ export function CoachScreen() {
         <AppText role="heading" variant="title">
           Coach
         </AppText>
-        <Touchable
-          label={PRIVACY_NOTE}
-          onPress={() => navigation.navigate('CoachData')}
-          style={styles.privacyNote}
-        >
-          <Lock color={theme.secondaryText} size={14} />
-          <Caption maxFontSizeMultiplier={1.4}>{PRIVACY_NOTE}</Caption>
-          <ChevronRight color={theme.secondaryText} size={14} />
-        </Touchable>
+        {Boolean(conversation.messages?.length) && (
+          <Touchable
+            label={PRIVACY_NOTE}
+            onPress={() => navigation.navigate('CoachData')}
+            style={styles.privacyNote}
+          >
+            <Lock color={theme.secondaryText} size={14} />
+            <Caption maxFontSizeMultiplier={1.4}>{PRIVACY_NOTE}</Caption>
+            <ChevronRight color={theme.secondaryText} size={14} />
+          </Touchable>
+        )}
       </View>
       <MessageList conversation={conversation} />
       <Composer conversation={conversation} />

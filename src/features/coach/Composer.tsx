@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: TOUCH_TARGET,
-    maxHeight: 132,
+    maxHeight: 124,
     paddingLeft: 13,
     paddingTop: 11,
     paddingBottom: 11,

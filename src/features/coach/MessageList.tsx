@@ -17,9 +17,9 @@ import type { CoachConversation } from './useCoachConversation';
 
 const FIRST_QUESTIONS = [
   'How was my week?',
-  'Should I train today?',
+  'Train or rest today?',
   'How did I sleep?',
-  'How can I raise my HRV?',
+  'What is HRV?',
 ];
 
 export function MessageList({ conversation }: { conversation: CoachConversation }) {

@@ -82,7 +82,6 @@ export function QuestionMessage({
       {failure && (
         <CoachBubble appearance={getMascotAppearance(null)}>
           <FailureText failure={failure} />
-          <Caption>If you feel unwell or unsafe, call a doctor or your emergency number.</Caption>
           <Button
             variant="secondary"
             label="Retry"
@@ -90,6 +89,7 @@ export function QuestionMessage({
             isDisabled={!canRetry}
             onPress={onRetry}
           />
+          <Caption>If you feel unwell or unsafe, call a doctor or your emergency number.</Caption>
         </CoachBubble>
       )}
     </>

@@ -35,7 +35,7 @@ export function DashboardHeader() {
       <IconButton
         label="Breathing exercises"
         icon={Wind}
-        variant="card"
+        variant="backdrop"
         onPress={() => navigation.navigate('Breathing')}
       />
     </Row>

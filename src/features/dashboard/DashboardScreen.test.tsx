@@ -68,6 +68,18 @@ describe('the score', () => {
     expect(screen.getByText(/It appears at 5:00 AM\.$/)).toBeOnTheScreen();
   });
 
+  it('is not announced for 05:00 after that time', async () => {
+    const { healthStore } = await renderDashboard({
+      now: '04:30',
+      samples: [createHrvSample('03:00', 40)],
+    });
+    healthStore.isLocked = true;
+
+    await setClockTime('07:30');
+
+    expect(screen.getByText(/as soon as I can read Apple Health\.$/)).toBeOnTheScreen();
+  });
+
   it('gets another prompt when the mascot is tapped', async () => {
     await renderDashboard({ samples: createScoreSamples(50) });
 

@@ -36,8 +36,8 @@ export function LatestReadingCard({
     >
       <Row>
         <Column isFlexible gap={3}>
-          <CardHeader icon={Activity} tone="hrv" title="Latest reading" />
-          <QuantityText quantities={getQuantities(stress, `stress · ${getGrade(stress)}`)} />
+          <CardHeader icon={Activity} tone="accent" title="Latest reading" />
+          <QuantityText quantities={getQuantities(stress, getGrade(stress))} />
           <Caption>{detail}</Caption>
         </Column>
         {recentStress.length > 1 && !isLargeText && (

@@ -1,12 +1,12 @@
+import upperFirst from 'lodash/upperFirst';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
 
 import { type BioAge, describeBioAgeDelta } from '../../domain/bioAge/bioAge';
 import { formatNumber, getQuantities, joinQuantities } from '../../domain/format/formatNumber';
 import { INTAKE_KINDS, INTAKE_METRICS } from '../../domain/intake/intakeLog';
-import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
-import { getMetricQuantities } from '../../domain/metrics/formatMetric';
-import type { MetricKey } from '../../domain/metrics/metricStatistics';
+import { formatMetric, getMetricQuantities } from '../../domain/metrics/formatMetric';
+import { computeMetricAverage, type MetricKey } from '../../domain/metrics/metricStatistics';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { MiniBars } from '../../ui/charts/MiniBars';
@@ -14,6 +14,7 @@ import { TouchableCard } from '../../ui/layout/Card';
 import { CardGrid } from '../../ui/layout/CardGrid';
 import { CardHeader } from '../../ui/layout/CardHeader';
 import { Row } from '../../ui/layout/Row';
+import { Caption } from '../../ui/text/Caption';
 import { QuantityText } from '../../ui/text/QuantityText';
 import { SectionTitle } from '../../ui/text/SectionTitle';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
@@ -28,13 +29,22 @@ const BALANCE_METRICS: MetricKey[] = [
   'noiseDb',
 ];
 
-function MetricTile({ metric, week }: { metric: MetricKey; week: readonly DailyMetrics[] }) {
+function MetricTile({
+  metric,
+  dashboard: { week, today },
+}: {
+  metric: MetricKey;
+  dashboard: Dashboard;
+}) {
   const navigation = useAppNavigation();
   const { units } = useSettings();
   const { name, shortName, icon, tone } = METRIC_STYLES[metric];
   const values = week.map(day => day[metric]);
   const todayValue = values.at(-1) ?? null;
   const quantities = getMetricQuantities(metric, todayValue, units);
+  const average = computeMetricAverage(week, metric, today);
+  const averageText =
+    average === null ? 'No average yet' : `Average ${formatMetric(metric, average, units)}`;
 
   function openDetail() {
     const kind = INTAKE_KINDS.find(intakeKind => INTAKE_METRICS[intakeKind] === metric);
@@ -48,6 +58,7 @@ function MetricTile({ metric, week }: { metric: MetricKey; week: readonly DailyM
   return (
     <TouchableCard
       label={`${name}, ${todayValue === null ? 'no data' : joinQuantities(quantities)}`}
+      aria-valuetext={averageText}
       onPress={openDetail}
       style={styles.tile}
     >
@@ -60,57 +71,56 @@ function MetricTile({ metric, week }: { metric: MetricKey; week: readonly DailyM
           </View>
         )}
       </Row>
+      <Caption>{averageText}</Caption>
     </TouchableCard>
   );
 }
 
-function getBioAgeQuantities(bioAge: BioAge | null) {
+function describeBioAge(bioAge: BioAge | null): string {
   if (!bioAge) {
-    return getQuantities(null);
+    return 'no data';
   }
-  const unit = bioAge.isCalibrating ? 'calibrating' : describeBioAgeDelta(bioAge.deltaYears);
-  return [{ value: formatNumber(bioAge.estimatedAge, 1), unit }];
+  return bioAge.isCalibrating ? 'calibrating' : describeBioAgeDelta(bioAge.deltaYears);
 }
 
 function BioAgeTile({ bioAge }: { bioAge: BioAge | null }) {
   const navigation = useAppNavigation();
-  const quantities = getBioAgeQuantities(bioAge);
-  const spokenValue = bioAge
-    ? quantities.map(({ value, unit }) => `${value}, ${unit}`).join()
-    : 'no data';
+  const ageText = bioAge && formatNumber(bioAge.estimatedAge, 1);
+  const description = describeBioAge(bioAge);
   return (
     <TouchableCard
-      label={`Bio Age, ${spokenValue}`}
+      label={['Bio Age', ageText, description].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('BioAge')}
       style={styles.tile}
     >
-      <CardHeader icon={Hourglass} tone="Great" title="Bio Age" hasChevron />
-      <QuantityText quantities={quantities} />
+      <CardHeader icon={Hourglass} tone="Great" title="Bio Age" />
+      <QuantityText quantities={ageText ? [{ value: ageText, unit: '' }] : getQuantities(null)} />
+      <Caption>{upperFirst(description)}</Caption>
     </TouchableCard>
   );
 }
 
-export function MetricSections({ dashboard: { week, bioAge } }: { dashboard: Dashboard }) {
+export function MetricSections({ dashboard }: { dashboard: Dashboard }) {
   return (
     <>
       <SectionTitle>Movement</SectionTitle>
       <CardGrid>
         {MOVEMENT_METRICS.map(metric => (
-          <MetricTile key={metric} metric={metric} week={week} />
+          <MetricTile key={metric} metric={metric} dashboard={dashboard} />
         ))}
       </CardGrid>
       <SectionTitle>Balance</SectionTitle>
       <CardGrid>
         {BALANCE_METRICS.map(metric => (
-          <MetricTile key={metric} metric={metric} week={week} />
+          <MetricTile key={metric} metric={metric} dashboard={dashboard} />
         ))}
-        <BioAgeTile bioAge={bioAge} />
+        <BioAgeTile bioAge={dashboard.bioAge} />
       </CardGrid>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: 14, gap: 8 },
+  tile: { flexGrow: 1, padding: 14, gap: 4 },
   chart: { flex: 1, maxWidth: 54, marginBottom: 4 },
 });

@@ -40,7 +40,11 @@ export function SleepCard({
         <QuantityText
           quantities={session ? getDurationQuantities(session.durationMin) : getQuantities(null)}
         />
-        {nightLabel ? <Badge label={nightLabel} tone="sleep" /> : null}
+        {nightLabel ? (
+          <Badge label={nightLabel} tone="sleep" />
+        ) : (
+          <Caption>No sleep recorded</Caption>
+        )}
       </Row>
       {night?.mainSleep && <StageBar session={night.mainSleep} />}
       {partialNote ? <Caption>{partialNote}</Caption> : null}

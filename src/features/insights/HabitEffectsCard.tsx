@@ -1,7 +1,8 @@
 import { sort } from 'd3-array';
+import lowerFirst from 'lodash/lowerFirst';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import { formatCount, formatSignedNumber } from '../../domain/format/formatNumber';
+import { formatSignedNumber } from '../../domain/format/formatNumber';
 import {
   HABIT_DATE_COUNT,
   type HabitEffect,
@@ -9,68 +10,69 @@ import {
   MIN_HABIT_DAY_COUNT,
 } from '../../domain/habits/habitEffects';
 import { ContributionRow } from '../../ui/charts/ContributionRow';
+import { Column } from '../../ui/layout/Column';
 import { ListCard } from '../../ui/layout/ListCard';
 import { Notice } from '../../ui/layout/Notice';
-import { ValueRow } from '../../ui/layout/ValueRow';
+import { AppText } from '../../ui/text/AppText';
+import { Paragraph } from '../../ui/text/Paragraph';
 import { HABIT_NAMES } from './habitNames';
 
-const HEADER = {
-  icon: Sparkles,
-  tone: 'accent',
-  title: 'What goes with your morning stress',
-} as const;
+const HEADER = { icon: Sparkles, tone: 'accent', title: 'Habits and your stress' } as const;
 const SCALE_POINTS = 20;
 
-function describeMissingDays({ withCount, withoutCount }: HabitEffect): string {
-  const missingCount = MIN_HABIT_DAY_COUNT - Math.min(withCount, withoutCount);
-  return `${formatCount(missingCount, 'more day')} ${withCount < withoutCount ? 'with' : 'without'} it`;
-}
-
-function HabitRow({ effect }: { effect: HabitEffect }) {
-  const { habit, withCount, withoutCount, stressDifference } = effect;
-  if (stressDifference === null) {
-    return (
-      <ValueRow
-        title={HABIT_NAMES[habit]}
-        isMuted
-        valueText={
-          hasEnoughDays(effect) ? 'No clear link yet' : `Needs ${describeMissingDays(effect)}`
-        }
-      />
-    );
-  }
+function HabitGroup({ title, effects }: { title: string; effects: readonly HabitEffect[] }) {
+  const names = effects.map(({ habit }, index) =>
+    index === 0 ? HABIT_NAMES[habit] : lowerFirst(HABIT_NAMES[habit]),
+  );
   return (
-    <ContributionRow
-      title={HABIT_NAMES[habit]}
-      detail={`${withCount} days with, ${withoutCount} without`}
-      valueText={formatSignedNumber(stressDifference)}
-      fraction={stressDifference / SCALE_POINTS}
-    />
+    <Column accessible gap={2} style={{ paddingVertical: 13 }}>
+      <AppText variant="callout" weight="bold">
+        {title}
+      </AppText>
+      <Paragraph>{names.join(', ')}</Paragraph>
+    </Column>
   );
 }
 
 export function HabitEffectsCard({ effects }: { effects: readonly HabitEffect[] }) {
-  const observedEffects = sort(
-    effects.filter(effect => effect.withCount > 0),
-    effect => -Math.abs(effect.stressDifference ?? 0),
-    effect => !hasEnoughDays(effect),
-  );
+  const observedEffects = effects.filter(effect => effect.withCount > 0);
   if (observedEffects.length === 0) {
     return (
       <Notice
         {...HEADER}
-        message={`Tag your days above. After ${MIN_HABIT_DAY_COUNT} days with a habit and ${MIN_HABIT_DAY_COUNT} without, I compare the mornings that follow. Exercise, daylight, caffeine and bedtime count by themselves.`}
+        message={`Tag your days above. After ${MIN_HABIT_DAY_COUNT} days with a habit and ${MIN_HABIT_DAY_COUNT} without, I compare the mornings that follow. Exercise, daylight, caffeine and bedtime are tracked for you.`}
       />
     );
   }
+  const links = observedEffects.flatMap(({ stressDifference, ...effect }) =>
+    stressDifference === null ? [] : { ...effect, stressDifference },
+  );
+  const unlinkedEffects = observedEffects.filter(
+    effect => effect.stressDifference === null && hasEnoughDays(effect),
+  );
+  const untestedEffects = observedEffects.filter(effect => !hasEnoughDays(effect));
   return (
     <ListCard
       header={HEADER}
-      footnote={`Points on the next morning’s score, over ${HABIT_DATE_COUNT} days. I show a link only when chance is an unlikely reason. A link isn’t proof of a cause.`}
+      footnote={`The next morning’s score, over ${HABIT_DATE_COUNT} days, from ${MIN_HABIT_DAY_COUNT} days with a habit and ${MIN_HABIT_DAY_COUNT} without. A link isn’t proof of a cause.`}
     >
-      {observedEffects.map(effect => (
-        <HabitRow key={effect.habit} effect={effect} />
-      ))}
+      {sort(links, link => -Math.abs(link.stressDifference)).map(
+        ({ habit, withCount, withoutCount, stressDifference }) => (
+          <ContributionRow
+            key={habit}
+            title={HABIT_NAMES[habit]}
+            detail={`${withCount} days with, ${withoutCount} without`}
+            valueText={`${formatSignedNumber(stressDifference)} points`}
+            fraction={stressDifference / SCALE_POINTS}
+          />
+        ),
+      )}
+      {unlinkedEffects.length > 0 && (
+        <HabitGroup title="No clear link yet" effects={unlinkedEffects} />
+      )}
+      {untestedEffects.length > 0 && (
+        <HabitGroup title="Still learning" effects={untestedEffects} />
+      )}
     </ListCard>
   );
 }

@@ -222,21 +222,21 @@ describe('habit effects', () => {
       ...createDailySamples('hrv', repeatValue([36, 44], 15).flat()),
     ]);
 
-    expect(listSpokenTexts()).toContain('30+ min exercise, 10 days with, 9 without, −10');
+    expect(listSpokenTexts()).toContain('30+ min exercise, 10 days with, 9 without, −10 points');
   });
 
   it('show no link when the mornings are alike', async () => {
     await renderInsights([...alternateExercise, ...createDailySamples('hrv', repeatValue(45, 20))]);
 
-    expect(listSpokenTexts()).toContain('30+ min exercise, No clear link yet');
+    expect(listSpokenTexts()).toContain('No clear link yet, 30+ min exercise');
   });
 
-  it('count the days that a tag still needs', async () => {
+  it('list a tag with too few days as still learning', async () => {
     const services = await renderInsights(STRESS_SAMPLES);
 
     await runAction(() => toggleHabitTag(services, '2026-12-30', 'alcohol'));
 
-    expect(listSpokenTexts()).toContain('Alcohol, Needs 4 more days with it');
+    expect(listSpokenTexts()).toContain('Still learning, Alcohol');
   });
 
   it('explain how to start', async () => {

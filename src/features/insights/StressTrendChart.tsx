@@ -15,10 +15,14 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { ChartHeadline } from '../../ui/charts/ChartHeadline';
+import type { ChartMarker } from '../../ui/charts/LabelledMarker';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
-import { Button } from '../../ui/controls/Button';
+import { TextLink } from '../../ui/controls/TextLink';
 import { Badge } from '../../ui/text/Badge';
-import { createStressAxes } from './stressAxes';
+import { useTheme } from '../../ui/theme/useTheme';
+import { createGradeColorStops, createStressAxes } from './stressAxes';
+
+const MIN_NOTABLE_DELTA = 3;
 
 function DeltaBadge({
   trend: { delta, period, range },
@@ -31,7 +35,7 @@ function DeltaBadge({
     return null;
   }
   const label = describeTrendDelta(delta, formatPreviousPeriod(period, range, today));
-  if (delta === 0) {
+  if (Math.abs(delta) < MIN_NOTABLE_DELTA) {
     return <Badge label={label} tone="neutral" />;
   }
   return delta < 0 ? (
@@ -47,8 +51,7 @@ function MorningScoreButton({ score }: { score: DailyScore | undefined }) {
     return null;
   }
   return (
-    <Button
-      variant="secondary"
+    <TextLink
       label={`Morning score ${score.stress}`}
       onPress={() => navigation.navigate('ScoreDetail', { date: score.date })}
     />
@@ -59,6 +62,25 @@ function formatPointTime({ date, hourStartMs }: TrendPoint, today: LocalDate): s
   return hourStartMs === null ? formatRelativeDate(date, today) : formatTime(hourStartMs);
 }
 
+function listMarkers({ calmest, points }: StressTrend): ChartMarker[] {
+  if (!calmest) {
+    return [];
+  }
+  const {
+    pointIndex,
+    sample: { stress },
+  } = calmest;
+  return [
+    {
+      x: pointIndex,
+      value: stress,
+      curveValue: points[pointIndex]?.meanStress,
+      tone: 'Great',
+      label: `Calmest ${stress}`,
+    },
+  ];
+}
+
 interface StressTrendChartProps {
   trend: StressTrend;
   scores: readonly DailyScore[];
@@ -66,7 +88,8 @@ interface StressTrendChartProps {
 }
 
 export function StressTrendChart({ trend, scores, today }: StressTrendChartProps) {
-  const { period, range, average, calmest } = trend;
+  const { period, range, average } = trend;
+  const theme = useTheme();
   const selection = useChartSelection(`${range.firstDate}/${range.lastDate}`);
   const isDay = period === 'day';
   // Most hours have no reading, so the Day chart connects its points instead of leaving gaps.
@@ -89,19 +112,16 @@ export function StressTrendChart({ trend, scores, today }: StressTrendChartProps
       </ChartHeadline>
       <SeriesChart
         {...createStressAxes(trend)}
-        kind={isDay ? 'dottedArea' : 'area'}
-        tone="accent"
-        height={178}
+        kind={period === 'month' ? 'area' : 'dottedArea'}
+        tone={getGrade(average ?? 0)}
+        height={200}
         label={`Stress trend, ${formatPeriod(period, range, today)}`}
         selection={selection}
         selectionText={`${title}, ${joinQuantities(quantities)}`}
         points={points}
         referenceValue={average}
-        marker={{
-          pointIndex: points.findIndex(point => point.x === calmest?.pointIndex),
-          tone: 'Great',
-          label: 'Calmest',
-        }}
+        markers={listMarkers(trend)}
+        colorStops={createGradeColorStops(theme)}
       />
       {isDay && <MorningScoreButton score={findScore(range.lastDate)} />}
     </>

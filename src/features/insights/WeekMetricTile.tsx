@@ -1,5 +1,4 @@
 import type { LocalDate } from '../../domain/dates/localDate';
-import { formatShortWeekday } from '../../domain/format/formatDate';
 import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { formatMetric, getMetricQuantities } from '../../domain/metrics/formatMetric';
 import { computeMetricAverage, type MetricKey } from '../../domain/metrics/metricStatistics';
@@ -7,9 +6,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettings } from '../../hooks/useSettings';
 import { MiniBars } from '../../ui/charts/MiniBars';
 import { Sparkline } from '../../ui/charts/Sparkline';
+import { WeekdayInitials } from '../../ui/charts/WeekdayInitials';
 import { TouchableCard } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
-import { Row } from '../../ui/layout/Row';
+import { Column } from '../../ui/layout/Column';
 import { Caption } from '../../ui/text/Caption';
 import { QuantityText } from '../../ui/text/QuantityText';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
@@ -38,14 +38,14 @@ export function WeekMetricTile({ metric, week, today }: WeekMetricTileProps) {
         quantities={getMetricQuantities(metric, average, units)}
         suffix={average === null ? '' : 'avg'}
       />
-      <Chart values={values} tone={tone} height={44} />
-      <Row gap={0}>
-        {week.map(({ date }) => (
-          <Caption key={date} align="center" maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
-            {formatShortWeekday(date).charAt(0)}
-          </Caption>
-        ))}
-      </Row>
+      {values.some(value => value !== null) ? (
+        <Column gap={5} style={{ marginTop: 4 }}>
+          <Chart values={values} tone={tone} height={44} />
+          <WeekdayInitials dates={week.map(day => day.date)} />
+        </Column>
+      ) : (
+        <Caption>Nothing this week</Caption>
+      )}
     </TouchableCard>
   );
 }

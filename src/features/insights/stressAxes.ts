@@ -1,11 +1,14 @@
 import { getLocalHour } from '../../domain/dates/time';
 import { formatHour } from '../../domain/format/formatDate';
-import { MAX_STRESS_BY_GRADE } from '../../domain/stress/grade';
+import { getGrade, MAX_STRESS_BY_GRADE } from '../../domain/stress/grade';
 import type { StressTrend } from '../../domain/trends/stressTrend';
 import { createDateTicks, getIndexRange } from '../../ui/charts/axes';
-import type { AxisTick } from '../../ui/charts/chartTypes';
+import type { AxisTick, ColorStop } from '../../ui/charts/chartTypes';
+import type { Theme } from '../../ui/theme/themes';
 
 const HOURS_PER_TICK = 6;
+/** Two grades' colors blend over this distance on each side of their boundary. */
+const BLEND_POINTS = 4;
 const GRADE_BOUNDARIES = [
   MAX_STRESS_BY_GRADE.Great,
   MAX_STRESS_BY_GRADE.Good,
@@ -21,14 +24,23 @@ function createHourTicks({ points }: StressTrend): AxisTick[] {
 
 /** The value axis always includes the grade boundaries, which are its grid lines. */
 export function createStressAxes(trend: StressTrend) {
-  const values = [...GRADE_BOUNDARIES, ...trend.points.flatMap(point => point.meanStress ?? [])];
+  const values = GRADE_BOUNDARIES.concat(
+    trend.points.flatMap(point => point.meanStress ?? []),
+    trend.calmest?.sample.stress ?? [],
+  );
   return {
     xRange: getIndexRange(trend.points.length),
     xTicks:
       trend.period === 'day'
         ? createHourTicks(trend)
         : createDateTicks(trend.points.map(point => point.date)),
-    yRange: { min: Math.min(...values) - 14, max: Math.max(...values) + 4 },
+    yRange: { min: Math.min(...values) - 20, max: Math.max(...values) + BLEND_POINTS },
     yTicks: GRADE_BOUNDARIES.map(stress => ({ position: stress, label: String(stress) })),
   };
+}
+
+export function createGradeColorStops({ tones }: Theme): ColorStop[] {
+  return GRADE_BOUNDARIES.flatMap(stress => [stress - BLEND_POINTS, stress + BLEND_POINTS])
+    .reverse()
+    .map(value => ({ value, color: tones[getGrade(value)].fill }));
 }

@@ -1,6 +1,7 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 
 import { getTimeOnDate, type LocalDate } from '../../domain/dates/localDate';
+import { MS_PER_HOUR } from '../../domain/dates/time';
 import { formatHour, formatTime } from '../../domain/format/formatDate';
 import { formatNumber, getQuantities } from '../../domain/format/formatNumber';
 import {
@@ -14,6 +15,7 @@ import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { useCurrentMinute } from '../../hooks/useClock';
 import { createValueTicks } from '../../ui/charts/axes';
+import type { ChartMarker } from '../../ui/charts/LabelledMarker';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { Card } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
@@ -24,11 +26,37 @@ import { Caption } from '../../ui/text/Caption';
 import { Stat } from '../../ui/text/Stat';
 
 const TICK_HOURS = [0, 6, 12, 18, 24];
+/** Closer markers would have overlapping labels. */
+const MIN_MARKER_DISTANCE_MS = 6 * MS_PER_HOUR;
 
 function describeNextCup({ lastCupAtMs }: CaffeineForecast): string {
-  return lastCupAtMs === null
-    ? 'Another cup would still be with you at bedtime.'
-    : `If you’d like another cup, have it by ${formatTime(lastCupAtMs)}.`;
+  if (lastCupAtMs === null) {
+    return 'Another cup would linger past bedtime.';
+  }
+  return `If you’d like another cup, have it by ${formatTime(lastCupAtMs)}.`;
+}
+
+function listMarkers(
+  { currentMg, bedtimeMs, bedtimeMg }: CaffeineForecast,
+  nowMs: number,
+): ChartMarker[] {
+  const now: ChartMarker = {
+    x: nowMs,
+    value: currentMg,
+    tone: 'caffeine',
+    label: 'Now',
+    isLabelAbove: true,
+  };
+  const bedtime: ChartMarker = {
+    x: bedtimeMs,
+    value: bedtimeMg,
+    tone: 'sleep',
+    label: 'Bedtime',
+    isLabelAbove: true,
+  };
+  return bedtimeMs - nowMs >= MIN_MARKER_DISTANCE_MS
+    ? [now, bedtime]
+    : [nowMs < bedtimeMs ? bedtime : now];
 }
 
 /** Today's caffeine level until bedtime. Renders nothing before the day's first drink. */
@@ -42,7 +70,7 @@ export function CaffeineCard({ days, today }: { days: readonly DailyMetrics[]; t
   const { curve, currentMg, bedtimeMg, bedtimeMs, isUsualBedtime } = forecast;
   const points = curve.map(({ atMs, value }) => ({ x: atMs, value }));
   const xRange = { min: getTimeOnDate(today, 0), max: points.at(-1)?.x ?? bedtimeMs };
-  const yRange = { min: 0, max: 1.1 * Math.max(CUP_MG, ...curve.map(({ value }) => value)) };
+  const yRange = { min: 0, max: 1.35 * Math.max(CUP_MG, ...curve.map(({ value }) => value)) };
   const selectedPoint = curve[selection.selectedIndex ?? -1];
   const selectionText = selectedPoint
     ? `${formatTime(selectedPoint.atMs)} · ${formatNumber(selectedPoint.value)} mg`
@@ -59,20 +87,20 @@ export function CaffeineCard({ days, today }: { days: readonly DailyMetrics[]; t
       />
       <Row isWrapping align="flex-start">
         <Stat
+          label="In your body now"
+          quantities={getQuantities(currentMg, 'mg')}
+          note="Yesterday’s included"
+        />
+        <Stat
           label="Left at bedtime"
           quantities={getQuantities(bedtimeMg, 'mg')}
           note={bedtimeText}
-        />
-        <Stat
-          label="In your body now"
-          quantities={getQuantities(currentMg, 'mg')}
-          note={formatTime(nowMs)}
         />
       </Row>
       <SeriesChart
         kind="area"
         tone="caffeine"
-        height={140}
+        height={160}
         label={`Caffeine level today, ${formatNumber(currentMg)} mg now and ${formatNumber(bedtimeMg)} mg at bedtime`}
         selection={selection}
         selectionText={selectionText}
@@ -84,12 +112,8 @@ export function CaffeineCard({ days, today }: { days: readonly DailyMetrics[]; t
           label: formatHour(hour),
         })).filter(tick => tick.position <= xRange.max)}
         yTicks={createValueTicks(yRange, formatNumber)}
-        marker={{
-          pointIndex: points.findIndex(point => point.x === bedtimeMs),
-          tone: 'sleep',
-          label: 'Bedtime',
-          isLabelAbove: true,
-        }}
+        referenceValue={BEDTIME_LIMIT_MG}
+        markers={listMarkers(forecast, nowMs)}
       />
       <Separator />
       <AppText variant="callout" weight="semibold">

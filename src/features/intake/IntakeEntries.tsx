@@ -47,7 +47,7 @@ export function IntakeEntries({ kind, logs, days, today }: IntakeEntriesProps) {
         <ListRow
           key={date}
           icon={Heart}
-          tone="hrv"
+          tone="neutral"
           title={formatIntakeAmount(otherAmount, unit)}
           subtitle={subtitle}
         />,

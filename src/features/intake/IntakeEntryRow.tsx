@@ -73,7 +73,7 @@ export function IntakeEntryRow({ log, unit, dateText }: IntakeEntryRowProps) {
           <IconButton
             label={`Retry saving ${entryName}`}
             icon={RotateCw}
-            variant="card"
+            variant="control"
             onPress={handleRetry}
           />
         )}

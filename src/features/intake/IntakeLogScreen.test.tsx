@@ -162,6 +162,6 @@ describe('caffeine at bedtime', () => {
   it('advises against another cup in the evening', async () => {
     await renderLog('caffeine', { now: '20:00', samples: [coffee] });
 
-    expect(screen.getByText('Another cup would still be with you at bedtime.')).toBeOnTheScreen();
+    expect(screen.getByText('Another cup would linger past bedtime.')).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
 
@@ -13,13 +14,16 @@ import { useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useSettings } from '../../hooks/useSettings';
 import { MiniBars } from '../../ui/charts/MiniBars';
+import { WeekdayInitials } from '../../ui/charts/WeekdayInitials';
 import { Button } from '../../ui/controls/Button';
-import { Touchable } from '../../ui/controls/Touchable';
 import { Column } from '../../ui/layout/Column';
+import { ListCard } from '../../ui/layout/ListCard';
+import { ListRow } from '../../ui/layout/ListRow';
 import { Row } from '../../ui/layout/Row';
 import { Screen } from '../../ui/layout/Screen';
 import { Caption } from '../../ui/text/Caption';
 import { QuantityText } from '../../ui/text/QuantityText';
+import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 import { useTheme } from '../../ui/theme/useTheme';
 import { CaffeineCard } from './CaffeineCard';
 import { IntakeEntries } from './IntakeEntries';
@@ -70,17 +74,22 @@ export function IntakeLogScreen({ navigation, route }: ScreenProps<'IntakeLog'>)
                 quantities={getMetricQuantities(metric, week.at(-1)?.[metric] ?? null, units)}
               />
             </Column>
-            <Touchable
-              label={`Show ${kind} trends`}
-              onPress={() => navigation.navigate('MetricDetail', { metric })}
-              style={{ width: 146, gap: 4 }}
-            >
+            <Column aria-hidden gap={4} style={{ width: 146 }}>
               <MiniBars values={week.map(day => day[metric])} tone={kind} height={48} />
-              <Caption align="right">Trends ›</Caption>
-            </Touchable>
+              <WeekdayInitials dates={week.map(day => day.date)} />
+            </Column>
           </Row>
           {kind === 'caffeine' && <CaffeineCard days={intake.days} today={today} />}
           <IntakeEntries kind={kind} logs={intake.logs} days={week} today={today} />
+          <ListCard>
+            <ListRow
+              icon={ChartColumn}
+              tone={kind}
+              title={`${METRIC_STYLES[metric].name} trends`}
+              hasChevron
+              onPress={() => navigation.navigate('MetricDetail', { metric })}
+            />
+          </ListCard>
         </>
       )}
     </Screen>

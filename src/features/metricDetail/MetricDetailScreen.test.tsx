@@ -31,15 +31,15 @@ describe('two weeks of steps', () => {
       expect.arrayContaining([
         'Average, 8,000',
         'Change, From last week, 2,000 higher',
-        'Highest, Mon, Jan 4, 11,000',
-        'Lowest, Sun, Jan 3, 5,000',
+        'Highest day, Mon, Jan 4, 11,000',
+        'Lowest day, Sun, Jan 3, 5,000',
         'Today isn’t over, so it’s left out of the average.',
       ]),
     );
   });
 
   it('have a usual range', () => {
-    expect(listSpokenTexts()).toContain('Your usual, Shaded, 6,000 – 8,000');
+    expect(listSpokenTexts()).toContain('Usual range, Shaded, 6,000 – 8,000');
   });
 
   it.each([
@@ -85,7 +85,7 @@ it('does not count a day without data as 0', async () => {
 });
 
 it('shows water in ounces', async () => {
-  await renderMetric('waterMl', createDailySamples('water', [2000, null]), { units: 'oz' });
+  await renderMetric('waterMl', createDailySamples('water', [1500, 2500, null]), { units: 'oz' });
 
   expect(listSpokenTexts()).toContain('Average, 67.6 oz');
 });

@@ -62,7 +62,7 @@ export function MetricDetailScreen({ route }: ScreenProps<'MetricDetail'>) {
         ) : (
           <EmptyState
             title={`Nothing for this ${trend.period}`}
-            message="Try another period. New data appears here as soon as it’s in Apple Health."
+            message="This fills in as soon as there’s data in Apple Health."
           />
         )}
       </Card>

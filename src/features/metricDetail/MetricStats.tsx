@@ -9,7 +9,7 @@ import { ValueRow } from '../../ui/layout/ValueRow';
 export function MetricStats({ trend }: { trend: MetricTrend }) {
   const { metric, period, range, today, summary, change, usualRange, points } = trend;
   const { units } = useSettings();
-  if (!summary) {
+  if (!summary || (!usualRange && points.filter(point => point.value !== null).length === 1)) {
     return null;
   }
   const formatValue = (value: number) => formatMetric(metric, value, units);
@@ -36,18 +36,18 @@ export function MetricStats({ trend }: { trend: MetricTrend }) {
         />
       )}
       <ValueRow
-        title="Highest"
+        title="Highest day"
         detail={formatRelativeDate(summary.highest.date, today)}
         valueText={formatValue(summary.highest.value)}
       />
       <ValueRow
-        title="Lowest"
+        title="Lowest day"
         detail={formatRelativeDate(summary.lowest.date, today)}
         valueText={formatValue(summary.lowest.value)}
       />
       {usualRange && (
         <ValueRow
-          title="Your usual"
+          title="Usual range"
           detail="Shaded"
           valueText={`${formatValue(usualRange.min)} – ${formatValue(usualRange.max)}`}
         />

@@ -13,16 +13,18 @@ import {
 import type { AxisTick } from '../../ui/charts/chartTypes';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 
-const WEEKS_PER_MONTH_TICK = 9;
+const MONTHS_PER_TICK = 2;
 
 function createXTicks({ period, points }: MetricTrend): AxisTick[] {
   const dates = points.map(point => point.range.lastDate);
   if (period !== 'year') {
     return createDateTicks(dates);
   }
-  return dates
-    .map((date, index) => ({ position: index, label: formatShortMonth(date) }))
-    .filter(({ position }) => (dates.length - 1 - position) % WEEKS_PER_MONTH_TICK === 0);
+  const ticks = dates.map((date, position) => ({ position, label: formatShortMonth(date) }));
+  const monthStartTicks = ticks.filter(
+    (tick, index) => index > 0 && tick.label !== ticks[index - 1]?.label,
+  );
+  return monthStartTicks.filter((_, index) => index % MONTHS_PER_TICK === 0);
 }
 
 function createYTicks(

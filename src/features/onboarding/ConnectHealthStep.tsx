@@ -1,5 +1,4 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
@@ -11,7 +10,6 @@ import { Button } from '../../ui/controls/Button';
 import { ListCard } from '../../ui/layout/ListCard';
 import { ListRow } from '../../ui/layout/ListRow';
 import { MascotHeading } from '../../ui/layout/MascotHeading';
-import { Notice } from '../../ui/layout/Notice';
 import { getMascotAppearance, SERENE_MASCOT } from '../../ui/mascot/mascotAppearance';
 import { StepLayout } from './StepLayout';
 
@@ -48,39 +46,40 @@ export function ConnectHealthStep({ onBack }: { onBack: () => void }) {
 
   return (
     <StepLayout stepNumber={3} onBack={onBack} footer={footer}>
-      <MascotHeading
-        appearance={isBlocked ? getMascotAppearance(null) : SERENE_MASCOT}
-        title="Connect Apple Health"
-        message="Your watch already records what I need. Turn on every category for the full picture."
-      />
       {isBlocked ? (
-        <Notice
-          icon={HeartOff}
-          tone="hrv"
-          title={isAvailable ? 'Apple Health didn’t respond' : 'Apple Health isn’t available'}
+        <MascotHeading
+          appearance={getMascotAppearance(null)}
+          title={isAvailable ? 'Health didn’t respond' : 'Health isn’t available'}
           message="A work profile or Screen Time can restrict it. You can still log drinks and breathe, and connect later in Settings."
         />
       ) : (
-        <ListCard>
-          <ListRow
-            icon={HeartPulse}
-            tone="hrv"
-            title="Reads heart, sleep and activity"
-            subtitle="Also vitals, daylight, mindfulness and noise"
+        <>
+          <MascotHeading
+            appearance={SERENE_MASCOT}
+            title="Connect Apple Health"
+            message="Your watch already records what I need. Turn on every category for the full picture."
           />
-          <ListRow
-            icon={Droplet}
-            tone="water"
-            title="Writes water and caffeine"
-            subtitle="Only the drinks that you log"
-          />
-          <ListRow
-            icon={ShieldCheck}
-            tone="Great"
-            title="Private by design"
-            subtitle="No account, no tracking, no data collected"
-          />
-        </ListCard>
+          <ListCard>
+            <ListRow
+              icon={HeartPulse}
+              tone="hrv"
+              title="Reads heart, sleep and activity"
+              subtitle="Also vitals, daylight, mindfulness and noise"
+            />
+            <ListRow
+              icon={Droplet}
+              tone="water"
+              title="Writes water and caffeine"
+              subtitle="Only the drinks that you log"
+            />
+            <ListRow
+              icon={ShieldCheck}
+              tone="Great"
+              title="Private by design"
+              subtitle="No account, no tracking, no data collected"
+            />
+          </ListCard>
+        </>
       )}
     </StepLayout>
   );

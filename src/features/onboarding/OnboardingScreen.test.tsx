@@ -101,7 +101,7 @@ describe('the connect step', () => {
 
     await pressControl('Connect health data');
 
-    expect(screen.getByText('Apple Health didn’t respond')).toBeOnTheScreen();
+    expect(screen.getByText('Health didn’t respond')).toBeOnTheScreen();
   });
 
   it('continues to the Dashboard when Health is unavailable', async () => {

@@ -29,7 +29,7 @@ export function ProfileStep({
       <MascotHeading
         appearance={CHEERFUL_MASCOT}
         title="A little about you"
-        message="Your age tunes Bio Age, and your goal fills the deep sleep ring. Both stay on this phone."
+        message="These two make your results personal. Both stay on this iPhone."
       />
       <Card>
         <Stepper

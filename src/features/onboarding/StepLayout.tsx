@@ -23,7 +23,9 @@ export function StepLayout({ stepNumber, onBack, footer, children }: StepLayoutP
     <Screen backdropColor={tones.Great.backdrop} footer={footer}>
       <Row justify="space-between">
         <View style={styles.buttonSlot}>
-          {onBack && <IconButton label="Back" icon={ChevronLeft} variant="card" onPress={onBack} />}
+          {onBack && (
+            <IconButton label="Back" icon={ChevronLeft} variant="backdrop" onPress={onBack} />
+          )}
         </View>
         <Row
           accessible

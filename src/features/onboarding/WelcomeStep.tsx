@@ -22,7 +22,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
           icon={Sunrise}
           tone="steps"
           title="A stress score each morning"
-          subtitle="From your HRV and resting heart rate"
+          subtitle="From your heart rhythm overnight"
         />
         <ListRow
           icon={Moon}

@@ -34,7 +34,8 @@ export function BreakdownCard({
       }
     >
       <ValueRow
-        title={isCalibrating(score) ? 'A typical day' : 'A usual day for you'}
+        title="Starting point"
+        detail="Same for everyone"
         valueText={String(NEUTRAL_STRESS)}
       />
       <ContributionRow

@@ -32,7 +32,7 @@ describe('the breakdown', () => {
 
     expect(listSpokenTexts()).toEqual(
       expect.arrayContaining([
-        'A usual day for you, 50',
+        'Starting point, Same for everyone, 50',
         'HRV, 30 ms, usually 40, +10',
         'Resting HR, 57 bpm, usually 60, −6',
         'Your score, Lower is calmer, 54',
@@ -46,7 +46,7 @@ describe('the breakdown', () => {
 
     expect(listSpokenTexts()).toEqual(
       expect.arrayContaining([
-        'A usual day for you, 50',
+        'Starting point, Same for everyone, 50',
         'HRV, 110 ms, usually 40, −70',
         'Resting HR, No recent reading, 0',
         'End of the scale, Readings stop at 0 and 100, +20',
@@ -59,7 +59,10 @@ describe('the breakdown', () => {
     await renderScore([createHrvSample('03:00', 36)]);
 
     expect(listSpokenTexts()).toEqual(
-      expect.arrayContaining(['A typical day, 50', 'HRV, 36 ms, typical 45, +8']),
+      expect.arrayContaining([
+        'Starting point, Same for everyone, 50',
+        'HRV, 36 ms, typical 45, +8',
+      ]),
     );
   });
 });
@@ -87,7 +90,7 @@ describe('the readings', () => {
 
 describe('the summary', () => {
   it.each([
-    [52, 'Calmer than 3 of 7 recent days'],
+    [52, 'Calmer than 3 of 7 days'],
     [70, 'None of 7 recent days was higher'],
   ])('ranks a score of %i as "%s"', async (stress, expectedRank) => {
     await renderScore(createScoreSamples(stress));
@@ -133,7 +136,7 @@ describe('overnight vitals', () => {
   it('count the nights until there is a range', async () => {
     await renderScore([...createStagedNights(3), ...createDailySamples('heartRate', [54, 56, 55])]);
 
-    expect(listSpokenTexts()).toContain('Sleeping heart rate, 55 bpm, Range in 5 more nights');
+    expect(listSpokenTexts()).toContain('Sleeping heart rate, 55 bpm, 2 of 7 nights');
   });
 
   it('say what to do when none was measured', async () => {

@@ -20,7 +20,7 @@ function describeRank({ higherScoreCount, scoreCount }: ScoreRank): string {
   }
   return higherScoreCount === 0
     ? `None of ${scoreCount} recent days was higher`
-    : `Calmer than ${higherScoreCount} of ${scoreCount} recent days`;
+    : `Calmer than ${higherScoreCount} of ${scoreCount} days`;
 }
 
 export function ScoreSummary({
@@ -44,7 +44,7 @@ export function ScoreSummary({
           {score.stress}
         </AppText>
       </Ring>
-      <Column accessible isFlexible gap={2} align="flex-start">
+      <Column accessible isFlexible gap={3} align="flex-start">
         <Caption>{formatRelativeDate(score.date, today)}</Caption>
         <AppText variant="title">{grade}</AppText>
         <Paragraph>{describeRank(computeScoreRank(score, scores))}</Paragraph>

@@ -2,7 +2,6 @@ import { scaleLinear } from 'd3-scale';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount } from '../../domain/format/formatNumber';
 import { clampToRange } from '../../domain/math/numbers';
 import { getVitalName, getVitalQuantity } from '../../domain/vitals/formatVitals';
 import {
@@ -33,7 +32,7 @@ function VitalRange({ vital }: { vital: VitalAssessment }) {
   if (!usual) {
     return (
       <Caption>
-        Range in {formatCount(MIN_RANGE_NIGHT_COUNT - previousNightCount, 'more night')}
+        {previousNightCount} of {MIN_RANGE_NIGHT_COUNT} nights
       </Caption>
     );
   }

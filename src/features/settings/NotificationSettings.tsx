@@ -72,7 +72,7 @@ export function NotificationSettings() {
           icon={Bell}
           tone="energy"
           title="Stress nudges"
-          subtitle="Above 65, at most one every 4 hours"
+          subtitle="At most one every 4 hours"
         >
           {renderSwitch('nudgesEnabled', 'Stress nudges')}
         </ListRow>

@@ -45,7 +45,7 @@ export function WeeklyScheduleScreen() {
           );
         })}
       </ListCard>
-      <Caption align="center">The summary is written on your iPhone from your last 7 days.</Caption>
+      <Caption align="center">Written on your iPhone, from your last 7 days.</Caption>
     </Screen>
   );
 }

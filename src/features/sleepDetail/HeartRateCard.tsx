@@ -1,4 +1,4 @@
-import { minIndex } from 'd3-array';
+import { least } from 'd3-array';
 import Heart from 'lucide-react-native/icons/heart';
 
 import { formatTime } from '../../domain/format/formatDate';
@@ -23,7 +23,8 @@ export function HeartRateCard({ night }: { night: SleepNight }) {
   }
   const values = heartRates.map(heartRate => heartRate.value);
   const average = computeMean(values);
-  if (average === null) {
+  const lowest = least(heartRates, heartRate => heartRate.value);
+  if (average === null || !lowest) {
     return (
       <Card>
         <CardHeader icon={Heart} tone="hrv" title={TITLE} />
@@ -33,7 +34,7 @@ export function HeartRateCard({ night }: { night: SleepNight }) {
       </Card>
     );
   }
-  const lowestLabel = `Lowest ${Math.min(...values)}`;
+  const lowestLabel = `Lowest ${lowest.value}`;
   const averageText = `Average ${formatNumber(average)} bpm`;
   const selected = heartRates[selection.selectedIndex ?? -1];
   const selectionText = selected ? `${formatTime(selected.atMs)} · ${selected.value} bpm` : '';
@@ -53,7 +54,7 @@ export function HeartRateCard({ night }: { night: SleepNight }) {
         yRange={yRange}
         xTicks={createTimeTicks(session)}
         yTicks={createValueTicks(yRange, formatNumber)}
-        marker={{ pointIndex: minIndex(values), tone: 'hrv', label: lowestLabel }}
+        markers={[{ x: lowest.atMs, value: lowest.value, tone: 'hrv', label: lowestLabel }]}
       />
     </Card>
   );

@@ -20,7 +20,7 @@ function describePart({ name, measuredMin }: SleepQualityPart): string {
     case 'duration':
       return `${duration} asleep`;
     case 'interruptions':
-      return `${duration} awake`;
+      return `${duration} not asleep`;
     case 'consistency':
       return measuredMin === 0
         ? 'At your usual time'
@@ -34,20 +34,23 @@ export function QualityCard({ quality: { score, parts } }: { quality: SleepQuali
   return (
     <ListCard
       header={{ icon: Sparkles, tone: 'sleep', title: 'Sleep quality', detail: `${score} of 100` }}
-      footnote={
-        isRescaled ? 'Scaled to 100, because this night has no data for the other parts.' : null
-      }
+      footnote={isRescaled ? 'The parts with data are scaled to 100.' : null}
     >
-      {parts.map(part => (
-        <ValueRow
-          key={part.name}
-          title={PART_TITLES[part.name]}
-          detail={describePart(part)}
-          valueText={`${part.points} of ${part.maxPoints}`}
-        >
-          <Track endFraction={part.points / part.maxPoints} color={tones.sleep.fill} />
-        </ValueRow>
-      ))}
+      {Object.entries(PART_TITLES).map(([name, title]) => {
+        const part = parts.find(candidate => candidate.name === name);
+        return part ? (
+          <ValueRow
+            key={name}
+            title={title}
+            detail={describePart(part)}
+            valueText={`${part.points} of ${part.maxPoints}`}
+          >
+            <Track endFraction={part.points / part.maxPoints} color={tones.sleep.fill} />
+          </ValueRow>
+        ) : (
+          <ValueRow key={name} title={title} valueText="No data" isMuted />
+        );
+      })}
     </ListCard>
   );
 }

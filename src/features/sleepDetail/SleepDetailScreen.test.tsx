@@ -57,7 +57,7 @@ describe('a night with stages', () => {
         '98 of 100',
         'Duration, 7 h 40 min asleep, 50 of 50',
         'Bedtime, At your usual time, 30 of 30',
-        'Interruptions, 20 min awake, 18 of 20',
+        'Interruptions, 20 min not asleep, 18 of 20',
       ]),
     );
   });

@@ -27,10 +27,9 @@ import { ListCard } from '../../ui/layout/ListCard';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Notice } from '../../ui/layout/Notice';
 import { Screen } from '../../ui/layout/Screen';
-import { ThemeOverrideContext } from '../../ui/theme/useTheme';
 import { DeepSleepCard } from './DeepSleepCard';
 import { HeartRateCard } from './HeartRateCard';
-import { NIGHT_SKY_THEME, NIGHT_SKY_TOP_COLOR, NightSky } from './NightSky';
+import { NIGHT_SKY_TOP_COLOR, NightSky } from './NightSky';
 import { QualityCard } from './QualityCard';
 import { SleepSummary } from './SleepSummary';
 import { StagesCard } from './StagesCard';
@@ -62,8 +61,8 @@ export function SleepDetailScreen({ navigation, route }: ScreenProps<'SleepDetai
   const { night = null, days = [], quality = null, hasEarlierNight = false } = sleep ?? {};
 
   return (
-    <Screen backdropColor={NIGHT_SKY_TOP_COLOR} backdrop={<NightSky />}>
-      <ThemeOverrideContext value={NIGHT_SKY_THEME}>
+    <Screen backdropColor={NIGHT_SKY_TOP_COLOR} hasLightHeader>
+      <NightSky>
         <View style={{ marginHorizontal: 56, marginTop: -6 }}>
           <PeriodPager
             title={formatNight(date, today)}
@@ -74,7 +73,7 @@ export function SleepDetailScreen({ navigation, route }: ScreenProps<'SleepDetai
           />
         </View>
         {night && <SleepSummary night={night} quality={quality} days={days} />}
-      </ThemeOverrideContext>
+      </NightSky>
       {sleep && !night?.mainSleep && !night?.inBed && (
         <Card>
           <EmptyState

@@ -10,6 +10,7 @@ import { StageBar } from '../../ui/charts/StageBar';
 import { Card } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
 import { Row } from '../../ui/layout/Row';
+import { Separator } from '../../ui/layout/Separator';
 import { Paragraph } from '../../ui/text/Paragraph';
 import { Stat } from '../../ui/text/Stat';
 import { STAGE_STYLES } from '../../ui/theme/stageStyles';
@@ -47,18 +48,7 @@ export function StagesCard({ session }: { session: SleepSession }) {
         selectionText={selectionText}
         label={`Sleep stages, ${formatTimeRange(session)}: ${spokenStages}`}
       />
-      <Row gap={2} style={{ borderRadius: 5, overflow: 'hidden' }}>
-        {SLEEP_STAGES.map(stage => (
-          <View
-            key={stage}
-            style={{
-              flexGrow: stageMinutes[stage],
-              height: 10,
-              backgroundColor: tones[stage].fill,
-            }}
-          />
-        ))}
-      </Row>
+      <Separator />
       <Row isWrapping>
         {SLEEP_STAGES.map(stage => (
           <Stat
@@ -70,6 +60,18 @@ export function StagesCard({ session }: { session: SleepSession }) {
                 style={{ width: 8, height: 8, borderRadius: 3, backgroundColor: tones[stage].fill }}
               />
             }
+          />
+        ))}
+      </Row>
+      <Row gap={2} style={{ borderRadius: 5, overflow: 'hidden' }}>
+        {SLEEP_STAGES.map(stage => (
+          <View
+            key={stage}
+            style={{
+              flexGrow: stageMinutes[stage],
+              height: 10,
+              backgroundColor: tones[stage].fill,
+            }}
           />
         ))}
       </Row>

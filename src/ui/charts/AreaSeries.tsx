@@ -2,14 +2,16 @@ import { area, curveMonotoneX } from 'd3-shape';
 import { useId } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import type { ChartPoint, ChartScales } from './chartTypes';
+import type { ChartPoint, ChartScales, ColorStop } from './chartTypes';
 
-const COLUMN_WIDTH = 8;
+const DOT_RADIUS = 4;
 
 interface AreaSeriesProps {
   points: readonly ChartPoint[];
   scales: Omit<ChartScales, 'plotWidth'>;
   color: string;
+  /** Colors the curve by its value, in descending order, instead of in `color`. */
+  colorStops?: readonly ColorStop[];
   /** Marks every point. A point with no neighbor is always marked, because it has no line. */
   hasDots?: boolean;
 }
@@ -19,9 +21,13 @@ export function AreaSeries({
   points,
   scales: { getX, getY, baselineY },
   color,
+  colorStops,
   hasDots,
 }: AreaSeriesProps) {
-  const gradientId = useId();
+  const areaId = useId();
+  const lineId = useId();
+  const areaPaint = `url(#${areaId})`;
+  const linePaint = colorStops ? `url(#${lineId})` : color;
   const createArea = area<ChartPoint>()
     .defined(point => point.value !== null)
     .curve(curveMonotoneX)
@@ -33,15 +39,29 @@ export function AreaSeries({
   return (
     <>
       <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={color} stopOpacity={0.32} />
-          <Stop offset={1} stopColor={color} stopOpacity={0.02} />
+        <LinearGradient id={areaId} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.28} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
+        {colorStops && (
+          <LinearGradient
+            id={lineId}
+            x1={0}
+            y1={0}
+            x2={0}
+            y2={baselineY}
+            gradientUnits="userSpaceOnUse"
+          >
+            {colorStops.map(stop => (
+              <Stop key={stop.value} offset={getY(stop.value) / baselineY} stopColor={stop.color} />
+            ))}
+          </LinearGradient>
+        )}
       </Defs>
-      <Path d={createArea(points) ?? ''} fill={`url(#${gradientId})`} />
+      <Path d={createArea(points) ?? ''} fill={areaPaint} />
       <Path
         d={createArea.lineY1()(points) ?? ''}
-        stroke={color}
+        stroke={linePaint}
         strokeWidth={2.5}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -56,14 +76,14 @@ export function AreaSeries({
           <G key={x}>
             {isIsolated && (
               <Rect
-                x={getX(x) - COLUMN_WIDTH / 2}
+                x={getX(x) - DOT_RADIUS}
                 y={getY(value)}
-                width={COLUMN_WIDTH}
+                width={2 * DOT_RADIUS}
                 height={baselineY - getY(value)}
-                fill={`url(#${gradientId})`}
+                fill={areaPaint}
               />
             )}
-            <Circle cx={getX(x)} cy={getY(value)} r={COLUMN_WIDTH / 2} fill={color} />
+            <Circle cx={getX(x)} cy={getY(value)} r={DOT_RADIUS} fill={linePaint} />
           </G>
         );
       })}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, RadialGradient, Stop } from 'react-native-svg';
 
-import { mixColors, type ToneName } from '../theme/themes';
+import type { ToneName } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { useAnimatedFraction } from './useAnimatedFraction';
 
@@ -20,8 +20,7 @@ interface RingProps {
 
 /** A gradient stroke on a recessed track. */
 export function Ring({ fraction, tone, size, label, children }: RingProps) {
-  const theme = useTheme();
-  const { fill, highlight, muted, tint } = theme.tones[tone];
+  const { fill, highlight } = useTheme().tones[tone];
   const strokeId = useId();
   const trackId = useId();
   const strokeWidth = size * 0.125;
@@ -29,8 +28,6 @@ export function Ring({ fraction, tone, size, label, children }: RingProps) {
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
-  const trackColor = mixColors(tint, muted, 0.6);
-  const trackShadowColor = mixColors(trackColor, 'black', theme.isDark ? 0.4 : 0.1);
 
   const animatedFraction = useAnimatedFraction(Math.min(fraction, 1));
   const animatedProps = useAnimatedProps(() => ({
@@ -53,8 +50,8 @@ export function Ring({ fraction, tone, size, label, children }: RingProps) {
             r={center}
             gradientUnits="userSpaceOnUse"
           >
-            <Stop offset={0.93} stopColor={trackColor} />
-            <Stop offset={1} stopColor={trackShadowColor} />
+            <Stop offset={0.9} stopColor={fill} stopOpacity={0.24} />
+            <Stop offset={1} stopColor={fill} stopOpacity={0.42} />
           </RadialGradient>
           <LinearGradient id={strokeId} x1={1} y1={0} x2={0.2} y2={0.6}>
             <Stop offset={0} stopColor={highlight} />

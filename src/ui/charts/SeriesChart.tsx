@@ -8,14 +8,14 @@ import { useTheme } from '../theme/useTheme';
 import { AreaSeries } from './AreaSeries';
 import { BarSeries } from './BarSeries';
 import { ChartLabel, estimateLabelWidth } from './ChartLabel';
-import type { AxisTick, ChartPoint, ChartScales } from './chartTypes';
+import type { AxisTick, ChartPoint, ChartScales, ColorStop } from './chartTypes';
+import { type ChartMarker, LabelledMarker } from './LabelledMarker';
 import { PointMarker } from './PointMarker';
 import { type ChartDescription, type ChartSelection, ScrubbableChart } from './ScrubbableChart';
 
 const TOP_INSET = 8;
 const X_AXIS_HEIGHT = 24;
 const Y_LABEL_GAP = 8;
-const MARKER_LABEL_OFFSET = 21;
 
 interface SeriesChartProps extends ChartDescription {
   kind: 'area' | 'dottedArea' | 'bars';
@@ -31,7 +31,8 @@ interface SeriesChartProps extends ChartDescription {
   band?: NumberRange | null;
   /** The value of a dashed horizontal line. */
   referenceValue?: number | null;
-  marker?: { pointIndex: number; tone: ToneName; label?: string; isLabelAbove?: boolean } | null;
+  markers?: readonly ChartMarker[];
+  colorStops?: readonly ColorStop[];
 }
 
 /** A chart over time with labelled axes, gaps for missing values, and scrubbing. */
@@ -47,7 +48,8 @@ export function SeriesChart({
   selection,
   band,
   referenceValue = null,
-  marker,
+  markers = [],
+  colorStops,
   label,
   selectionText,
 }: SeriesChartProps) {
@@ -76,12 +78,11 @@ export function SeriesChart({
   function renderContent(width: number) {
     const scales = createScales(width);
     const { getX, getY, plotWidth, baselineY } = scales;
-    const getPosition = (index: number | null) => {
-      const point = index === null ? undefined : points[index];
-      return point && point.value !== null ? { x: getX(point.x), y: getY(point.value) } : null;
+    const selectedPoint = kind === 'bars' ? undefined : points[selection.selectedIndex ?? -1];
+    const selectedPosition = selectedPoint && {
+      x: getX(selectedPoint.x),
+      y: getY(selectedPoint.value ?? 0),
     };
-    const markerPosition = getPosition(marker?.pointIndex ?? null);
-    const selectedPosition = kind === 'bars' ? null : getPosition(selection.selectedIndex);
     return (
       <>
         {band && (
@@ -90,7 +91,7 @@ export function SeriesChart({
             y={getY(band.max)}
             height={getY(band.min) - getY(band.max)}
             rx={6}
-            fill={theme.secondaryText}
+            fill={color}
             opacity={0.1}
           />
         )}
@@ -126,6 +127,7 @@ export function SeriesChart({
             points={points}
             scales={scales}
             color={color}
+            colorStops={colorStops}
             hasDots={kind === 'dottedArea'}
           />
         )}
@@ -140,23 +142,9 @@ export function SeriesChart({
             strokeDasharray="3 5"
           />
         )}
-        {marker && markerPosition && (
-          <PointMarker
-            testID="chart-marker"
-            {...markerPosition}
-            color={theme.tones[marker.tone].fill}
-          />
-        )}
-        {marker?.label && markerPosition && !selectedPosition ? (
-          <ChartLabel
-            label={marker.label}
-            x={markerPosition.x}
-            y={markerPosition.y + (marker.isLabelAbove ? -1 : 1) * MARKER_LABEL_OFFSET}
-            centerWithin={plotWidth}
-            isEmphasized
-            backgroundColor={theme.tones[marker.tone].tint}
-          />
-        ) : null}
+        {markers.map(marker => (
+          <LabelledMarker key={marker.label} marker={marker} scales={scales} />
+        ))}
         {selectedPosition && (
           <>
             <Line

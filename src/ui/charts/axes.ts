@@ -12,8 +12,10 @@ const DATE_TICK_INTERVAL = 7;
 /** Returns the range of `values` with a margin, so that a curve does not touch the plot's edges. */
 export function getPaddedRange(values: readonly (number | null)[]): NumberRange {
   const [min = 0, max = 1] = extent(values, value => value);
-  const span = Math.max(max - min, 4);
-  return { min: min - span * 0.45, max: max + span * 0.15 };
+  // A nearly constant series gets a wider range, which keeps small changes looking small.
+  const span = Math.max(max - min, 0.2 * max, 1);
+  const center = (min + max) / 2;
+  return { min: center - span * 0.95, max: center + span * 0.65 };
 }
 
 /** Returns the x range in which each of `pointCount` indexes is centered in an equal slot. */

@@ -20,3 +20,8 @@ export interface ChartScales {
   /** The y coordinate of the bottom of the plot. */
   baselineY: number;
 }
+
+export interface ColorStop {
+  value: number;
+  color: string;
+}

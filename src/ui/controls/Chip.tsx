@@ -35,7 +35,7 @@ export function Chip({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, colors, role !== 'button' && styles.option]}
+      style={[styles.chip, colors]}
     >
       {ChipIcon && <ChipIcon color={getTextColor(theme, textColor)} size={16} />}
       <AppText variant="callout" weight="semibold" color={textColor}>
@@ -57,5 +57,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 6,
   },
-  option: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon: Icon;
-  variant?: 'plain' | 'control' | 'card' | 'accent';
+  variant?: 'plain' | 'control' | 'backdrop' | 'accent';
   size?: number;
 }
 
@@ -19,7 +19,7 @@ export function IconButton({
   const { backgroundColor, color } = {
     plain: { backgroundColor: 'transparent', color: theme.secondaryText },
     control: { backgroundColor: theme.control, color: theme.text },
-    card: { backgroundColor: theme.card, color: theme.accent },
+    backdrop: { backgroundColor: theme.backdropControl, color: theme.accent },
     accent: { backgroundColor: theme.accent, color: theme.onAccent },
   }[variant];
   return (

@@ -18,8 +18,8 @@ export function HealthAccessSteps() {
       <ListRow
         icon={LayoutGrid}
         tone="accent"
-        title="Choose Apps, then Stress Recovery"
-        subtitle="In the Privacy section"
+        title="Under Privacy, choose Apps"
+        subtitle="Then choose Stress Recovery"
       />
       <ListRow
         icon={ToggleRight}

@@ -29,15 +29,21 @@ interface ScreenProps {
   children: ReactNode;
   /** The color at the top, which fades into the background. */
   backdropColor?: string;
-  /** Replaces the default gradient. */
-  backdrop?: ReactNode;
+  /** Keeps `backdropColor` behind the header while scrolling, for a header with light text. */
+  hasLightHeader?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
   /** Stays below the scrolling content. */
   footer?: ReactNode;
 }
 
 /** A scrolling column of cards under the status bar or a transparent navigation header. */
-export function Screen({ children, backdropColor, backdrop, refreshControl, footer }: ScreenProps) {
+export function Screen({
+  children,
+  backdropColor,
+  hasLightHeader,
+  refreshControl,
+  footer,
+}: ScreenProps) {
   const { background } = useTheme();
   const insets = useSafeAreaInsets();
   const topInset = Math.max(use(HeaderHeightContext) ?? 0, insets.top);
@@ -54,8 +60,7 @@ export function Screen({ children, backdropColor, backdrop, refreshControl, foot
       scheduleOnRN(setIsBackdropVisible, isVisible);
     }
   });
-  // A custom backdrop keeps its color behind the header, whose title is tinted for it.
-  const scrolledBarColor = backdrop ? topColor : background;
+  const scrolledBarColor = hasLightHeader ? topColor : background;
   const barStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollY.get(), [0, CONTENT_TOP_PADDING], [0, 1], 'clamp'),
     backgroundColor: interpolateColor(
@@ -82,12 +87,19 @@ export function Screen({ children, backdropColor, backdrop, refreshControl, foot
         ]}
       >
         <View style={[styles.top, { height: BACKDROP_HEIGHT }]}>
-          {backdrop ?? <GradientFill startColor={topColor} endColor={background} />}
+          <GradientFill startColor={topColor} endColor={background} />
         </View>
         <BackdropVisibilityContext value={isBackdropVisible}>{children}</BackdropVisibilityContext>
       </Animated.ScrollView>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: bottomInset, boxShadow: `0 0 8px 6px ${background}` },
+          ]}
+        >
+          {footer}
+        </View>
       ) : null}
       <Animated.View style={[styles.top, styles.bar, { height: topInset }, barStyle]} />
     </View>

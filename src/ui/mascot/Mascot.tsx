@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 
 import { getMascotColors, type MascotAppearance } from './mascotAppearance';
 import { MascotBody } from './MascotBody';
-import { MascotEyes, MascotMouth } from './MascotFace';
+import { hasOpenEyes, MascotEyes, MascotMouth } from './MascotFace';
 import { useIdleMotion } from './useIdleMotion';
 
 interface MascotProps {
@@ -16,10 +16,7 @@ interface MascotProps {
 
 export function Mascot({ appearance, size, isAnimated = false }: MascotProps) {
   const { expression } = appearance;
-  const { bodyStyle, eyeStyle } = useIdleMotion(
-    isAnimated,
-    expression !== 'asleep' && expression !== 'serene',
-  );
+  const { bodyStyle, eyeStyle } = useIdleMotion(isAnimated, hasOpenEyes(expression));
   const canvasProps = { width: size, height: size, viewBox: '0 0 200 200' };
   const faceProps = { expression, color: getMascotColors(appearance).features };
   return (

@@ -10,6 +10,10 @@ const CLOSED_EYE_PATHS: Partial<Record<MascotExpression, string>> = {
   serene: 'M66 112q10 10 20 0M114 112q10 10 20 0',
 };
 
+export function hasOpenEyes(expression: MascotExpression): boolean {
+  return CLOSED_EYE_PATHS[expression] === undefined;
+}
+
 interface FaceProps {
   expression: MascotExpression;
   color: string;

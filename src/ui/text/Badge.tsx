@@ -10,7 +10,6 @@ interface BadgeProps {
   label: string;
   tone: ToneName;
   icon?: Icon;
-  /** Uses the card color, for a badge that sits on a screen's backdrop. */
   isOnBackdrop?: boolean;
   variant?: 'caption' | 'body';
 }
@@ -25,7 +24,10 @@ export function Badge({
   const theme = useTheme();
   const { tint, text } = theme.tones[tone];
   return (
-    <Row gap={4} style={[styles.badge, { backgroundColor: isOnBackdrop ? theme.card : tint }]}>
+    <Row
+      gap={4}
+      style={[styles.badge, { backgroundColor: isOnBackdrop ? theme.backdropControl : tint }]}
+    >
       {BadgeIcon && <BadgeIcon color={text} size={14} strokeWidth={2.5} />}
       <AppText variant={variant} weight="bold" color={tone}>
         {label}

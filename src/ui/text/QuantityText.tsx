@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 
-import type { Quantity } from '../../domain/format/formatNumber';
+import { MISSING_VALUE_TEXT, type Quantity } from '../../domain/format/formatNumber';
 import { AppText } from './AppText';
 
 const UNIT_VARIANTS = { display: 'body', value: 'caption', heading: 'caption' } as const;
@@ -20,6 +20,13 @@ export function QuantityText({
   suffix = '',
   isTabular,
 }: QuantityTextProps) {
+  if (quantities[0]?.value === MISSING_VALUE_TEXT) {
+    return (
+      <AppText variant={variant} weight="regular" color="secondary">
+        {MISSING_VALUE_TEXT}
+      </AppText>
+    );
+  }
   return (
     <AppText variant={variant} isTabular={isTabular}>
       {quantities.map(({ value, unit }, index) => (

@@ -1,6 +1,10 @@
 import Color from 'color';
 
+import { isInRange } from '../../domain/math/numbers';
+
 const MIN_TEXT_CONTRAST = 4.5;
+const ORANGE_TO_YELLOW_HUES = { min: 12, max: 60 };
+const DUSK_COLOR = '#1E1540';
 
 /** One fill per grade, metric and sleep stage, in both appearances. */
 const FILLS = {
@@ -24,6 +28,9 @@ const FILLS = {
   core: '#6C8CF5',
   deep: '#5B47D6',
 };
+
+/** Replaces the fills that are too dim on a dark card. */
+const DARK_FILLS = { deep: '#7B68EE' };
 
 export type ToneName = keyof typeof FILLS | 'accent' | 'neutral';
 
@@ -49,6 +56,8 @@ interface Palette {
   card: string;
   /** A control that sits on a card. */
   control: string;
+  /** A pill or button that sits on a screen's backdrop. */
+  backdropControl: string;
   text: string;
   secondaryText: string;
   separator: string;
@@ -75,12 +84,25 @@ function findReadableShade(fill: string, backgrounds: readonly string[], isDark:
     : findReadableShade(mixColors(fill, isDark ? 'white' : 'black', 0.06), backgrounds, isDark);
 }
 
-function createTone(fill: string, { isDark, card, background }: Palette): Tone {
-  const tint = mixColors(card, fill, isDark ? 0.2 : 0.15);
-  const backdropFraction = !isDark && Color(fill).isLight() ? 0.29 : 0.2;
-  const backdrop = Color(mixColors(isDark ? background : card, fill, backdropFraction))
-    .saturate(isDark ? 0.45 : 0.22)
+function createBackdropColor(fill: string, { isDark, card, background }: Palette): string {
+  if (!isDark) {
+    return Color(mixColors(card, fill, Color(fill).isLight() ? 0.29 : 0.2))
+      .saturate(0.22)
+      .hex();
+  }
+  // Darkened orange and yellow turn brown, so those tones get a dusk sky instead.
+  if (isInRange(Color(fill).hue(), ORANGE_TO_YELLOW_HUES)) {
+    return mixColors(DUSK_COLOR, fill, 0.08);
+  }
+  return Color(mixColors(background, fill, 0.2))
+    .saturate(0.45)
     .hex();
+}
+
+function createTone(fill: string, palette: Palette): Tone {
+  const { isDark, card, background } = palette;
+  const tint = mixColors(card, fill, isDark ? 0.2 : 0.15);
+  const backdrop = createBackdropColor(fill, palette);
   return {
     fill,
     highlight: mixColors(fill, 'white', 0.38),
@@ -92,7 +114,12 @@ function createTone(fill: string, { isDark, card, background }: Palette): Tone {
 }
 
 function createTheme(palette: Palette): Theme {
-  const fills = { ...FILLS, accent: palette.accent, neutral: palette.secondaryText };
+  const fills = {
+    ...FILLS,
+    ...(palette.isDark && DARK_FILLS),
+    accent: palette.accent,
+    neutral: palette.secondaryText,
+  };
   const tones = Object.entries(fills).map(([name, fill]) => [name, createTone(fill, palette)]);
   return { ...palette, tones: Object.fromEntries(tones) as Theme['tones'] };
 }
@@ -102,6 +129,7 @@ export const LIGHT_THEME = createTheme({
   background: '#F5F3EE',
   card: '#FFFFFF',
   control: '#F3F1EB',
+  backdropControl: '#FFFFFF',
   text: '#1B1F2A',
   secondaryText: '#585F6E',
   separator: '#ECE9E2',
@@ -115,6 +143,7 @@ export const DARK_THEME = createTheme({
   background: '#0E1016',
   card: '#1B1E28',
   control: '#2A2E3A',
+  backdropControl: 'rgba(0, 0, 0, 0.42)',
   text: '#F3F4F7',
   secondaryText: '#9FA6B6',
   separator: '#2A2E3A',

@@ -59,7 +59,7 @@ export function Gauge({ stress }: { stress: number | null }) {
     }
     return grade === activeGrade
       ? { stroke: `url(#${gradientId})` }
-      : { stroke: tones[grade].fill, opacity: isDark ? 0.36 : 0.32 };
+      : { stroke: tones[grade].fill, opacity: isDark ? 0.5 : 0.32 };
   }
 
   return (

@@ -33,7 +33,7 @@ function SleepingScene({
         <AppText role="heading" variant="value" align="center">
           {title}
         </AppText>
-        <Paragraph align="center" style={{ paddingHorizontal: 20, paddingBottom: 4 }}>
+        <Paragraph align="center" style={{ paddingHorizontal: 20, paddingBottom: 8 }}>
           {message}
         </Paragraph>
         {children}
@@ -43,7 +43,7 @@ function SleepingScene({
 }
 
 export function NoScoreHero({
-  dashboard: { isHealthReadable, importProgress, latestSample, today },
+  dashboard: { isHealthReadable, importProgress, latestSample, today, scoreDate },
 }: {
   dashboard: Dashboard;
 }) {
@@ -89,10 +89,14 @@ export function NoScoreHero({
     );
   }
   if (latestSample?.date === today) {
+    const timing =
+      scoreDate === today
+        ? 'as soon as I can read Apple Health'
+        : `at ${formatMinuteOfDay(SCORE_START_HOUR * 60)}`;
     return (
       <SleepingScene
         title="Your score is on its way"
-        message={`Tonight’s readings are coming in. It appears at ${formatMinuteOfDay(SCORE_START_HOUR * 60)}.`}
+        message={`Tonight’s readings are coming in. It appears ${timing}.`}
       />
     );
   }

@@ -58,7 +58,7 @@ export function ScoreHero({ dashboard, score }: { dashboard: Dashboard; score: D
           <AppText variant="display" weight="extrabold">
             {grade}
           </AppText>
-          <Row gap={2} style={[styles.valuePill, { backgroundColor: theme.card }]}>
+          <Row gap={2} style={[styles.valuePill, { backgroundColor: theme.backdropControl }]}>
             <Paragraph weight="medium">
               Stress{' '}
               <AppText variant="callout" weight="bold">
