@@ -18,12 +18,13 @@ function createMetricSchema(minimum: number, maximum: number) {
 }
 
 const stressSchema = createMetricSchema(0, 100);
+const hrvSchema = createMetricSchema(1, 500);
 const durationSchema = createMetricSchema(0, MAX_DURATION_MIN);
 
 const metricsSchema = z.strictObject({
   /** The morning score. `hrvMs` and `restingHr` are the values it was computed from. */
   stress: stressSchema,
-  hrvMs: createMetricSchema(1, 500),
+  hrvMs: hrvSchema,
   restingHr: createMetricSchema(25, 250),
   /** The night that ended on the date. */
   sleepMin: durationSchema,
@@ -31,6 +32,8 @@ const metricsSchema = z.strictObject({
   steps: createMetricSchema(0, 500_000),
   /** The mean of all of the date's stress samples. */
   averageStress: stressSchema.optional(),
+  /** The mean of all of the date's HRV samples. */
+  averageHrvMs: hrvSchema.optional(),
   remMin: durationSchema.optional(),
   coreMin: durationSchema.optional(),
   awakeMin: durationSchema.optional(),

@@ -15,6 +15,7 @@ const QUESTIONS = QUESTION_FILE_NAMES.flatMap(readLabelledQuestions).map(
 
 const RANGE_BY_METRIC = {
   hrvMs: [1, 500],
+  averageHrvMs: [1, 500],
   restingHr: [25, 250],
   sleepMin: [0, 10_080],
   steps: [0, 500_000],

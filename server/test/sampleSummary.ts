@@ -5,6 +5,7 @@ const VALUES_BY_METRIC = {
   stress: [42, 68, 54, 44, 24, 35, 38],
   averageStress: [47, 63, 56, 49, 33, 41, 40],
   hrvMs: [53, 39, 47, 52, 66, 58, 56],
+  averageHrvMs: [49, 37, 43, 48, 62, 54, 50],
   restingHr: [58, 64, 61, 59, 55, 56, 57],
   sleepMin: [465, 348, 402, 431, 488, 415, 452],
   deepMin: [64, 34, 48, null, 77, 55, 61],

@@ -18,6 +18,7 @@ export const METRICS: Record<CoachMetric, MetricDefinition> = {
   stress: { name: 'morning score', unit: 'points', kind: 'morning', better: 'lower' },
   averageStress: { name: 'all-day stress', unit: 'points', kind: 'level', better: 'lower' },
   hrvMs: { name: 'morning HRV', unit: 'ms', kind: 'morning', better: 'higher' },
+  averageHrvMs: { name: 'all-day HRV', unit: 'ms', kind: 'level', better: 'higher' },
   restingHr: { name: 'resting heart rate', unit: 'bpm', kind: 'morning', better: 'lower' },
   sleepMin: { name: 'sleep', unit: 'duration', kind: 'sleep', better: 'higher' },
   deepMin: { name: 'deep sleep', unit: 'min', kind: 'sleep', better: 'higher' },
@@ -35,6 +36,12 @@ export const METRICS: Record<CoachMetric, MetricDefinition> = {
   noiseDb: { name: 'noise level', unit: 'dB', kind: 'level', better: 'lower' },
   waterMl: { name: 'water intake', unit: 'ml', kind: 'total', better: 'higher' },
   caffeineMg: { name: 'caffeine intake', unit: 'mg', kind: 'total', better: 'lower' },
+};
+
+/** For each morning metric, the mean of the whole day's samples, which Insights shows. */
+export const ALL_DAY_METRICS: Partial<Record<CoachMetric, CoachMetric>> = {
+  stress: 'averageStress',
+  hrvMs: 'averageHrvMs',
 };
 
 /** The metrics of an answer about a day or a week as a whole. */

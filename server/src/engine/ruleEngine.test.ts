@@ -93,6 +93,18 @@ describe('missing data', () => {
     );
   });
 
+  it.each([
+    'What is my score?',
+    'Why is my score high?',
+    'Should I train?',
+    'How am I doing?',
+    'Hi',
+  ])("names yesterday's score for %p while today has none", question => {
+    expect(getReply(question, createSummary([{ stress: 69 }, {}]))).toContain(
+      'I don’t have your morning score for today yet. Yesterday’s was **69** (Poor).',
+    );
+  });
+
   it('labels time in bed when there is no time asleep', () => {
     expect(getHeadline('How long did I sleep?', createSummary([{ inBedMin: 470 }]))).toBe(
       'I don’t have your time asleep for last night, only your time in bed. Your time in bed was **7 h 50 min** last night.',
@@ -107,6 +119,28 @@ describe('missing data', () => {
   });
 });
 
+describe('all-day values', () => {
+  const summary = createSummary([
+    { hrvMs: 28, averageHrvMs: 25, stress: 40, averageStress: 50 },
+    { hrvMs: 30, averageHrvMs: 27, stress: 42, averageStress: 56 },
+  ]);
+
+  it.each([
+    ['Average HRV?', /^Your morning HRV averaged \*\*29 ms.*in Insights is 26 ms/s],
+    ['Average stress?', /^Your morning score averaged \*\*41.*in Insights is 53/s],
+  ])('follow the morning value for %p', (question, expectedPattern) => {
+    expect(getReply(question, summary)).toMatch(expectedPattern);
+  });
+
+  it('are the answer when the question names them', () => {
+    expect(getHeadline('Average all-day HRV?', summary)).toContain('**26 ms**');
+  });
+
+  it('are not mentioned when the summary lacks them', () => {
+    expect(getReply('HRV today?', createSummary([{ hrvMs: 30 }]))).not.toContain('Insights');
+  });
+});
+
 describe('advice', () => {
   it.each([
     [{ stress: 45, sleepMin: 450 }, 'Today is a good day to train'],
@@ -117,6 +151,15 @@ describe('advice', () => {
     [{}, 'go by how you feel'],
   ])('bases training on %j', (day, expectedText) => {
     expect(getHeadline('Should I train?', createSummary([day]))).toContain(expectedText);
+  });
+
+  it('lowers training when a Fair score is 12 points above the baseline', () => {
+    expect(
+      getHeadline(
+        'Should I train?',
+        createSummary([{ stress: 58 }], { baselines: { stress: 46 } }),
+      ),
+    ).toContain('Train lightly');
   });
 
   it('ranks soreness above a Good score', () => {

@@ -30,7 +30,12 @@ it('holds the values that the Dashboard shows for today', async () => {
 
   const { days } = await getCoachSummary(database, TODAY);
 
-  expect({ ...week.at(-1), ...score, sleepQuality: sleepQuality.score }).toMatchObject(days.at(-1));
+  expect({
+    ...week.at(-1),
+    ...score,
+    averageHrvMs: week.at(-1).hrvMs,
+    sleepQuality: sleepQuality.score,
+  }).toMatchObject(days.at(-1));
 });
 
 it('lists the 7 dates that end today, even without data', async () => {

@@ -61,6 +61,7 @@ function createCoachDay(
     hrvMs: score?.hrvMs ?? null,
     restingHr: score?.restingHr ?? null,
     averageStress: day.averageStress,
+    averageHrvMs: day.hrvMs,
     sleepMin: day.sleepMin,
     deepMin: day.deepMin,
     remMin: day.remMin,
@@ -92,6 +93,7 @@ function computeWeekAverages(
     hrvMs: computeMean(scores.map(score => score.hrvMs)),
     restingHr: computeMean(scores.map(score => score.restingHr)),
     averageStress: computeMean(days.map(day => day.averageStress)),
+    averageHrvMs: computeMean(days.map(day => day.hrvMs)),
     ...Object.fromEntries(
       STAGE_FIELDS.map(field => [field, computeMean(completeNights.map(day => day[field]))]),
     ),

@@ -26,6 +26,7 @@ const FIELD_LABELS: Record<SentField, [name: string, unit?: string]> = {
   hrvMs: ['HRV', 'ms'],
   restingHr: ['Resting heart rate', 'bpm'],
   averageStress: ['Average stress'],
+  averageHrvMs: ['All-day HRV', 'ms'],
   sleepMin: ['Sleep', 'min'],
   deepMin: ['Deep sleep', 'min'],
   remMin: ['REM sleep', 'min'],

@@ -220,6 +220,7 @@ export const ADVICE_BY_METRIC: Record<CoachMetric, Advice> = {
   stress: ADVICE.stress,
   averageStress: ADVICE.stress,
   hrvMs: ADVICE.hrv,
+  averageHrvMs: ADVICE.hrv,
   restingHr: ADVICE.restingHr,
   sleepMin: ADVICE.sleep,
   deepMin: ADVICE.deepSleep,

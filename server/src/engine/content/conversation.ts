@@ -24,7 +24,7 @@ export const HELP_REPLIES: Record<HelpTopic, string> = {
   otherDevices:
     'The app reads Apple Health on iPhone, and prefers Apple Watch readings, which measure HRV as **SDNN**. Many other trackers use RMSSD and their own scores, so their numbers won’t match. Compare each device only with itself.',
   otherScreens:
-    'I quote the stress and HRV of your **morning score**. Insights averages all of a day’s readings, so its numbers differ. Ask for your “all-day stress” to get that figure.',
+    'I quote the stress and HRV of your **morning score**. Insights averages all of a day’s readings, so its numbers differ. Ask for your “all-day stress” or “all-day HRV” to get those.',
   healthAccess:
     'The app reads your watch’s data through **Apple Health**. Settings shows how to allow that, and pulling down on the Dashboard syncs again.',
   language: 'I only understand English.',

@@ -8,6 +8,8 @@ export const METRIC_DEFINITIONS: Record<CoachMetric, string> = {
     '**All-day stress**, shown as Average stress in Insights, is the mean of all of a day’s readings. The morning score uses only those up to the morning.',
   hrvMs:
     '**HRV**, or heart rate variability, is how much the time between your heartbeats varies. Your watch measures it in milliseconds (SDNN). Higher than your own baseline usually means you’re well recovered.',
+  averageHrvMs:
+    '**All-day HRV**, which Insights shows, is the mean of all of a day’s readings. Morning HRV uses only those behind your morning score.',
   restingHr:
     '**Resting heart rate** is how many times your heart beats in a minute when you’re at rest. A few beats above your baseline often follows short sleep, alcohol or hard training.',
   sleepMin:

@@ -16,13 +16,16 @@ const STRESS_GUIDELINE = {
   max: MAX_STRESS_BY_GRADE.Fair,
 };
 
+const HRV_GUIDELINE = {
+  text: 'There is no single good HRV: it varies widely with age and between people. At or above your own baseline is a good sign.',
+};
+
 /** General guidance for healthy adults. */
 export const GUIDELINES: Record<CoachMetric, Guideline> = {
   stress: STRESS_GUIDELINE,
   averageStress: STRESS_GUIDELINE,
-  hrvMs: {
-    text: 'There is no single good HRV: it varies widely with age and between people. At or above your own baseline is a good sign.',
-  },
+  hrvMs: HRV_GUIDELINE,
+  averageHrvMs: HRV_GUIDELINE,
   restingHr: {
     text: 'Most adults rest at 60 to 100 bpm, and active people are often lower. Your own baseline is the better guide.',
     min: 40,

@@ -44,6 +44,7 @@ export const SUGGESTIONS_BY_METRIC: Record<CoachMetric, Suggestions> = {
   stress: STRESS,
   averageStress: STRESS,
   hrvMs: HRV,
+  averageHrvMs: HRV,
   restingHr: {
     assessment: 'Is my resting heart rate normal?',
     advice: 'How can I lower my resting heart rate?',

@@ -15,6 +15,7 @@ describe('extractPeriods', () => {
     ['weekends', SATURDAY, [6, 0]],
     ['dec 30', SATURDAY, [3]],
     ['the 31st', SATURDAY, [2]],
+    ['in january', SATURDAY, [1, 0]],
     ['feb 29', '2028-03-01', [1]],
     ['1/6', FRIDAY, [2]],
     ['6/1', FRIDAY, [2]],

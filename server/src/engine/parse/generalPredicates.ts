@@ -1,4 +1,4 @@
-import { METRICS } from '../metrics';
+import { ALL_DAY_METRICS, METRICS } from '../metrics';
 import { hasSubject } from './findSubjects';
 import { type Clause, hasCalculation, hasCue, hasMetric, hasPeriod } from './parseClause';
 
@@ -60,9 +60,10 @@ export function asksForDefinition(clause: Clause): boolean {
       !/\b(count|includ)/.test(clause.text);
     return clause.terms.length > 0 || !(linksTwoSubjects || hasCue(clause, 'decision', 'howTo'));
   }
-  const contrastsScores =
-    clause.metrics.includes('stress') && clause.metrics.includes('averageStress');
-  if (contrastsScores && !hasPeriod(clause)) {
+  const contrastsWithAllDay = clause.metrics.some(metric =>
+    clause.metrics.some(other => ALL_DAY_METRICS[metric] === other),
+  );
+  if (contrastsWithAllDay && !hasPeriod(clause)) {
     return true;
   }
   const isPersonal = hasCue(clause, 'possessive') || hasPeriod(clause);

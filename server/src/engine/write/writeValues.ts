@@ -2,7 +2,7 @@ import { median, sum } from 'd3-array';
 
 import { computeAverage } from '../compute/statistics';
 import { findBaseline, findReading, isComplete, listReadings } from '../compute/week';
-import { isSummable, METRICS } from '../metrics';
+import { ALL_DAY_METRICS, isSummable, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import { isSingleDay, isWholeWeek, TODAY } from '../period';
 import { formatVerdict, joinSentences } from './answer';
@@ -25,12 +25,14 @@ import {
 
 const DID_ACTIVITY = /^(did|have) i (meditate|exercise|work(ed)? out|(\w+ )?any)/;
 
-/** Insights labels the mean of all readings "Average stress", so both averages are given. */
-function describeAllDayStress({ week, metric, period }: MetricQuery): string {
-  const average = metric === 'stress' ? computeAverage(week, 'averageStress', period) : undefined;
+/** Insights shows the mean of all readings, so it is given beside the morning value. */
+function describeAllDayValue({ week, metric, period }: MetricQuery): string {
+  const allDayMetric = ALL_DAY_METRICS[metric];
+  const average =
+    allDayMetric && !period.isNight ? computeAverage(week, allDayMetric, period) : undefined;
   return average === undefined
     ? ''
-    : `Across all readings, not just the morning’s, your average stress was ${formatValue(week, metric, average)}.`;
+    : `The all-day figure in Insights is ${formatValue(week, metric, average)}.`;
 }
 
 /** "How did I sleep yesterday?" can mean the night that ended then or the one that began then. */
@@ -56,7 +58,7 @@ function describeAverage(query: MetricQuery): string[] | undefined {
         headline,
         describeInUnit(metric, value, question.requestedUnit),
       ),
-      hasCue(question, 'average') ? describeAllDayStress(query) : describeLastNight(query),
+      joinSentences(describeAllDayValue(query), describeLastNight(query)),
     ];
   }
   return [
@@ -68,7 +70,7 @@ function describeAverage(query: MetricQuery): string[] | undefined {
     joinSentences(
       describeSpread(week, metric, period),
       describeExclusions(week, metric, period),
-      describeAllDayStress(query),
+      describeAllDayValue(query),
     ),
   ];
 }
