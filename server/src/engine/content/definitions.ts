@@ -46,7 +46,7 @@ export const METRIC_DEFINITIONS: Record<CoachMetric, string> = {
 
 export const TERM_DEFINITIONS: Record<Term, string> = {
   grades:
-    'A lower score is calmer, and the **grades** divide it into four:\n\n- **Great**: 0 to 25\n- **Good**: 26 to 45\n- **Fair**: 46 to 65, a typical, steady day\n- **Poor**: 66 to 100, a day to go easier',
+    'The score runs from 0 to 100. A lower score is calmer, and there are four **grades**:\n\n- **Great**: 0 to 25\n- **Good**: 26 to 45\n- **Fair**: 46 to 65, a typical, steady day\n- **Poor**: 66 to 100, a day to go easier',
   baseline:
     'Your **baseline** is your own recent normal: the average of the 7 days before. Each score compares your HRV and resting heart rate with it.',
   bioAge:

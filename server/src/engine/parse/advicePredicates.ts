@@ -20,6 +20,7 @@ export function asksAboutSituation(clause: Clause): boolean {
     );
   return (
     clause.situation !== undefined &&
+    !(clause.situation === 'workload' && hasAdviceTopic(clause)) &&
     (hasCue(clause, 'howTo', 'decision') || !asksForData) &&
     !clause.periods.some(period => period.kind === 'previousWeek')
   );

@@ -80,7 +80,9 @@ export function asksForCount(clause: Clause): boolean {
     clause.comparative !== undefined &&
     clause.periods.length < 2 &&
     !clause.periods[0]?.hasEndpoints;
-  const asksAboutEveryDay = clause.isYesNo && hasCue(clause, 'everyDay');
+  const asksAboutEveryDay =
+    clause.isYesNo &&
+    (hasCue(clause, 'everyDay') || (hasMetric(clause) && /\bever\b/.test(clause.text)));
   return (
     !hasSuperlative(clause) &&
     (hasCue(clause, 'count', 'lastMatch') || asksForUnusualDays || asksAboutEveryDay)

@@ -36,7 +36,7 @@ export interface Threshold {
   isRelative: boolean;
 }
 
-const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|mornings|weeks|times|of)\\b| percent (?:above|below|higher|lower|more|less|up|down)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
+const AMOUNT = `(\\d{1,7}(?:\\.\\d+)?)\\b(?! (?:days|nights|mornings|weeks|times|grades|of)\\b| percent (?:above|below|higher|lower|more|less|up|down)\\b)(?: (${UNITS.join('|')})\\b)?(?:(?<=hours) (\\d\\d?)(?: minutes|$))?`;
 const AMOUNT_PATTERN = new RegExp(`\\b${AMOUNT}`, 'g');
 const UNIT = `(?: (?:${UNITS.join('|')}))?`;
 

@@ -149,6 +149,7 @@ function applySituation(question: Question, situation: Situation | undefined): Q
     question.intent === 'advice' || (question.intent === 'unknown' && hasCue(question, 'howTo'));
   const needsOwnAnswer =
     question.topics.includes('calming') ||
+    (question.topics.includes('fallingAsleep') && situation === 'workload') ||
     (question.topics.includes('training') &&
       hasCue(question, 'decision') &&
       situation !== 'hangover');

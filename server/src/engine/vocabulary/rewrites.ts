@@ -97,6 +97,11 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\bthe less(?= \?|$)/g, 'the least'],
   [/\bthe more(?= \?|$)/g, 'the most'],
   [/\bthe worse\b/g, 'the worst'],
+  [
+    /^(?:i am )?(?:curious|wondering|trying to (?:figure out|work out|see|find out))\b|^i need(?= my\b)/g,
+    'tell me',
+  ],
+  [/\b(?:run|walk|take) me through(?= last| my| this| today| yesterday)/g, 'show'],
   [/(?<!\bthe )\bmost (?=(?:of the )?(?:days|nights|mornings|time|week)\b)/g, 'majority '],
   [
     /(?<!least |than )\b([2-7]) ((?:\w+ )?)(days|nights|mornings) (?=in a row|running|straight)/g,

@@ -21,7 +21,7 @@ export const KEYWORDS = `
 
 /** Everyday words that are as near to a keyword as a typo is, and must stay as typed. */
 export const NEAR_MISS_WORDS = `
-  bearing beeping betting cooking checking rating raging tables area attach aware beast belt bent bitter blocked blow boot breach breather butter calf chance
+  bearing beeping concert betting cooking checking rating raging tables area attach aware beast belt bent bitter blocked blow boot breach breather butter calf chance
   charge charged cheat chess clam coal creating creative deem deer delight diagnostic distress
   dots dressed driver eighth exit expertise explore factory farther grace grape grave hear heard
   hearty heat hell kilo known latter lease lens loser lover lung match meat media mediate mere
