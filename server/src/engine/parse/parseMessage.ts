@@ -69,7 +69,7 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
       ...previous,
       metrics: [...metrics, ...previous.metrics],
       selector: previous.metrics[0],
-      cues: new Set(['condition', 'self']),
+      cues: new Set(['condition', 'sameDay', 'self']),
     };
   }
   const isFragment = FOLLOW_UP_OPENER.test(clause.text) || !REQUEST_OPENER.test(clause.text);

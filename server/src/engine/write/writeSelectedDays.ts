@@ -92,6 +92,8 @@ function describeSelectedDays(question: Question, week: Week): Answer {
   }
   const headline = describeTarget({ question, week, metric: target, period: days });
   const otherAverage = computeAverage(week, target, createTargetPeriod(failing));
+  // "That night" refers to the day that the previous answer named.
+  const isAlreadyNamed = hasCue(question, 'sameDay') && !question.text.includes('same');
   const hasSeveralDays = days.offsets.length > 1;
   return {
     paragraphs: [
@@ -101,7 +103,10 @@ function describeSelectedDays(question: Question, week: Week): Answer {
           `On the other days it averaged ${formatKeyValue(week, target, otherAverage)}.`,
       ),
       hasSeveralDays ? formatReadingList(week, target, listReadings(week, target, days)) : '',
-      joinSentences(evidence, hasSeveralDays && describeExclusions(week, target, days)),
+      joinSentences(
+        !isAlreadyNamed && evidence,
+        hasSeveralDays && describeExclusions(week, target, days),
+      ),
     ],
   };
 }
