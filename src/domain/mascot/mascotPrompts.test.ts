@@ -2,8 +2,23 @@ import { createDay } from '../../../test/helpers/domainRows';
 import { TODAY } from '../../../test/helpers/samples';
 import { listMascotPrompts } from './mascotPrompts';
 
-function listPrompts({ stress = 50, previousStress = null, hour = 9, ...metrics }) {
-  return listMascotPrompts({ stress, previousStress, hour, day: createDay(TODAY, metrics) });
+function listPrompts({
+  stress = 50,
+  isFromLastEvening = false,
+  previousStress = null,
+  baselineStress = null,
+  hour = 9,
+  ...metrics
+}) {
+  const day = createDay(TODAY, metrics);
+  return listMascotPrompts({
+    stress,
+    isFromLastEvening,
+    previousStress,
+    baselineStress,
+    hour,
+    day,
+  });
 }
 
 describe('the opening prompt', () => {
@@ -13,6 +28,9 @@ describe('the opening prompt', () => {
     ['We bounced back since yesterday!', { stress: 45, previousStress: 55 }],
     ['A typical day. Steady as we go.', { stress: 65, hour: 5 }],
     ['A typical day. Steady as we go.', { hour: 17 }],
+    ['A typical day. Steady as we go.', { stress: 55, baselineStress: 46 }],
+    ['A bit more tense than usual. Let’s pace ourselves.', { stress: 55, baselineStress: 45 }],
+    ['No reading yet, so I’m going by last evening.', { isFromLastEvening: true }],
     ['A steady day. Let’s have a quiet evening.', { hour: 18 }],
     ['I’m feeling it. Let’s take today gently.', { stress: 66 }],
     ['Rough night. Let’s take today gently.', { stress: 66, sleepMin: 359, hour: 11 }],

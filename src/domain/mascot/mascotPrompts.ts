@@ -4,11 +4,13 @@ import { SHORT_SLEEP_MIN } from '../sleep/sleepQuality';
 import { getGrade, type Grade } from '../stress/grade';
 
 const WORKOUT_MIN = 30;
-const REBOUND_POINTS = 10;
+const NOTABLE_CHANGE_POINTS = 10;
 
 interface PromptContext {
   stress: number;
+  isFromLastEvening: boolean;
   previousStress: number | null;
+  baselineStress: number | null;
   hour: number;
   day: DailyMetrics;
 }
@@ -62,6 +64,17 @@ const LEADING_RULES: PromptRule[] = [
     prompt: 'It’s late. Sleep is the best thing for us now.',
   },
   {
+    isRelevant: ({ isFromLastEvening }) => isFromLastEvening,
+    prompt: 'No reading yet, so I’m going by last evening.',
+  },
+  {
+    isRelevant: ({ stress, baselineStress }) =>
+      getGrade(stress) === 'Fair' &&
+      baselineStress !== null &&
+      stress - baselineStress >= NOTABLE_CHANGE_POINTS,
+    prompt: 'A bit more tense than usual. Let’s pace ourselves.',
+  },
+  {
     isRelevant: context =>
       context.hour < 12 && getGrade(context.stress) === 'Poor' && hadShortNight(context),
     prompt: 'Rough night. Let’s take today gently.',
@@ -71,7 +84,7 @@ const LEADING_RULES: PromptRule[] = [
       hour < 18 &&
       getGrade(stress) === 'Good' &&
       previousStress !== null &&
-      previousStress - stress >= REBOUND_POINTS,
+      previousStress - stress >= NOTABLE_CHANGE_POINTS,
     prompt: 'We bounced back since yesterday!',
   },
 ];

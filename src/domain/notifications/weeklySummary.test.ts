@@ -6,12 +6,10 @@ import {
   getWeeklySummaryRange,
 } from './weeklySummary';
 
-/** Returns the summary's body for one day in this week and one in the week before. */
+/** Returns the summary's body for three equal days in this week and one in the week before. */
 function buildBody(fields, previousFields = {}) {
-  return buildWeeklySummary(
-    [createDay('2027-01-01', previousFields), createDay(YESTERDAY, fields)],
-    TODAY,
-  ).body;
+  const days = ['2027-01-05', '2027-01-06', YESTERDAY].map(date => createDay(date, fields));
+  return buildWeeklySummary([createDay('2027-01-01', previousFields), ...days], TODAY).body;
 }
 
 describe('getWeeklySummaryRange', () => {
@@ -114,4 +112,10 @@ describe('buildWeeklySummary', () => {
       buildWeeklySummary(createMetricDays(TODAY, 'steps', [9000, 200]), TODAY).body,
     ).not.toContain('steps');
   });
+});
+
+it('bases no tip on fewer than 3 days', () => {
+  const days = ['2027-01-06', YESTERDAY].map(date => createDay(date, { daylightMin: 5 }));
+
+  expect(buildWeeklySummary(days, TODAY).body).not.toContain('little daylight');
 });

@@ -21,6 +21,7 @@ import type { NotificationText } from './nudgeTexts';
 
 const DAYS_PER_WEEK = 7;
 const TIP_COUNT = 2;
+const MIN_TIP_VALUE_COUNT = 3;
 const RECOMMENDED_SLEEP_MIN = 7 * 60;
 const SHORT_NIGHTS_TIP = 'Your nights ran short. Try getting to bed 30 minutes earlier.';
 
@@ -139,7 +140,9 @@ export function buildWeeklySummary(
   // A tip from the other sleep metric could contradict the reported average.
   const unreportedMetric = sleepMetric === 'sleepMin' ? 'inBedMin' : 'sleepMin';
   const relevantTips = TIP_RULES.filter(({ metric, isRelevant }) => {
-    const average = metric === unreportedMetric ? null : getAverage(metric);
+    const valueCount = weekDays.filter(day => day[metric] !== null).length;
+    const isUsable = metric !== unreportedMetric && valueCount >= MIN_TIP_VALUE_COUNT;
+    const average = isUsable ? getAverage(metric) : null;
     return average !== null && isRelevant(average, getPreviousAverage(metric));
   }).map(rule => rule.tip);
   const tipLines = [...relevantTips, ...GENERAL_TIPS].slice(0, TIP_COUNT).map(tip => `• ${tip}`);

@@ -10,7 +10,7 @@ export function getScoreQualifiers(score: DailyScore, today: LocalDate): string[
     qualifiers.push(`Calibrating · ${score.baselineDateCount} of ${MIN_BASELINE_DATE_COUNT} days`);
   }
   if (score.isFromLastEvening) {
-    qualifiers.push('From last evening');
+    qualifiers.push(score.date === today ? 'From last evening' : 'From the evening before');
   } else if (score.date === today && score.sampleIds.length < MIN_SCORE_SAMPLE_COUNT) {
     qualifiers.push('Early estimate');
   }

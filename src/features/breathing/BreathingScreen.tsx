@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getRecentBreathingSessions } from '../../database/breathingQueries';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { IconButton } from '../../ui/controls/IconButton';
 import { GradientFill } from '../../ui/layout/GradientFill';
 import { Row } from '../../ui/layout/Row';
@@ -19,8 +21,16 @@ import type { BreathingPlan } from './useBreathingSession';
 
 export function BreathingScreen({ navigation }: ScreenProps<'Breathing'>) {
   const insets = useSafeAreaInsets();
-  const [plan, setPlan] = useState<BreathingPlan>({ pattern: 'box', durationMin: 1 });
+  const [latestSession] = useDatabaseQuery(getRecentBreathingSessions) ?? [];
+  const [chosenPlan, setPlan] = useState<BreathingPlan>();
+  const plan = chosenPlan ?? { pattern: latestSession?.pattern ?? 'box', durationMin: 1 };
   const [step, setStep] = useState<'setup' | 'exercise' | 'finished'>('setup');
+
+  function startExercise() {
+    // Fixes the plan, so that a session from the watch cannot change it during the exercise.
+    setPlan(plan);
+    setStep('exercise');
+  }
 
   function closeScreen() {
     navigation.goBack();
@@ -47,7 +57,7 @@ export function BreathingScreen({ navigation }: ScreenProps<'Breathing'>) {
           ]}
         >
           {step === 'setup' && (
-            <BreathingSetup plan={plan} onChange={setPlan} onStart={() => setStep('exercise')} />
+            <BreathingSetup plan={plan} onChange={setPlan} onStart={startExercise} />
           )}
           {step === 'exercise' && (
             <BreathingExercise plan={plan} onFinish={() => setStep('finished')} />

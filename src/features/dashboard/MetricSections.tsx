@@ -31,7 +31,7 @@ const BALANCE_METRICS: MetricKey[] = [
 
 function MetricTile({
   metric,
-  dashboard: { week, today },
+  dashboard: { week, today, unsavedKinds },
 }: {
   metric: MetricKey;
   dashboard: Dashboard;
@@ -45,9 +45,11 @@ function MetricTile({
   const average = computeMetricAverage(week, metric, today);
   const averageText =
     average === null ? 'No average yet' : `Average ${formatMetric(metric, average, units)}`;
+  const kind = INTAKE_KINDS.find(intakeKind => INTAKE_METRICS[intakeKind] === metric);
+  const hasUnsavedEntry = kind !== undefined && unsavedKinds.includes(kind);
+  const note = hasUnsavedEntry ? 'Not saved to Health' : averageText;
 
   function openDetail() {
-    const kind = INTAKE_KINDS.find(intakeKind => INTAKE_METRICS[intakeKind] === metric);
     if (kind) {
       navigation.navigate('IntakeLog', { kind });
     } else {
@@ -58,7 +60,7 @@ function MetricTile({
   return (
     <TouchableCard
       label={`${name}, ${todayValue === null ? 'no data' : joinQuantities(quantities)}`}
-      aria-valuetext={averageText}
+      aria-valuetext={note}
       onPress={openDetail}
       style={styles.tile}
     >
@@ -71,7 +73,7 @@ function MetricTile({
           </View>
         )}
       </Row>
-      <Caption>{averageText}</Caption>
+      <Caption color={hasUnsavedEntry ? 'Poor' : 'secondary'}>{note}</Caption>
     </TouchableCard>
   );
 }

@@ -1,5 +1,6 @@
 import type { AppDatabase } from '../../database/AppDatabase';
 import { getSyncState } from '../../database/historyQueries';
+import { getIntakeLogsByState } from '../../database/intakeQueries';
 import { getDailyMetrics } from '../../database/metricQueries';
 import { getSettings } from '../../database/settingsQueries';
 import { getLatestStressSample, getStressSamples } from '../../database/stressQueries';
@@ -22,31 +23,43 @@ export type Dashboard = Awaited<ReturnType<typeof loadDashboard>>;
 /** `scoreDate` is yesterday before 05:00, and `today` afterwards. */
 export async function loadDashboard(database: AppDatabase, today: LocalDate, scoreDate: LocalDate) {
   const range = { firstDate: shiftDate(scoreDate, -USUAL_SLEEP_NIGHT_COUNT), lastDate: today };
-  const [settings, syncState, days, scores, night, recentSamples, latestSample, vitals] =
-    await Promise.all([
-      getSettings(database),
-      getSyncState(database),
-      getDailyMetrics(database, range),
-      database.getRows(dailyScoresTable, range),
-      database.getRow(sleepNightsTable, scoreDate),
-      getStressSamples(database, getRangeEndingOn(today, 2)),
-      getLatestStressSample(database),
-      getVitalAssessments(database, scoreDate),
-    ]);
+  const [
+    settings,
+    syncState,
+    days,
+    scores,
+    night,
+    recentSamples,
+    latestSample,
+    vitals,
+    failedLogs,
+  ] = await Promise.all([
+    getSettings(database),
+    getSyncState(database),
+    getDailyMetrics(database, range),
+    database.getRows(dailyScoresTable, range),
+    database.getRow(sleepNightsTable, scoreDate),
+    getStressSamples(database, getRangeEndingOn(today, 2)),
+    getLatestStressSample(database),
+    getVitalAssessments(database, scoreDate),
+    getIntakeLogsByState(database, 'failed'),
+  ]);
   const score = scores.find(({ date }) => date === scoreDate) ?? null;
   const deepMin = night && getCompleteDeepMinutes(night);
   const { age, deepSleepGoalMin, healthAccessRequested } = settings;
+  const baselineStress = computeBaselineStress(scores, scoreDate);
   const importProgress = getImportProgress(syncState, today);
   return {
     today,
     scoreDate,
     score,
+    baselineStress,
     previousStress: scores.find(({ date }) => date === shiftDate(scoreDate, -1))?.stress ?? null,
     debrief:
       score &&
       buildDebrief({
         score,
-        baselineStress: computeBaselineStress(scores, scoreDate),
+        baselineStress,
         deepMin,
         deepSleepGoalMin,
       }),
@@ -57,6 +70,7 @@ export async function loadDashboard(database: AppDatabase, today: LocalDate, sco
     week: days.slice(-CHART_DATE_COUNT),
     latestSample,
     recentStress: recentSamples.slice(-RECENT_SAMPLE_COUNT).map(sample => sample.stress),
+    unsavedKinds: failedLogs.filter(log => log.date === today).map(log => log.kind),
     alertVitals: findAlertVitals(vitals),
     isHealthReadable: syncState.isHealthReadable,
     /** Null when no import is under way. */

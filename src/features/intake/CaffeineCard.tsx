@@ -94,7 +94,7 @@ export function CaffeineCard({ days, today }: { days: readonly DailyMetrics[]; t
         <Stat
           label="Left at bedtime"
           quantities={getQuantities(bedtimeMg, 'mg')}
-          note={bedtimeText}
+          note={nowMs > bedtimeMs ? 'If you go to bed now' : bedtimeText}
         />
       </Row>
       <SeriesChart

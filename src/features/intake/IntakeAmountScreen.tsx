@@ -43,13 +43,17 @@ export function IntakeAmountScreen({ navigation, route }: ScreenProps<'IntakeAmo
     setText(getIntakeQuantity(steppedAmount, unit).value);
   }
 
+  function closeSheet() {
+    // The user can dismiss the sheet while the entry is being saved.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   function handleAdd() {
     if (amount !== null) {
       setSaveState('saving');
-      logIntake({ kind, amount, atMs }).then(
-        () => navigation.goBack(),
-        () => setSaveState('failed'),
-      );
+      logIntake({ kind, amount, atMs }).then(closeSheet, () => setSaveState('failed'));
     }
   }
 
@@ -64,7 +68,7 @@ export function IntakeAmountScreen({ navigation, route }: ScreenProps<'IntakeAmo
         <AppText role="heading" variant="value" style={{ flex: 1 }}>
           Add {kind}
         </AppText>
-        <IconButton label="Close" icon={X} variant="control" onPress={() => navigation.goBack()} />
+        <IconButton label="Close" icon={X} variant="control" onPress={closeSheet} />
       </Row>
       <AmountField
         text={text}

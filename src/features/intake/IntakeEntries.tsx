@@ -13,6 +13,7 @@ import { ListCard } from '../../ui/layout/ListCard';
 import { ListRow } from '../../ui/layout/ListRow';
 import { GroupLabel } from '../../ui/text/GroupLabel';
 import { IntakeEntryRow } from './IntakeEntryRow';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const OTHER_AMOUNT_FIELDS = { water: 'otherWaterMl', caffeine: 'otherCaffeineMg' } as const;
 
@@ -32,17 +33,24 @@ interface IntakeEntriesProps {
 /** Today's entries, then the earlier ones, newest first. */
 export function IntakeEntries({ kind, logs, days, today }: IntakeEntriesProps) {
   const unit = getIntakeUnit(kind, useSettings().units);
+  const runOncePerTap = useDoubleTapGuard();
   const logsByDate = group([...logs].reverse(), log => log.date);
   const otherAmountByDate = new Map(days.map(day => [day.date, day[OTHER_AMOUNT_FIELDS[kind]]]));
 
   function renderRows(date: LocalDate) {
     const dateText = date === today ? null : formatRelativeDate(date, today);
     const rows = (logsByDate.get(date) ?? []).map(log => (
-      <IntakeEntryRow key={log.id} log={log} unit={unit} dateText={dateText} />
+      <IntakeEntryRow
+        key={log.id}
+        log={log}
+        unit={unit}
+        dateText={dateText}
+        runOncePerTap={runOncePerTap}
+      />
     ));
     const otherAmount = otherAmountByDate.get(date) ?? null;
     if (otherAmount !== null) {
-      const subtitle = dateText ? `${dateText} · from other apps` : 'From other apps';
+      const subtitle = dateText ? `${dateText} · from Apple Health` : 'From Apple Health';
       rows.push(
         <ListRow
           key={date}

@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
 
+import { createIntakeLog } from '../../actions/intake/createIntakeLog';
 import { deleteIntakeLog } from '../../actions/intake/deleteIntakeLog';
 import { writeIntakeLog } from '../../actions/intake/writeIntakeLog';
 import { formatTime } from '../../domain/format/formatDate';
@@ -10,7 +11,7 @@ import { INTAKE_METRICS, type IntakeLog } from '../../domain/intake/intakeLog';
 import { formatIntakeAmount, type IntakeUnit } from '../../domain/intake/intakeUnits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
-import { useFailureToast } from '../../hooks/useToast';
+import { useFailureToast, useToast } from '../../hooks/useToast';
 import { IconButton } from '../../ui/controls/IconButton';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Row } from '../../ui/layout/Row';
@@ -33,10 +34,13 @@ interface IntakeEntryRowProps {
   unit: IntakeUnit;
   /** Null for today. */
   dateText: string | null;
+  /** Shared by all rows, because a deletion moves the next row's button under the finger. */
+  runOncePerTap: (action: () => void) => void;
 }
 
-export function IntakeEntryRow({ log, unit, dateText }: IntakeEntryRowProps) {
+export function IntakeEntryRow({ log, unit, dateText, runOncePerTap }: IntakeEntryRowProps) {
   const services = useServices();
+  const showToast = useToast();
   const reportFailure = useFailureToast();
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
   const amountText = formatIntakeAmount(log.amount, unit);
@@ -52,12 +56,22 @@ export function IntakeEntryRow({ log, unit, dateText }: IntakeEntryRowProps) {
     );
   }
 
-  function handleDelete() {
+  function restoreEntry() {
+    reportFailure(createIntakeLog(services, log), 'Couldn’t restore that drink. Add it again.');
+  }
+
+  async function deleteEntry() {
     setHasDeletionFailed(false);
-    deleteIntakeLog(services, log.id).catch(() => {
+    try {
+      await deleteIntakeLog(services, log.id);
+      showToast({
+        message: `Deleted ${amountText}`,
+        action: { label: 'Undo', onPress: restoreEntry },
+      });
+    } catch {
       services.haptics.playHaptic('error');
       setHasDeletionFailed(true);
-    });
+    }
   }
 
   return (
@@ -77,7 +91,11 @@ export function IntakeEntryRow({ log, unit, dateText }: IntakeEntryRowProps) {
             onPress={handleRetry}
           />
         )}
-        <IconButton label={`Delete ${entryName}`} icon={Trash2} onPress={handleDelete} />
+        <IconButton
+          label={`Delete ${entryName}`}
+          icon={Trash2}
+          onPress={() => runOncePerTap(() => void deleteEntry())}
+        />
       </Row>
     </ListRow>
   );

@@ -27,6 +27,29 @@ async function renderWaterEntry({ isWriteDenied = false, ...options } = {}) {
   return services;
 }
 
+describe('deleting an entry', () => {
+  it('can be undone', async () => {
+    const { healthStore } = await renderWaterEntry();
+    await pressControl(/^Delete 250 ml/);
+
+    await pressControl('Undo');
+
+    expect(healthStore.getAppSamples()).toMatchObject([
+      { value: 250, startMs: parseTime('07:30') },
+    ]);
+  });
+
+  it('ignores the second tap of a double tap', async () => {
+    const services = await renderWaterEntry();
+    await runAction(() => createIntakeLog(services, { kind: 'water', amount: 500 }));
+
+    await pressControl(/^Delete 500 ml/);
+    await pressControl(/^Delete 250 ml/);
+
+    expect(listSpokenTexts()).toContain('Today, 250 ml');
+  });
+});
+
 describe('the entries', () => {
   it.each(['water', 'caffeine'])('have an empty state for %s', async kind => {
     await renderLog(kind);
@@ -34,13 +57,13 @@ describe('the entries', () => {
     expect(screen.getByText(`No ${kind} yet today`)).toBeOnTheScreen();
   });
 
-  it('add up to the total with the amount from other apps', async () => {
+  it('add up to the total with the amount from Apple Health', async () => {
     await renderWaterEntry({
       samples: [createSample('water', 500, '07:00', '07:00', 'drink-app')],
     });
 
     expect(listSpokenTexts()).toEqual(
-      expect.arrayContaining(['Today, 750 ml', '250 ml, 7:30 AM', '500 ml, From other apps']),
+      expect.arrayContaining(['Today, 750 ml', '250 ml, 7:30 AM', '500 ml, From Apple Health']),
     );
   });
 

@@ -59,7 +59,7 @@ export function NoScoreHero({
       </SleepingScene>
     );
   }
-  if (!isHealthReadable && hasSyncFailed) {
+  if (hasSyncFailed) {
     return (
       <SleepingScene
         title="No score yet"
@@ -90,9 +90,7 @@ export function NoScoreHero({
   }
   if (latestSample?.date === today) {
     const timing =
-      scoreDate === today
-        ? 'as soon as I can read Apple Health'
-        : `at ${formatMinuteOfDay(SCORE_START_HOUR * 60)}`;
+      scoreDate === today ? 'in a moment' : `at ${formatMinuteOfDay(SCORE_START_HOUR * 60)}`;
     return (
       <SleepingScene
         title="Your score is on its way"

@@ -28,11 +28,13 @@ export function ScoreHero({ dashboard, score }: { dashboard: Dashboard; score: D
   const hour = useClock(getLocalHour);
   const [tapCount, setTapCount] = useState(0);
 
-  const { today, previousStress, week } = dashboard;
-  const { stress, date } = score;
+  const { today, previousStress, baselineStress, week } = dashboard;
+  const { stress, date, isFromLastEvening } = score;
   const grade = getGrade(stress);
   const day = week.find(weekDay => weekDay.date === date);
-  const prompts = day ? listMascotPrompts({ stress, previousStress, hour, day }) : [];
+  const prompts = day
+    ? listMascotPrompts({ stress, isFromLastEvening, previousStress, baselineStress, hour, day })
+    : [];
   const getPrompt = (index: number) => prompts[index % prompts.length] ?? '';
   const qualifiers = [
     ...(date === today ? [] : ['Yesterday’s score']),
