@@ -75,7 +75,7 @@ export class AppDatabase {
   }
 
   /** Key-value storage outside the tables, which `deleteAllRows` leaves in place. */
-  get localStorage(): Database['localStorage'] {
+  get keyValueStore(): Database['localStorage'] {
     return this.database.localStorage;
   }
 

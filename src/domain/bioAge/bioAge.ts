@@ -8,7 +8,7 @@ export const BIO_AGE_DATE_COUNT = 7;
 export const MAX_BIO_AGE_DELTA_YEARS = 15;
 
 /** The value of each input at which it adds nothing, and the years that one unit above it adds. */
-export const BIO_AGE_TERMS = {
+const BIO_AGE_TERMS = {
   hrv: { neutralValue: 50, yearsPerUnit: -0.15 },
   restingHr: { neutralValue: 60, yearsPerUnit: 0.2 },
   stress: { neutralValue: 40, yearsPerUnit: 0.05 },

@@ -41,7 +41,7 @@ export interface BreathingPosition {
   phaseRemainingMs: number;
 }
 
-export function getCycleDurationSec(pattern: BreathingPattern): number {
+function getCycleDurationSec(pattern: BreathingPattern): number {
   return sum(BREATHING_PHASES[pattern], phase => phase.durationSec);
 }
 

@@ -17,7 +17,7 @@ export interface IntakeLog {
   syncState: 'pending' | 'written' | 'failed' | 'deleted';
 }
 
-export const MIN_INTAKE_AMOUNT = 1;
+const MIN_INTAKE_AMOUNT = 1;
 export const MAX_INTAKE_AMOUNT: Record<IntakeKind, number> = { water: 3000, caffeine: 1000 };
 export const QUICK_LOG_AMOUNT: Record<IntakeKind, number> = { water: 250, caffeine: 80 };
 

@@ -16,7 +16,7 @@ import { getGrade } from '../stress/grade';
 import type { StressSample } from '../stress/stressSample';
 import type { NudgeContext } from './nudgeLog';
 
-export const NUDGE_COOLDOWN_MS = 4 * MS_PER_HOUR;
+const NUDGE_COOLDOWN_MS = 4 * MS_PER_HOUR;
 
 const MAX_SAMPLE_AGE_MS = 2 * MS_PER_HOUR;
 const MIN_WORKOUT_MIN = 10;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createWatchDrink } from '../../../dev/scenarios/userActions';
 import { createStagedNights } from '../../../test/helpers/dailySamples';
-import { runAction } from '../../../test/helpers/rendering';
+import { advanceTimers, runAction } from '../../../test/helpers/rendering';
 import { renderScreen } from '../../../test/helpers/renderScreen';
 import { deliverWatchMessage, setClockTime } from '../../../test/helpers/runningApp';
 import { createSample, parseTime } from '../../../test/helpers/samples';
@@ -153,6 +153,7 @@ describe('a failed deletion', () => {
   it('can be repeated', async () => {
     const healthStore = await failDeletion();
     healthStore.isWriteDenied = false;
+    await advanceTimers(1000);
 
     await pressControl(/^Delete/);
 
