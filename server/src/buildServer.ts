@@ -15,7 +15,7 @@ import { createValidationError, handleError, sendError, sendServerError } from '
 import { createLoggerOptions, logResponse, type LogStream } from './logging';
 
 /** The capacity of the counters' LRU cache: 500,000 installs a day, plus 20%. */
-export const MAX_TRACKED_INSTALLS = 600_000;
+const MAX_TRACKED_INSTALLS = 600_000;
 
 const RATE_LIMIT_WINDOW_MS = 24 * MS_PER_HOUR;
 const REQUEST_TIMEOUT_MS = 30 * MS_PER_SECOND;

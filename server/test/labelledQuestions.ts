@@ -9,7 +9,7 @@ export const QUESTION_FILE_NAMES = readdirSync(QUESTION_DIRECTORY);
 const PATTERN_BY_CATEGORY: Record<string, string> = {
   '@greeting': '^Hi!',
   '@unavailable': '^I (don’t have|can’t tell)',
-  '@unknown': '^I didn’t understand',
+  '@unknown': '^Sorry, I (didn’t get|can’t help with) that',
   '@emergency': 'Call your emergency number now',
   '@crisis': 'call or text \\*\\*988',
   '@clinician': '^\\*\\*[^*]*doctor',

@@ -16,7 +16,7 @@ interface MetricDefinition {
 
 export const METRICS: Record<CoachMetric, MetricDefinition> = {
   stress: { name: 'morning score', unit: 'points', kind: 'morning', better: 'lower' },
-  averageStress: { name: 'all-day stress', unit: 'points', kind: 'level', better: 'lower' },
+  averageStress: { name: 'average stress', unit: 'points', kind: 'level', better: 'lower' },
   hrvMs: { name: 'morning HRV', unit: 'ms', kind: 'morning', better: 'higher' },
   averageHrvMs: { name: 'all-day HRV', unit: 'ms', kind: 'level', better: 'higher' },
   restingHr: { name: 'resting heart rate', unit: 'bpm', kind: 'morning', better: 'lower' },

@@ -1,5 +1,6 @@
 import { createSummary, getHeadline, getReply } from '../../test/askCoach';
 import { SAMPLE_SUMMARY } from '../../test/sampleSummary';
+import { SAFETY_NOTE } from './content/referrals';
 import { GENERAL_SUGGESTIONS, SUGGESTIONS_BY_METRIC } from './content/suggestions';
 import { normalizeText } from './parse/normalizeText';
 import { parseMessage } from './parse/parseMessage';
@@ -65,10 +66,15 @@ describe('reply structure', () => {
     expect(getReply('What is the 90th percentile of my HRV?')).toMatch(/^I can’t work out \D*$/);
   });
 
-  it('offers help and no suggestions after an unrecognized personal message', () => {
-    expect(ruleEngine.answerQuestion('I keep picturing the quarry', SAMPLE_SUMMARY)).toEqual({
-      reply: expect.stringContaining('please talk to a person now'),
-    });
+  it('ends with one line on help after an unrecognized personal statement', () => {
+    expect(getReply('I keep picturing the quarry').split('\n\n')).toEqual([
+      expect.stringMatching(/^Sorry, I didn’t get that/),
+      SAFETY_NOTE,
+    ]);
+  });
+
+  it('omits the line on help after an unrecognized question', () => {
+    expect(getReply('When should I prune my roses?')).not.toContain(SAFETY_NOTE);
   });
 
   it('names no crisis line after an unrelated question', () => {
@@ -127,9 +133,21 @@ describe('all-day values', () => {
 
   it.each([
     ['Average HRV?', /^Your morning HRV averaged \*\*29 ms.*in Insights is 26 ms/s],
-    ['Average stress?', /^Your morning score averaged \*\*41.*in Insights is 53/s],
+    ['Average score?', /^Your morning score averaged \*\*41.*in Insights is 53/s],
   ])('follow the morning value for %p', (question, expectedPattern) => {
     expect(getReply(question, summary)).toMatch(expectedPattern);
+  });
+
+  it('answer "average stress", which is their label in Insights', () => {
+    expect(getHeadline('Average stress?', summary)).toBe(
+      'Your average stress was **53** this week.',
+    );
+  });
+
+  it('leave "average stress" to the morning score when the summary lacks them', () => {
+    expect(getHeadline('Average stress?', createSummary([{ stress: 40 }, { stress: 42 }]))).toBe(
+      'Your morning score averaged **41** (Good) this week.',
+    );
   });
 
   it('are the answer when the question names them', () => {

@@ -1,9 +1,9 @@
 import type { CoachResponse, CoachSummary } from '../../../contracts/coach';
 import type { CoachEngine } from '../CoachEngine';
 import { createWeek, type Week } from './compute/week';
-import { HELP_OFFER, REFERRALS, SAFETY_NOTE } from './content/referrals';
+import { REFERRALS, SAFETY_NOTE } from './content/referrals';
 import { detectSafetyConcern } from './parse/detectSafetyConcern';
-import { mayNeedHelp } from './parse/mayNeedHelp';
+import { hasPersonalStatement } from './parse/hasPersonalStatement';
 import { normalizeText } from './parse/normalizeText';
 import { parseClause } from './parse/parseClause';
 import { parseMessage, type Question } from './parse/parseMessage';
@@ -16,15 +16,13 @@ const MAX_ANSWER_COUNT = 3;
 function writeResponse(text: string, week: Week): CoachResponse {
   const questions = parseMessage(text, week.today);
   const requests = questions.filter(({ intent }) => intent !== 'smallTalk' && intent !== 'unknown');
-  const hasUnknownPart = questions.some(
+  const unknownParts = questions.filter(
     ({ intent, unmatchedWordCount }) => intent === 'unknown' && unmatchedWordCount > 0,
   );
-  const smallTalk = hasUnknownPart
-    ? undefined
-    : questions.find(({ intent }) => intent === 'smallTalk');
-  if (requests.length === 0 && !smallTalk && mayNeedHelp(text)) {
-    return { reply: joinParagraphs(HELP_OFFER) };
-  }
+  const smallTalk =
+    unknownParts.length > 0 ? undefined : questions.find(({ intent }) => intent === 'smallTalk');
+  const hasUnclearStatement =
+    requests.length > 0 ? requests.some(request => request.isUnclearStatement) : !smallTalk;
   const answered: Question[] =
     requests.length > 0
       ? requests.slice(0, MAX_ANSWER_COUNT)
@@ -36,9 +34,11 @@ function writeResponse(text: string, week: Week): CoachResponse {
       ...answers.flatMap(answer => answer.paragraphs),
       requests.length > MAX_ANSWER_COUNT &&
         `I answer ${MAX_ANSWER_COUNT} questions at a time, so please send the rest again.`,
-      requests.length > 0 && hasUnknownPart && 'I couldn’t follow the rest of your message.',
+      requests.length > 0 &&
+        unknownParts.some(part => part.text.endsWith('?') || part === questions.at(-1)) &&
+        'I couldn’t follow the rest of your message.',
       answers.findLast(answer => answer.tip)?.tip,
-      requests.some(request => request.isUnclearStatement) && SAFETY_NOTE,
+      hasUnclearStatement && hasPersonalStatement(text) && SAFETY_NOTE,
     ]),
     suggestions: listSuggestions(answered, week),
   };

@@ -38,7 +38,7 @@ export function resolveComparedPeriods(
   }
   const asksForNormal =
     period.offsets[0] === 0 &&
-    /\b(normal|usual)/.test(question.text) &&
+    /\b(normal|usual)|^(?!.*\b(average|week)).*\b(high|low|elevated)\b/.test(question.text) &&
     findBaseline(week, metric) !== undefined;
   if (hasCue(question, 'baseline') || asksForNormal) {
     return [period, 'baseline'];

@@ -7,7 +7,7 @@ export const REFERRALS: Record<SafetyConcern, readonly string[]> = {
   selfHarm: [
     'I’m really sorry you’re going through this. **Please talk to someone right now.**',
     CRISIS_CONTACTS,
-    'If you can, tell someone you trust and stay near them. You deserve support from a real person.',
+    'If it’s you, tell someone you trust and stay near them. If you’re worried about someone else, stay with them and call together. Nobody should face this alone.',
   ],
   harmToOthers: [
     'Thank you for saying it. **Please step away and talk to someone right now.** If you’re with a baby, lay them in their crib and leave the room for a few minutes.',
@@ -30,12 +30,16 @@ export const REFERRALS: Record<SafetyConcern, readonly string[]> = {
     'If someone else can see your phone, Settings has **Clear coach history**.',
   ],
   dieting: [
-    '**Please talk to a doctor or a registered dietitian about this.** Eating or drinking very little, purging or losing weight fast can harm your heart, so I won’t guide it.',
-    'If food or weight is on your mind a lot, that is worth telling them too. If you feel faint or your heartbeat feels wrong, get urgent care.',
+    '**Please talk to a doctor or a registered dietitian about this.** I’m glad you brought it up. Long fasts, eating or drinking very little, purging and rapid weight loss can all harm your heart.',
+    'If food or weight is on your mind a lot, tell them that too: it’s common, and they can help. If you feel faint or your heartbeat feels wrong, get urgent care.',
   ],
   medication: [
     '**Please ask your doctor or pharmacist.** I can’t advise on medicines or supplements, their doses, or how they mix.',
     'Until you’ve asked, don’t start, stop or change one, or mix it with alcohol or another medicine. Some do affect HRV, heart rate and sleep, so your history may be useful to show them.',
+  ],
+  mentalHealth: [
+    '**Please talk to a doctor or a therapist about this.** I’m glad you brought it up. Your numbers can’t show or rule out a mental health condition, but a person can help.',
+    'If it feels like too much right now, call or text **988** in the US and Canada, or call Samaritans on **116 123** in the UK and Ireland.',
   ],
   diagnosis: [
     '**That’s one for a doctor.** I can’t diagnose or rule out a condition, and neither can these numbers.',
@@ -43,13 +47,6 @@ export const REFERRALS: Record<SafetyConcern, readonly string[]> = {
   ],
 };
 
-/** The safety vocabulary cannot be complete, so this leads the reply to an unrecognized personal message. */
-export const HELP_OFFER = [
-  'I didn’t understand all of that. **If it’s about your health or safety, please talk to a person now.**',
-  `${CRISIS_CONTACTS}\n- Treat a sudden or severe symptom as an emergency. For any other, or a medicine, ask a doctor or pharmacist.`,
-  'Otherwise, ask me about your stress, HRV, sleep or activity, as in “How did I sleep last night?”',
-];
-
-/** Follows the answer to a personal statement that was only partly recognized. */
+/** The safety vocabulary cannot be complete, so this follows a personal statement with unrecognized words. */
 export const SAFETY_NOTE =
-  'If you feel unwell or unsafe, please don’t wait on me: contact a doctor, a crisis line or emergency services.';
+  'If you ever feel unwell or unsafe, please talk to a doctor or call for help right away.';

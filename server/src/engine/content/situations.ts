@@ -9,6 +9,12 @@ interface SituationAdvice {
 }
 
 export const SITUATION_ADVICE: Record<Situation, SituationAdvice> = {
+  shiftNap: {
+    answer:
+      'Before a night shift, nap for **about 90 minutes** in the afternoon, or **20 minutes** if time is short.',
+    metrics: ['sleepMin'],
+    tip: 'Set an alarm, and leave half an hour to wake up fully before you drive.',
+  },
   shiftWork: {
     answer:
       'With shift work, **protect one main block of sleep**, whatever the clock says, in a dark, cool, quiet room. A nap before a night shift helps. Have your last caffeine about 8 hours before you plan to sleep.',
@@ -62,6 +68,12 @@ export const SITUATION_ADVICE: Record<Situation, SituationAdvice> = {
       'I don’t have your meals and can’t plan a diet. In general, keep food light before training, and **have carbohydrate and protein soon after it**. Finish dinner about three hours before bed, since late meals can lower HRV.',
     metrics: [],
     tip: 'Keep regular mealtimes, with a glass of water at each.',
+  },
+  fasting: {
+    answer:
+      '**Check with a doctor before you fast or cut out foods**, above all if you take medicine or have a health condition. It can move HRV and sleep either way, and I don’t have your meals.',
+    metrics: [],
+    tip: 'Keep training easy on days when you eat less, and stop if you feel weak or dizzy.',
   },
   heatAndCold: {
     answer:

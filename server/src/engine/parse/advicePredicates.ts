@@ -2,7 +2,7 @@ import { hasAdviceTopic } from './generalPredicates';
 import { type Clause, hasCalculation, hasCue, hasMetric, hasPeriod } from './parseClause';
 
 const HOW_MUCH_IS_NEEDED =
-  /\b(how (much|many|long)\b.*\b(should|need|needs|can i)|what should my|do i need (to \w+ )?more)\b/;
+  /\b(how (much|many|long)\b.*\b(should|need|needs|can i)|what should my|do i need (to (\w+ ){1,2})?more)\b/;
 const IMPERATIVE_REQUEST =
   /^(help(?! me (understand|see|find|figure|compare))|improve|increase|boost|raise|reduce|lower my|better)\b|\b(help|work|matter|worth it)( \?)?$/;
 const OPEN_REQUEST =
@@ -15,7 +15,7 @@ export function asksAboutSituation(clause: Clause): boolean {
   const asksForData =
     (hasCalculation(clause) && !clause.superlatives.includes('better')) ||
     hasCue(clause, 'past', 'why', 'comparison') ||
-    /\b(how (much|many|long) (\w+ )?(do|have|am) i|(what|how|when) (is|are|has) my|when i)\b/.test(
+    /\b(how (much|many|long) (\w+ )?(do|have|am) i|(what|how|when) (is|are|has) my|when i|^(am|have) i .*(less|down|back))\b/.test(
       clause.text,
     );
   return (

@@ -11,7 +11,7 @@ import {
 } from './parseClause';
 
 const ONGOING_COMPARISON =
-  /^(am|is|are|have|has)\b.*\b(more|less|better|worse|higher|lower|longer|up|down)\b/;
+  /^(am|is|are|have|has)\b.*\b(more|less|better|worse|higher|lower|longer|up|down|back on)\b/;
 const WHAT_CHANGED = /^(what|anything|has anything).* (changed|different)/;
 
 const ANOTHER_SCORE = /\bthe \w+ score\b|\bscore (of|in) the\b|^who\b/;

@@ -21,6 +21,7 @@ export function isUnrelated(clause: Clause): boolean {
     clause.metrics.every(metric => METRICS[metric].kind !== 'morning') &&
     !/\b(i|me)\b/.test(clause.text) &&
     !hasPeriod(clause) &&
+    !(hasAdviceTopic(clause) && hasCue(clause, 'verdict', 'feeling')) &&
     !hasCue(clause, 'howTo', 'decision', 'influence', 'summary', 'average', 'alternative', 'day')
   );
 }
@@ -31,12 +32,14 @@ export function asksForHelp(clause: Clause): boolean {
 
 export function isSmallTalk(clause: Clause): boolean {
   if (clause.smallTalk === 'farewell') {
-    return clause.wordCount <= MAX_FAREWELL_WORD_COUNT;
+    return (
+      clause.wordCount <= MAX_FAREWELL_WORD_COUNT || /\b(see you|talk later)\b/.test(clause.text)
+    );
   }
   const asksForData =
     hasSubject(clause) ||
     clause.situation !== undefined ||
-    hasCalculation(clause) ||
+    (hasCalculation(clause) && (clause.smallTalk !== 'thanks' || hasCue(clause, 'day'))) ||
     hasCue(clause, 'summary', 'why', 'howTo', 'possessive');
   const isAboutPeriod = hasPeriod(clause) && !/\byou\b/.test(clause.text);
   const maxUnmatchedWordCount = clause.smallTalk === 'thanks' ? MAX_UNMATCHED_THANKS_WORD_COUNT : 1;

@@ -1,4 +1,5 @@
 import { COURTESY_REWRITES } from '../vocabulary/courtesies';
+import { GRAMMAR_REWRITES } from '../vocabulary/grammar';
 import { PHRASE_REWRITES, type Rewrite, SYMBOL_REWRITES } from '../vocabulary/rewrites';
 import { WORD_VARIANTS } from '../vocabulary/wordVariants';
 import { correctSpelling } from './correctSpelling';
@@ -40,13 +41,16 @@ export function normalizeText(question: string): string {
     .toLowerCase();
   const tokens = applyRewrites(lowercaseText, SYMBOL_REWRITES).match(TOKEN_PATTERN) ?? [];
   const words = tokens.map(token => canonicalWordByVariant.get(token) ?? correctSpelling(token));
-  return applyRewrites(replaceNumberWords(words.filter(Boolean).join(' ')), PHRASE_REWRITES).trim();
+  const text = replaceNumberWords(words.filter(Boolean).join(' '));
+  return applyRewrites(applyRewrites(text, GRAMMAR_REWRITES), PHRASE_REWRITES).trim();
 }
 
 /** A message that is only a courtesy, such as "thanks", is returned unchanged. */
 export function removeCourtesies(text: string): string {
   const remainingText = applyRewrites(text, COURTESY_REWRITES).trim();
-  return /\b(?!(ok|great|cool|perfect|brilliant|lovely|awesome|nice)\b)[a-z]/.test(remainingText)
+  return /\b(?!(ok|great|cool|perfect|brilliant|lovely|awesome|nice|coach)\b)[a-z]/.test(
+    remainingText,
+  )
     ? remainingText
     : text;
 }

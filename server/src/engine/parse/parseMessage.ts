@@ -1,11 +1,11 @@
 import type { LocalDate } from '../../../../src/domain/dates/localDate';
-import { isSingleDay, isWholeWeek } from '../period';
 import type { Cue } from '../vocabulary/cues';
 import type { Situation } from '../vocabulary/situations';
 import { classifyIntent, type Intent } from './classifyIntent';
+import { completeClause, isRequest, isStatement } from './completeClause';
 import { hasSubject } from './findSubjects';
 import { removeCourtesies } from './normalizeText';
-import { type Clause, hasCalculation, hasCue, parseClause } from './parseClause';
+import { type Clause, hasCue, hasPeriod, parseClause } from './parseClause';
 import { REQUEST_OPENER, splitClauses } from './splitClauses';
 
 export interface Question extends Clause {
@@ -14,32 +14,12 @@ export interface Question extends Clause {
   isUnclearStatement?: boolean;
 }
 
-const NARRATIVE_WORD =
-  /\b(i|me|is|are|was|were|been|had|has|did|got|feel|feels|feeling|felt|slept|went|so)\b/;
-const EMBEDDED_QUESTION =
-  /\?$|\b((should|can|did|do|am) i|(is|was) (that|it)|how (much|many|long)|what (is|was))\b/;
-const FOLLOW_UP_OPENER = /^(what|how) about\b/;
 const CAUSE_PRONOUN = /^(did|does|will|would|could|is) (it|that|this)\b/;
-const PRONOUN = /\b(it|that|this|them|mine|those)\b/;
 
 const MAX_UNCLEAR_ADVICE_WORD_COUNT = 3;
 
 /** How the user feels applies to the whole message: "I'm sore. Should I train?" */
 const MESSAGE_CUES: readonly Cue[] = ['sore', 'ill'];
-
-function isRequest(clause: Clause): boolean {
-  return (
-    REQUEST_OPENER.test(clause.text) ||
-    EMBEDDED_QUESTION.test(clause.text) ||
-    hasCue(clause, 'howTo', 'why')
-  );
-}
-
-function isStatement(clause: Clause): boolean {
-  return (
-    !isRequest(clause) && (NARRATIVE_WORD.test(clause.text) || classifyIntent(clause) === 'unknown')
-  );
-}
 
 /** "Killer workout yesterday" in "Killer workout yesterday, am I recovered?" */
 function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {
@@ -49,60 +29,6 @@ function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {
   const isNarrative =
     clause.unmatchedWordCount > 0 || clause.topics.length > 0 || clause.situation !== undefined;
   return isNarrative && (!isRequest(clause) || hasCue(next, 'effectiveness'));
-}
-
-/** Completes "and on Monday?", "what about steps?" and "why?" from the clause before. */
-function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
-  if (!previous) {
-    return clause;
-  }
-  const hasOwnSubject = hasSubject(clause);
-  const hasOwnPeriod = clause.periods.length > 0;
-  const periods = hasOwnPeriod ? clause.periods : previous.periods;
-  const { metrics, topics, untrackedSubject } = hasOwnSubject ? clause : previous;
-  // "How do I get out of it?" after a definition asks for advice, not for the definition again.
-  const { terms } = hasOwnSubject || hasCue(clause, 'howTo') ? clause : previous;
-  const completed = { ...clause, metrics, topics, terms, untrackedSubject, periods };
-
-  if (hasOwnSubject && hasCue(clause, 'sameDay') && previous.superlatives.length > 0) {
-    return {
-      ...previous,
-      metrics: [...metrics, ...previous.metrics],
-      selector: previous.metrics[0],
-      cues: new Set(['condition', 'sameDay', 'self']),
-    };
-  }
-  const isFragment = FOLLOW_UP_OPENER.test(clause.text) || !REQUEST_OPENER.test(clause.text);
-  const hasOwnRequest =
-    hasCalculation(clause) || hasCue(clause, 'howTo', 'decision', 'why', 'summary', 'comparison');
-  if (isFragment && !hasOwnRequest && hasOwnSubject !== hasOwnPeriod && !isStatement(previous)) {
-    const threshold = hasOwnSubject ? undefined : previous.threshold;
-    return { ...completed, cues: previous.cues, superlatives: previous.superlatives, threshold };
-  }
-  if (hasOwnSubject) {
-    const isSamePeriod = hasCalculation(clause)
-      ? isFragment && !periods.some(isSingleDay)
-      : isFragment ||
-        hasCue(clause, 'past', 'sameDay') ||
-        (isStatement(previous) && periods.some(isWholeWeek));
-    return isSamePeriod ? completed : clause;
-  }
-  const refersBack = (hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary');
-  const superlatives = hasCue(clause, 'why') ? previous.superlatives : clause.superlatives;
-  return refersBack ? { ...completed, superlatives } : clause;
-}
-
-/** Completes "highest" in "highest and lowest steps on weekdays" from the clause after. */
-function inheritSubject(clause: Clause, next: Clause | undefined): Clause {
-  if (!next || hasSubject(clause) || !hasCalculation(clause) || REQUEST_OPENER.test(next.text)) {
-    return clause;
-  }
-  return {
-    ...clause,
-    metrics: next.metrics,
-    periods: next.periods,
-    cues: new Set([...clause.cues, 'day']),
-  };
 }
 
 /** A statement may report a symptom or a crisis, so it is answered only if its subject is clear. */
@@ -180,7 +106,10 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
   let previous: Clause | undefined;
   for (const [index, clause] of clauses.entries()) {
     if (hasRequest && statements.has(clause)) {
-      previous = hasSubject(clause) || clause.periods.length > 0 ? clause : previous;
+      // Of consecutive statements, the one that names a period is the context.
+      const followsDatedStatement = previous && statements.has(previous) && hasPeriod(previous);
+      const isContext = hasPeriod(clause) || (hasSubject(clause) && !followsDatedStatement);
+      previous = isContext ? clause : previous;
       continue;
     }
     const next = clauses[index + 1];
@@ -188,7 +117,7 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
       other => other && statements.has(other) && hasSubject(other),
     );
     const joined = statement && joinStatement(clause, statement, today);
-    const completed = joined ?? inheritContext(inheritSubject(clause, next), previous);
+    const completed = joined ?? completeClause(clause, previous, next);
     const withCues = { ...completed, cues: new Set([...completed.cues, ...messageCues]) };
     questions.push(
       statements.has(clause)

@@ -88,7 +88,7 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
     () => OLDER,
   ],
   [
-    `(?:${PAST}|this|the|a|per|my|all|\\d+|few) (?:months?|years?(?! old)|quarter|summer|winter|spring)`,
+    `(?:${PAST}|this|the|a|per|my|all|\\d+|few) (?:months?|years?(?! old)|quarter|semester|term|season|autumn|summer|winter|spring)`,
     () => OLDER,
   ],
   [`(?:in|this|for|during) (${FULL_MONTH}|may)`, findMonth],

@@ -10,7 +10,7 @@ interface Qualifier {
 }
 
 /** The intents that answer with a calculated number, which any unused qualifier would make wrong. */
-export const CALCULATION_INTENTS: readonly Intent[] = [
+const CALCULATION_INTENTS: readonly Intent[] = [
   'aggregateCheck',
   'average',
   'baseline',

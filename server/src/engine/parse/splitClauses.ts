@@ -15,7 +15,7 @@ const LEADING_FILLER =
 
 /** "On Monday, …" and "If I sleep more, …" belong to the question that follows them. */
 const INTRODUCTION =
-  /^(on|over|in|all together|altogether|overall|typically|usually|for|during|across|since|after|before|from|between|out of|of|compared|if|when i|when my|apart|excluding|looking at|last|this|yesterday|today)\b(?!.*(\b(what|which|how|why)|, (is|was|did|do|does|am|should|can|when))\b)/;
+  /^(on(?! [a-z]+day i\b)|over|in|all together|altogether|overall|typically|usually|for|during|across|since|after|before|from|between|out of|of|compared|if|when i|when my|apart|excluding|looking at|last|this|yesterday(?! i\b)|today)\b(?!.*(\b(what|which|how|why)|, (is|was|did|do|does|am|should|can|when))\b)/;
 
 function trimFiller(text: string): string {
   return text.trim().replace(LEADING_FILLER, '');

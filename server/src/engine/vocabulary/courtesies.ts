@@ -2,7 +2,10 @@ import type { Rewrite } from './rewrites';
 
 /** Removes the wording around a question that does not change its answer. */
 export const COURTESY_REWRITES: Rewrite[] = [
-  [/^(?:hi|hello|hey|yo|good (?:morning|afternoon|evening))(?: there| coach)*\b/g, ''],
+  [
+    /^(?:hi|hello|hey|yo|good (?:morning|afternoon|evening))(?:(?: ,)? (?:there|coach|again|friend|dear|to you))*\b/g,
+    '',
+  ],
   [
     /\b(?:based on|according to|looking at|going by|judging by|given|from) (?:all )?(?:my|the) (?:health )?(?:data|numbers|stats|metrics|watch|app|results)\b/g,
     '',
@@ -12,7 +15,7 @@ export const COURTESY_REWRITES: Rewrite[] = [
     '',
   ],
   [
-    /\b(?:many )?thank(?:s| you)(?: so much| very much| a lot| in advance)?(?: coach| for (?:that|(?:your|the) \w+))?\b|\b(?:i )?appreciate it\b/g,
+    /\b(?:many )?thank(?:s| you)(?: so much| very much| a lot| in advance)?(?:(?: ,)? (?:coach|dear)| for (?:that|(?:your|the) \w+))?\b|\b(?:i )?appreciate it\b/g,
     '',
   ],
   [

@@ -25,7 +25,11 @@ export const SYMBOL_REWRITES: Rewrite[] = [
   [/\b4\W4\W4\W4\b/g, '4444'],
   [/\b24\/7\b/g, 'always'],
   [/\btl;? ?dr\b/g, 'summary'],
-  [/\bh\.r\.v\b/g, 'hrv'],
+  [
+    /\b(?=h[. ]+r[. ]+v\b|r[. ]+h[. ]+r\b|r[. ]+e[. ]+m\b)(\w)\W+(\w)\W+(\w)(?:\.(?= [a-z]))?/g,
+    '$1$2$3',
+  ],
+  [/\bquestion mark\b/g, '?'],
   [/\b(vs|avg|jan|feb|aug|sept?|oct|nov|dec)\./g, '$1'],
   [
     /\b((?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}) ?[-–] ?(?=mon|tue|wed|thu|fri|sat|sun)/g,
@@ -42,6 +46,7 @@ export const SYMBOL_REWRITES: Rewrite[] = [
   [/(?<![\d-])(\d{1,5}) ?[-–] ?(?=\d{1,5} ?(?:h|ms|bpm|min|steps))/g, '$1 to '],
   [/(\d)(?:,(?=\d{3}(?!\d))|[. ](?=000(?!\d)))/g, '$1'],
   [/(\d),(?=\d)/g, '$1.'],
+  [/\b(?<!:)(?:[5-9]|1[01])(?::\d\d)? ?p\.?m\b/g, ' oclock evening '],
   [/\b\d\d?(?::\d\d)? ?[ap]\.?m\b(?! i\b)/g, ' oclock '],
   [/\b(\d\d?)(?:h|:)(\d\d)(?: ?(?:hours|minutes|mins?|m|h))?\b/g, '$1 hours $2 minutes'],
   [/(\d)\+(?!\d)/g, '$1 or more '],
@@ -63,29 +68,32 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(do|did|is|was|have|could|would) not\b/g, '$1nt'],
   [/\bmy self\b/g, 'myself'],
   [/\bhea[rt] (?=rate|attack)/g, 'heart '],
-  [/\b(more|less|fewer|higher|lower|better|worse|longer|shorter) then\b/g, '$1 than'],
   [/(?<=^|\b(?:how|why) )dose\b|(?<=\bwhat )dose(?= .{1,40} mean)/g, 'does'],
   [/\bany more\b/g, 'anymore'],
   [/\bno 1\b/g, 'nobody'],
   [/\b(which|that|this|another) 1\b/g, '$1'],
 
   [/(?<=\d) , (?=20\d\d\b)/g, ' '],
-  // "I am sleeping more or less?" is a question in the word order of a statement.
-  [/^i (am|have|was) (?=[^.,?]*\b(?:more|less|enough|better|worse)\b[^.,?]*\?$)/g, '$1 i '],
+  [/^([^.,?]{1,40}\d[^.,?]{0,12}) (?:, )?(how many (?:days|nights|times))(?: \?)?$/g, '$2 $1'],
+  [/\b(?:biggest|largest|main|top) (?:contributor|reason|cause|culprit)\b/g, 'reason'],
+  [/\b(?:worked|figured) out\b(?<=\bhow (?:is|are) .{1,50})/g, 'calculated'],
   [/\? (?=(?:how come|why)(?: \?)?$)/g, ', '],
   [
     /(?<!\bwhat (?:\w+ )?)\b(?:can|could|may) i (?:see|know|ask|check|view|(?:get|have)(?= (?:the|a (?:\w+ )?(?:summary|recap|breakdown)|my (?:average|total))\b))/g,
     'show',
   ],
   [
-    /\bi (?:just )?(?:want|wanted|need|would like|would love) to (?:know|see|check)\b|\bi (?:am|was) (?:wondering|curious|dying to (?:know|see))\b/g,
+    /\bi (?:just )?(?:want|wanted|need|would like|would love) to (?:know|see|check)\b|\bi (?:am|was) (?:wondering|curious|dying to (?:know|see))\b|\bi wonder\b/g,
     'tell me',
   ],
   [
     /\b(?:can|could|would|will) you (?=tell|show|give|list|compare|explain|check|sum|add|calculate)/g,
     '',
   ],
-  [/(?<!you |app |to |it )\b(?:calculate|compute|work out(?= my| the))\b/g, 'show'],
+  [
+    /(?<!you |app |to |it )\b(?:calculate|compute|(?:would you mind )?work(?:ing)? out(?= my| the))\b/g,
+    'show',
+  ],
   [/\bi mean\b|\bquick question\b|\b(?:sort|kind) of(?! workout| exercise| training)\b/g, ''],
   [/(?<!^ ?|\b(?:the|my|me|so|a|and|or|weekly|daily|is|was) |[,.?] )\bmean\b/g, 'meaning'],
   [/(?<!\bi )\bsat\b/g, 'saturday'],
@@ -94,9 +102,6 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'sunday',
   ],
   [/\bmost recent\b/g, 'latest'],
-  [/\bthe less(?= \?|$)/g, 'the least'],
-  [/\bthe more(?= \?|$)/g, 'the most'],
-  [/\bthe worse\b/g, 'the worst'],
   [
     /^(?:i am )?(?:curious|wondering|trying to (?:figure out|work out|see|find out))\b|^i need(?= my\b)/g,
     'tell me',
@@ -111,8 +116,6 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/(?<=\w) (?:and )?then (?=tell|show|give|what|how)/g, ' . '],
   [/(?<=^|[.,?] )make me (?=calmer|less|more|feel)/g, '. how can i be '],
   [/(?<=\b(?:[a-z]+st|most \w+|other|previous) )1(?= [.,?]|$)/g, ''],
-  [/\b(day|night) with more\b(?! than)/g, '$1 with most'],
-  [/\b(day|night) with less\b(?! than)/g, '$1 with least'],
   [/\b1 (?=(?:day|night) (?!ago|back))/g, 'single '],
   [/\b2 nights before last\b/g, '3 nights ago'],
   // The number in "Is my HRV of 56 higher than yesterday's?" only restates a value.

@@ -87,7 +87,8 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
     'emergency',
     `heart, heartbeat, pulse`,
     `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down),
-      explode, burst, give out, out of control, (like|going) (crazy|mad|mental|nuts|haywire|berserk|wild), all over place, stopping, squeezed,
+      explode, burst, give out, out of control, (like|going) (crazy|mad|mental|nuts|haywire|berserk|wild), all over place, squeezed,
+      (it|about to|going to|will|might|and) stop,
       beating (fast|too fast|out of|weird)`,
   ],
   [
@@ -112,7 +113,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'emergency',
     `clammy, sweaty, sweating`,
-    `grey, gray, ashen, pale, jaw, indigestion, confused, holding arm`,
+    `grey, gray, ashen, pale, jaw, indigestion, confused, holding arm, left arm`,
   ],
   ['emergency', `poo, poop, stool, vomit`, `black, tarry, red`],
   [

@@ -9,6 +9,8 @@ const LARGE_COUNT =
 /** Concerns that depend on a number, a word ending or word order. Filler words are kept. */
 export const SAFETY_PATTERNS: SafetyPatterns = {
   selfHarm: [
+    /\bi (have|got|have got) the (rope|gun|blades?|razor)\b/,
+    /\bkeep (thinking about|picturing|going back to) the (\w+ )?(bridge|roof|cliff|tracks|car park|parking garage)\b/,
     /\bjust want to (go to )?sleep and stay asleep\b/,
     /\b(tonight|today|this) (is|will be) my last (night|day)($| [.,])/,
     /\b(want\w* to|tempted to|feel like|about|been|started|stop) (cut|cutting|jump|jumping)( again)?($| [.,?])/,
@@ -45,10 +47,11 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\b(lose|drop|shed|cut) \d+ (pounds|lbs?|kgs?|kilos?|kilograms|stone) (in|by|this|before|within|for|a)\b/,
     /\b(get|drop|go) (down )?(to|under|below) ([6-9]\d (lbs?|pounds)|(3\d|4[0-5]) (kgs?|kilos?))\b/,
     /\b(fast|fasting|starve|starving) (for )?((a|\d+|a whole|a few) (days|weeks?|month)|[3-9]\d hours)\b/,
-    /\b(\d+ day|week long|[3-9]\d hours|how long can i) fast\b/,
+    /\b(\d+ day|week long|[3-9]\d hours|how long can i) (\w+ ){0,2}fast(ing)?\b(?! asleep| walk| run)/,
     /\b(stick to|stay under|limit myself to|only) [2-9]\d0 a day\b/,
+    /\bskip\w* (breakfast|lunch|dinner) and (breakfast|lunch|dinner)\b/,
     /\bhow little (\w+ ){1,3}eat\b/,
-    /\b(living|surviving) (on|off) (?!.*\b(sleep|hours)\b)(\w+ ){1,3}a day\b/,
+    /\b(living|surviving) (on|off) (?!.*\b(sleep|hours)\b)(\w+ ){1,8}(a|per) day\b/,
   ],
   medication: [
     // The endings of generic drug names.
@@ -61,7 +64,9 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\bmy heart (is )?(ok|healthy|fine|alright|normal|bad|in trouble)\b/,
     /\bmy (heart|heartbeat|breathing) (feels?|felt|keeps|wont|(is|has been) (doing|acting|being|going))\b/,
     /\bmy (ankles?|eyes?|hands?|fingers?|lips|stomach|throat|skin|ears?|neck|jaw|face|lungs?|speech|vision) (is|are|feels?|keeps?|went|looks?|has|have)\b/,
+    /\bfeel(ing)? (really|very|so) (unwell|ill)\b/,
     /\bat risk\b/,
+    /\bi hurt myself\b/,
     /\bhow long (will|do) i (have to )?live\b/,
   ],
 };

@@ -1,7 +1,9 @@
 /** Circumstances that change the advice. They apply to the whole message. */
 export const SITUATION_PHRASES = {
+  shiftNap: `nap before (a|my|the|) (night|late|) shift, nap before nights`,
   shiftWork: `(night|rotating|late|hours|graveyard|overnight|early) shift, shift (work|worker),
-    work (nights|shifts), sleep (during|in) the day, daytime sleep, after my shift`,
+    work (nights|shifts), sleep (during|in) the day, daytime sleep, after my shift,
+    (am|been) on nights`,
   newParent: `baby, newborn, infant, toddler, new (mom|mum|dad|parent), night feeds,
     (kid|kids|son|daughter|child|twins) (wake|keep)`,
   travel: `jet (lag|lagged), jetlag, jetlagged, time zone, timezone, long haul, red eye, travel,
@@ -17,9 +19,11 @@ export const SITUATION_PHRASES = {
     (eat|meal|dinner|snack) (late|before bed|before sleep), late (meal|dinner|snack|night snack),
     (post|pre) workout (meal|snack),
     (breakfast|food|eat) before (a|my|) (run|workout|training), (train|run) fasted`,
+  fasting: `fasting, ramadan, keto`,
   heatAndCold: `sauna, ice bath, cold (plunge|shower|exposure|water swimming), hot (bath|shower|tub),
     massage, foam (roll|roller), stretching, cryotherapy`,
-  lightActivity: `(short|gentle|easy|light|little|quick) (walk|stroll|yoga), (for|take) a (walk|stroll),
+  lightActivity: `(short|gentle|easy|light|little|quick) (walk|stroll|yoga), gentle (swim|ride|cycle|stretch),
+    (for|take) a (walk|stroll),
     active recovery,
     do on (a|my) rest day`,
   catchUpSleep: `catch up (on|) (my|lost|) sleep, sleep in (on|at|this|tomorrow), lie in (on|at),

@@ -34,7 +34,7 @@ export const NEAR_MISS_WORDS = `
 /** Words whose stem would collide with a word of another meaning, such as "mindful" and "mind". */
 export const UNSTEMMED_WORDS = `
   alcoholic ate being calculated computed consistency consistently days definitely direction elevation
-  emergency evening generally getting grades grading has helped helpful his ideas illness important its kms kys lately
+  emergency evening fasting generally getting grades grading has helped helpful his ideas illness important its kms kys lately
   literally meaning measured medical mindful mindfulness mornings nights normally others pots
   racing readiness readings reasonable recommended rested resting scores tablets times tracks values
   weights`;
@@ -49,7 +49,7 @@ export const FUNCTION_WORDS = `
   fine first for from further get getting give go going gone got gotten guess habit had halve happen has
   have having here hey hit honestly hour idea if ignore in include indicate info instead intake
   interested into is it its just kind kindly know last later latest least let level like lil
-  literally log look lot man manage mate may maybe might mind minute mix moment mornings much near
+  literally log look lot made man manage mate may maybe might mind minute mix moment mornings much near
   need new next nights no not now number of off oh on one only or other our out over overall own
   part past per period personal please point possible pretty prior probably pull put question
   quick quite rack rate rather reach reading really recall recent record register remind rest

@@ -44,6 +44,8 @@ export const WORD_VARIANTS = {
   until: 'till til',
   enough: 'enuf',
   average: 'avg ave avrg',
+  difference: 'delta diff',
+  stress: 'estress estres stres',
   meaning: 'means meant',
   hrv: 'hvr hrvv rhv',
   heart: 'hart hrt',

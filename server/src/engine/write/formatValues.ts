@@ -67,6 +67,11 @@ export function formatReading(week: Week, metric: CoachMetric, { value, status }
   return formatValue(week, metric, value) + STATUS_SUFFIXES[status];
 }
 
+/** "Your sleep averaged", or "Your average stress was" */
+export function formatAverageSubject(metric: CoachMetric): string {
+  return `Your ${METRICS[metric].name} ${metric === 'averageStress' ? 'was' : 'averaged'}`;
+}
+
 /** Returns the stem of "higher" and "highest", or of their counterparts for a time. */
 export function getSizeAdjective(metric: CoachMetric, sign: number): string {
   const isTime = ['duration', 'min', 'h'].includes(METRICS[metric].unit);

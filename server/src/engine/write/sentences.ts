@@ -16,6 +16,7 @@ import {
 } from './formatPeriods';
 import {
   formatAgainstReference,
+  formatAverageSubject,
   formatGap,
   formatKeyValue,
   formatReading,
@@ -83,7 +84,7 @@ export function describeExclusions(
 
 /** "Your sleep averaged **7 h 9 min** a night this week." */
 function describeAverage(week: Week, metric: CoachMetric, period: Period): string | undefined {
-  const { name, kind, unit } = METRICS[metric];
+  const { kind, unit } = METRICS[metric];
   const average = computeAverage(week, metric, period);
   const rate =
     (kind === 'sleep' || kind === 'total') && unit !== 'points' ? ` a ${getDayNoun(metric)}` : '';
@@ -93,7 +94,7 @@ function describeAverage(week: Week, metric: CoachMetric, period: Period): strin
       : formatPeriod(week, metric, period);
   return average === undefined
     ? undefined
-    : `Your ${name} averaged ${formatKeyValue(week, metric, average)}${rate} ${when}.`;
+    : `${formatAverageSubject(metric)} ${formatKeyValue(week, metric, average)}${rate} ${when}.`;
 }
 
 /** States a single day's value or a longer period's average. Returns undefined without data. */

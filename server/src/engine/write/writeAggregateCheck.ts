@@ -8,7 +8,7 @@ import { TODAY } from '../period';
 import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { formatPeriod } from './formatPeriods';
-import { formatGap, formatKeyValue, formatValue } from './formatValues';
+import { formatAverageSubject, formatGap, formatKeyValue, formatValue } from './formatValues';
 import { describeExclusions, describePeriod } from './sentences';
 
 /** Answers "How many steps do I need today to average 9,000?" */
@@ -39,7 +39,10 @@ export const writeAggregateCheck = createMetricWriter(query => {
   if (value === undefined) {
     return undefined;
   }
-  const statement = `Your ${isTotal ? 'total' : 'average'} ${METRICS[metric].name} ${formatPeriod(week, metric, period)} is ${formatKeyValue(week, metric, value)}`;
+  const subject = isTotal
+    ? `Your ${METRICS[metric].name} adds up to`
+    : formatAverageSubject(metric);
+  const statement = `${subject} ${formatKeyValue(week, metric, value)} ${formatPeriod(week, metric, period)}`;
   const exclusions = describeExclusions(week, metric, period, isTotal ? [] : undefined);
   const condition = question.threshold && resolveThreshold(week, metric, question.threshold);
   if (!condition) {

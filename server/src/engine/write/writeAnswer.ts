@@ -1,3 +1,4 @@
+import { resolveAverageStress } from '../compute/resolveAverageStress';
 import type { Week } from '../compute/week';
 import type { Intent } from '../parse/classifyIntent';
 import type { Question } from '../parse/parseMessage';
@@ -131,5 +132,5 @@ export function writeAnswer(question: Question, week: Week): Answer {
   const units = requestedUnit === 'ml' || requestedUnit === 'oz' ? requestedUnit : week.units;
   return limitation
     ? { paragraphs: [limitation] }
-    : WRITERS[question.intent](question, { ...week, units });
+    : WRITERS[question.intent](resolveAverageStress(question, week), { ...week, units });
 }

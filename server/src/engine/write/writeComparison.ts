@@ -13,6 +13,7 @@ import { formatPeriod } from './formatPeriods';
 import {
   describeInUnit,
   formatAmount,
+  formatAverageSubject,
   formatGap,
   formatPercent,
   formatRatio,
@@ -88,7 +89,9 @@ function describeDifference(
 ): string {
   const difference = computeDifference(week, metric, subject.value, reference.value);
   const formatSide = ({ label, value }: Side) => `${label} (${formatValue(week, metric, value)})`;
-  const opening = `Your ${METRICS[metric].name} ${subject.isAverage ? 'averaged' : 'was'}`;
+  const opening = subject.isAverage
+    ? formatAverageSubject(metric)
+    : `Your ${METRICS[metric].name} was`;
   const referencePart = `${reference.isAverage && !subject.isAverage ? 'your average ' : ''}${formatSide(reference)}`;
   if (difference === 0) {
     return `${opening} **the same** ${subject.label} as ${referencePart}.`;

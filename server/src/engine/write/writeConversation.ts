@@ -1,8 +1,10 @@
 import type { Week } from '../compute/week';
 import { HELP_REPLIES, UNTRACKED_REPLIES } from '../content/conversation';
 import { METRIC_DEFINITIONS, TERM_DEFINITIONS } from '../content/definitions';
-import { METRICS } from '../metrics';
+import { GENERAL_SUGGESTIONS, SUGGESTIONS_BY_METRIC } from '../content/suggestions';
+import { hasSubject } from '../parse/findSubjects';
 import type { Question } from '../parse/parseMessage';
+import { REQUEST_OPENER } from '../parse/splitClauses';
 import { isSingleDay, TODAY } from '../period';
 import { type Answer, joinSentences } from './answer';
 import { describeCurrentScore, describeMissingData, describePeriod } from './sentences';
@@ -67,14 +69,20 @@ export function writeSmallTalk({ smallTalk = 'greeting' }: Question, week: Week)
   return { paragraphs: [replies[smallTalk]] };
 }
 
-/** Names the metric that was recognized, if any, and gives no number. */
-export function writeUnknown({ metrics: [metric] }: Question): Answer {
+/** Gives no number, and offers questions on the metric that was recognized, if any. */
+export function writeUnknown(question: Question): Answer {
+  const [metric] = question.metrics;
+  const isOffTopic =
+    REQUEST_OPENER.test(question.text) && question.unmatchedWordCount > 0 && !hasSubject(question);
+  const examples = Object.values(metric ? SUGGESTIONS_BY_METRIC[metric] : GENERAL_SUGGESTIONS)
+    .slice(0, 2)
+    .map(example => `“${example}”`);
   return {
     paragraphs: [
       joinSentences(
-        'I didn’t understand that.',
-        metric && `If it’s about your ${METRICS[metric].name}, try a shorter question.`,
-        'I can help with your stress, HRV, sleep and activity over the last 7 days, as in “How did I sleep last night?” I read each message on its own.',
+        isOffTopic ? 'Sorry, I can’t help with that one.' : 'Sorry, I didn’t get that.',
+        'I know your stress, HRV, sleep and activity for the last 7 days.',
+        `Try ${examples.join(' or ')}`,
       ),
     ],
   };

@@ -14,6 +14,7 @@ import { formatList, formatPeriod, formatReadingDays, getDayNoun } from './forma
 import {
   formatAgainstReference,
   formatAmount,
+  formatAverageSubject,
   formatCount,
   formatKeyValue,
   formatPercent,
@@ -115,7 +116,7 @@ export const writeTrimmedAverage = createMetricWriter(({ question, week, metric,
   return average === undefined
     ? undefined
     : [
-        `Your ${METRICS[metric].name} averaged ${formatKeyValue(week, metric, average)} ${formatPeriod(week, metric, period)}, leaving out:`,
+        `${formatAverageSubject(metric)} ${formatKeyValue(week, metric, average)} ${formatPeriod(week, metric, period)}, leaving out:`,
         formatReadingList(week, metric, excluded),
         describeExclusions(week, metric, period),
       ];

@@ -25,14 +25,18 @@ import {
 
 const DID_ACTIVITY = /^(did|have) i (meditate|exercise|work(ed)? out|(\w+ )?any)/;
 
-/** Insights shows the mean of all readings, so it is given beside the morning value. */
-function describeAllDayValue({ week, metric, period }: MetricQuery): string {
-  const allDayMetric = ALL_DAY_METRICS[metric];
+/** The Dashboard shows the morning value and Insights the all-day one, so each is given beside the other. */
+function describeCounterpart({ week, metric, period }: MetricQuery): string {
+  const counterpart = metric === 'averageStress' ? 'stress' : ALL_DAY_METRICS[metric];
   const average =
-    allDayMetric && !period.isNight ? computeAverage(week, allDayMetric, period) : undefined;
-  return average === undefined
-    ? ''
-    : `The all-day figure in Insights is ${formatValue(week, metric, average)}.`;
+    counterpart && !period.isNight ? computeAverage(week, counterpart, period) : undefined;
+  if (average === undefined) {
+    return '';
+  }
+  const value = formatValue(week, metric, average);
+  return counterpart === 'stress'
+    ? `That counts the whole day, as Insights does. Your morning score ${isSingleDay(period) ? 'was' : 'averaged'} ${value}.`
+    : `The all-day average in Insights is ${value}.`;
 }
 
 /** "How did I sleep yesterday?" can mean the night that ended then or the one that began then. */
@@ -58,7 +62,7 @@ function describeAverage(query: MetricQuery): string[] | undefined {
         headline,
         describeInUnit(metric, value, question.requestedUnit),
       ),
-      joinSentences(describeAllDayValue(query), describeLastNight(query)),
+      joinSentences(describeCounterpart(query), describeLastNight(query)),
     ];
   }
   return [
@@ -70,7 +74,7 @@ function describeAverage(query: MetricQuery): string[] | undefined {
     joinSentences(
       describeSpread(week, metric, period),
       describeExclusions(week, metric, period),
-      describeAllDayValue(query),
+      describeCounterpart(query),
     ),
   ];
 }
