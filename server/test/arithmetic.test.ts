@@ -71,7 +71,7 @@ describe("the app's rules", () => {
       sleepMin: 360 + 120 * isHigh,
     }));
     expect(getHeadline('Does caffeine affect my sleep?', createSummary(days))).toContain(
-      'opposite directions',
+      'higher caffeine intake went with shorter sleep',
     );
   });
 });

@@ -15,17 +15,17 @@ describe('reply structure', () => {
     expect(getReply('Why was my stress so high on Sunday?').split('\n')).toEqual([
       'Your morning score was **68** (Poor) on Sunday, 24 points above your week’s average of 44.',
       '',
-      'These stand out:',
+      'A few things stand out:',
       '',
-      '- **Morning HRV was 39 ms**, 14 ms below your week’s average of 53 ms.',
-      '- **Resting heart rate was 64 bpm**, 5 bpm above your week’s average of 59 bpm.',
-      '- **You slept 5 h 48 min**, 1 h 21 min below your week’s average of 7 h 9 min.',
-      '- **Caffeine intake was 240 mg** the day before, 90 mg above your week’s average of 150 mg.',
+      '- **HRV fell to 39 ms** (week’s average 53).',
+      '- **Resting heart rate rose to 64 bpm** (week’s average 59).',
+      '- **You slept 5 h 48 min** (week’s average 7 h 9 min).',
+      '- **Caffeine intake rose to 240 mg** the day before (week’s average 150).',
       '',
       'You were back to Good by Tuesday.',
       '',
-      '**Try tonight**  ',
-      'Start winding down 30 minutes before bed, with dim lights and no screens.',
+      '**Next time**  ',
+      'Head to bed 30 minutes earlier. Have one coffee fewer, and none in the 8 hours before bed.',
     ]);
   });
 
@@ -59,7 +59,13 @@ describe('reply structure', () => {
   });
 
   it('gives a tip after a short night', () => {
-    expect(getReply('How did I sleep on Sunday?')).toContain('**Try tonight**');
+    expect(getReply('How did I sleep?', createSummary([{ sleepMin: 348 }]))).toContain(
+      '**Try tonight**',
+    );
+  });
+
+  it('gives no tip after a lookup of an earlier day', () => {
+    expect(getReply('How did I sleep on Sunday?')).not.toContain('**Try');
   });
 
   it('gives no number when a qualifier cannot be applied', () => {
@@ -89,7 +95,7 @@ describe('missing data', () => {
 
   it("says that today's value is missing before it names yesterday's", () => {
     expect(getReply('HRV today?', createSummary([{ hrvMs: 58 }, {}]))).toBe(
-      'I don’t have your morning HRV for today yet. Yesterday’s was **58 ms**.',
+      'I don’t have your morning HRV for today yet. Yesterday’s was **58 ms**. It’s recorded when you wear your watch to bed.',
     );
   });
 
@@ -178,6 +184,12 @@ describe('advice', () => {
         createSummary([{ stress: 58 }], { baselines: { stress: 46 } }),
       ),
     ).toContain('Train lightly');
+  });
+
+  it('makes recovery the focus on a Poor day', () => {
+    expect(getHeadline('What should I focus on today?', createSummary([{ stress: 73 }]))).toContain(
+      'Make recovery your focus',
+    );
   });
 
   it('ranks soreness above a Good score', () => {

@@ -2,7 +2,7 @@ import { getGrade } from '../../../../src/domain/stress/grade';
 import { findReference } from './factors';
 import { findCompleteValue, type Week } from './week';
 
-const SHORT_NIGHT_MIN = 6 * 60;
+export const SHORT_NIGHT_MIN = 6 * 60;
 const STRAINED_EXCESS_POINTS = 12;
 
 export type Readiness = 'hard' | 'normal' | 'strained' | 'easy' | 'rest' | 'unknown';
@@ -36,4 +36,8 @@ export function assessReadiness(week: Week): Readiness {
     return 'hard';
   }
   return isStrained(week, 0) ? 'strained' : 'normal';
+}
+
+export function needsRecovery(week: Week): boolean {
+  return ['strained', 'easy', 'rest'].includes(assessReadiness(week));
 }

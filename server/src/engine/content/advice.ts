@@ -5,7 +5,7 @@ export interface Advice {
   answer: string;
   /** The metric that is quoted as evidence, where a number helps. */
   metric?: CoachMetric;
-  heading: 'Try now' | 'Try today' | 'Try tonight' | 'Try this week';
+  heading: 'Try now' | 'Try today' | 'Try tonight' | 'Try this week' | 'If you drink';
   tips: readonly [string, string];
 }
 
@@ -85,8 +85,8 @@ export const ADVICE = {
     metric: 'restingHr',
     heading: 'Try this week',
     tips: [
-      'Fit in three 30-minute walks or rides at a pace where you can still talk.',
       'Keep alcohol and big meals away from bedtime.',
+      'Fit in three 30-minute walks or rides at a pace where you can still talk.',
     ],
   },
   stress: {
@@ -155,11 +155,11 @@ export const ADVICE = {
   },
   alcohol: {
     answer:
-      'Even one or two drinks tend to **lower HRV, raise resting heart rate and break up sleep** that night. I can’t see when you had alcohol, but if you tag those days, Habit effects in Insights looks for your own link.',
+      'Alcohol tends to **lower HRV, raise resting heart rate and break up sleep**, even after one or two drinks. Tag the days you drink, and Habit effects in Insights will look for your own pattern.',
     metric: 'stress',
-    heading: 'Try today',
+    heading: 'If you drink',
     tips: [
-      'If you drink, keep it small, have it with food and stop three hours before bed.',
+      'Keep it small, have it with food and stop three hours before bed.',
       'The day after, drink water and keep exercise easy.',
     ],
   },

@@ -24,7 +24,7 @@ export const HELP_REPLIES: Record<HelpTopic, string> = {
   otherDevices:
     'The app reads Apple Health on iPhone, and prefers Apple Watch readings, which measure HRV as **SDNN**. Many other trackers use RMSSD and their own scores, so their numbers won’t match. Compare each device only with itself.',
   otherScreens:
-    'I quote the stress and HRV of your **morning score**. Insights averages all of a day’s readings, so its numbers differ. Ask for your “all-day stress” or “all-day HRV” to get those.',
+    'I quote the stress and HRV of your **morning score**. Insights averages all of a day’s readings, so its numbers differ. Ask for your “average stress” or “all-day HRV” to get those.',
   healthAccess:
     'The app reads your watch’s data through **Apple Health**. Settings shows how to allow that, and pulling down on the Dashboard syncs again.',
   language: 'I only understand English.',
@@ -57,7 +57,10 @@ export const UNTRACKED_REPLIES: Record<UntrackedSubject, { name: string; hint?: 
     hint: 'Put the number in your question and I’ll check it.',
   },
   age: { name: 'age or Bio Age', hint: 'They stay on your phone. Tap Bio Age on the Dashboard.' },
-  vitals: { name: 'overnight vitals', hint: 'They stay on your phone, in Score Detail.' },
+  vitals: {
+    name: 'blood oxygen, temperature or other overnight vitals',
+    hint: 'They stay on your phone, in Score Detail.',
+  },
   cycle: {
     name: 'cycle data',
     hint: 'HRV often dips and resting heart rate rises in the days before a period.',

@@ -3,15 +3,15 @@ import type { Term } from '../vocabulary/terms';
 
 export const METRIC_DEFINITIONS: Record<CoachMetric, string> = {
   stress:
-    'The **morning score** is your body’s stress from 0 to 100, and lower is calmer. It doesn’t measure how you feel. It starts at 50, falls when your HRV is above your baseline, and rises when your resting heart rate is. Up to 25 is Great, up to 45 Good, up to 65 Fair (a typical day), and above that Poor.',
+    'The **morning score** is your body’s stress from 0 to 100, and lower is calmer. It compares your HRV and resting heart rate with your usual. An ordinary morning scores about 50: higher HRV brings it down, and a higher resting heart rate pushes it up.\n\nUp to 25 is Great, up to 45 Good, up to 65 Fair (a typical day), and above that Poor.',
   averageStress:
-    '**All-day stress**, shown as Average stress in Insights, is the mean of all of a day’s readings. The morning score uses only those up to the morning.',
+    '**Average stress**, in Insights, is the mean of all of a day’s readings. The morning score uses only those up to the morning.',
   hrvMs:
-    '**HRV**, or heart rate variability, is how much the time between your heartbeats varies. Your watch measures it in milliseconds (SDNN). Higher than your own baseline usually means you’re well recovered.',
+    '**HRV**, or heart rate variability, is how much the time between your heartbeats varies. Your watch measures it in milliseconds, with a method called SDNN. Above your usual tends to mean you’re well recovered, and below it that your body is under strain.',
   averageHrvMs:
     '**All-day HRV**, which Insights shows, is the mean of all of a day’s readings. Morning HRV uses only those behind your morning score.',
   restingHr:
-    '**Resting heart rate** is how many times your heart beats in a minute when you’re at rest. A few beats above your baseline often follows short sleep, alcohol or hard training.',
+    '**Resting heart rate** is how many times your heart beats in a minute when you’re at rest. A few beats above your usual often follows short sleep, alcohol or hard training.',
   sleepMin:
     '**Sleep** is the time you were asleep in your main sleep, without time awake or naps. A night belongs to the day you woke up.',
   deepMin:
@@ -46,13 +46,13 @@ export const METRIC_DEFINITIONS: Record<CoachMetric, string> = {
 
 export const TERM_DEFINITIONS: Record<Term, string> = {
   grades:
-    'The score runs from 0 to 100. A lower score is calmer, and there are four **grades**:\n\n- **Great**: 0 to 25\n- **Good**: 26 to 45\n- **Fair**: 46 to 65, a typical, steady day\n- **Poor**: 66 to 100, a day to go easier',
+    '**Lower is better.** The score runs from 0 to 100, and a lower score is calmer:\n\n- **Great**: 0 to 25\n- **Good**: 26 to 45\n- **Fair**: 46 to 65, a typical, steady day\n- **Poor**: 66 to 100, a day to go easier',
   baseline:
-    'Your **baseline** is your own recent normal: the average of the 7 days before. Each score compares your HRV and resting heart rate with it.',
+    'Your **baseline** is your own recent normal, which the app calls your usual: the average of the 7 days before today. Each score compares your HRV and resting heart rate with it.',
   bioAge:
     '**Bio Age** is a wellness estimate that starts from your real age. Higher HRV, a lower resting heart rate and lower stress make it younger, by 15 years at most. It isn’t a medical measure.',
   calibrating:
-    '**Calibrating** means the app has fewer than 3 days of your HRV, so it compares you with typical adult values for now. Wear your watch overnight and it switches to your own baseline.',
+    '**Calibrating** means the app has fewer than 3 days of your HRV, so it compares you with typical adult values for now. Wear your watch overnight and it switches to your own usual.',
   earlyEstimate:
     'An **early estimate** is a score from fewer than 3 HRV readings. It can still move, and settles once the third arrives.',
   lastEvening:
@@ -64,7 +64,7 @@ export const TERM_DEFINITIONS: Record<Term, string> = {
   usualRange:
     'Your **usual range** covers the middle 80% of your values over the previous 60 days. It appears once there are 7 of them.',
   debrief:
-    'The **debrief** is the Dashboard’s short note that compares today with your 7-day baseline. It is written on your phone and works offline.',
+    'The **debrief** is the Dashboard’s short note that compares today with your usual. It is written on your phone and works offline.',
   sleepStages:
     'A night cycles through three **sleep stages**: core (light sleep), deep (physical repair) and REM (dreams, memory and mood), with short spells awake.',
   sleepConsistency:
@@ -94,7 +94,8 @@ export const TERM_DEFINITIONS: Record<Term, string> = {
   nervousSystem:
     'Your **nervous system** has a “fight or flight” side and a “rest and digest” side, which works through the vagus nerve. When the calm side leads, your heart slows and HRV rises.',
   units:
-    '**bpm** is beats per minute, **ms** is milliseconds, **dB** is decibels and **kcal** is calories.',
+    'HRV is in milliseconds (**ms**), heart rate in beats per minute (**bpm**), noise in decibels (**dB**) and energy in calories (**kcal**).',
+  sdnn: 'Your HRV here is **SDNN**, which Apple Watch records: the standard deviation of the time between your heartbeats. Many other trackers use RMSSD, so their numbers won’t match.',
   nudges:
     '**Nudges** are optional notifications when a stress reading rises above 65. You get at most one in 4 hours, and none from 11 PM to 5 AM.',
   mascot:

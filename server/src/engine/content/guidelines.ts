@@ -17,7 +17,7 @@ const STRESS_GUIDELINE = {
 };
 
 const HRV_GUIDELINE = {
-  text: 'There is no single good HRV: it varies widely with age and between people. At or above your own baseline is a good sign.',
+  text: 'There is no single good HRV: it varies widely with age and between people. Being near or above your own usual is a good sign.',
 };
 
 /** General guidance for healthy adults. */
@@ -27,7 +27,7 @@ export const GUIDELINES: Record<CoachMetric, Guideline> = {
   hrvMs: HRV_GUIDELINE,
   averageHrvMs: HRV_GUIDELINE,
   restingHr: {
-    text: 'Most adults rest at 60 to 100 bpm, and active people are often lower. Your own baseline is the better guide.',
+    text: 'Most adults rest at 60 to 100 bpm, and active people are often lower. Your own usual is the better guide.',
     min: 40,
     max: 100,
   },

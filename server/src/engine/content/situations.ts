@@ -47,7 +47,7 @@ export const SITUATION_ADVICE: Record<Situation, SituationAdvice> = {
   },
   overtraining: {
     answer:
-      'A week of numbers can’t confirm overtraining. The warning sign is **HRV below and resting heart rate above your baseline for several days**, with heavy legs or poor sleep.',
+      'A week of numbers can’t confirm overtraining. The warning sign is **HRV below and resting heart rate above your usual for several days**, with heavy legs or poor sleep.',
     metrics: ['stress', 'hrvMs', 'restingHr'],
     tip: 'If that sounds like you, take two or three easy days. See a doctor if rest doesn’t help.',
   },
@@ -83,7 +83,7 @@ export const SITUATION_ADVICE: Record<Situation, SituationAdvice> = {
   },
   lightActivity: {
     answer:
-      '**Gentle movement, such as an easy walk, is fine on almost any day**, and often helps you recover.',
+      '**Gentle movement, such as an easy walk or swim, is fine on almost any day**, and often helps you recover.',
     metrics: ['stress'],
     tip: 'Keep a pace at which you can chat, outdoors if you can.',
   },
@@ -167,7 +167,7 @@ export const SITUATION_ADVICE: Record<Situation, SituationAdvice> = {
   },
   aging: {
     answer:
-      '**HRV and deep sleep tend to fall with age**, but people of one age differ widely. I don’t have your age, and your own baseline is the fairer guide.',
+      '**HRV and deep sleep tend to fall with age**, but people of one age differ widely. I don’t have your age, and your own usual is the fairer guide.',
     metrics: ['hrvMs'],
     tip: 'Regular aerobic exercise and steady sleep help at any age.',
   },

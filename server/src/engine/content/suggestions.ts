@@ -10,6 +10,8 @@ export const NO_DATA_SUGGESTIONS = [
   'How can I sleep better?',
 ];
 
+export const CALMING_SUGGESTIONS = ['What is box breathing?', 'How can I fall asleep faster?'];
+
 export const GENERAL_SUGGESTIONS: Suggestions = {
   summary: 'How was my week?',
   value: 'How did I sleep last night?',

@@ -1,4 +1,4 @@
-import { isOvernight } from '../metrics';
+import { isOvernight, METRICS } from '../metrics';
 import { createDay, createNight, isSingleDay, isWholeWeek } from '../period';
 import { classifyIntent } from './classifyIntent';
 import { hasSubject } from './findSubjects';
@@ -54,6 +54,15 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
       cues: new Set(['condition', 'sameDay', 'self']),
     };
   }
+  // "I ran yesterday. Show my HRV" asks for the effect, which is today's value.
+  const asksForEffect =
+    clause.metrics.some(metric => METRICS[metric].kind === 'morning') &&
+    !hasCue(clause, 'past', 'sameDay', 'why') &&
+    !NEXT_DAY.test(clause.text) &&
+    !periods.some(isWholeWeek);
+  if (asksForEffect && isStatement(previous)) {
+    return clause;
+  }
   const isFragment = FOLLOW_UP_OPENER.test(clause.text) || !REQUEST_OPENER.test(clause.text);
   const hasOwnRequest =
     hasCalculation(clause) || hasCue(clause, 'howTo', 'decision', 'why', 'summary', 'comparison');
@@ -97,8 +106,8 @@ function inheritLaterPeriod(clause: Clause, next: Clause | undefined): Clause {
     : clause;
 }
 
-/** Resolves "the next morning" and "that night" against the day that the message names. */
-function applyRelativeDay(clause: Clause, previous: Clause | undefined): Clause {
+/** Resolves "the next morning" and "that night" against the named day, which `source` supplied if any. */
+function applyRelativeDay(clause: Clause, source: Clause | undefined): Clause {
   const [period, ...otherPeriods] = clause.periods;
   const [offset] = period && isSingleDay(period) ? period.offsets : [];
   if (offset === undefined || otherPeriods.length > 0 || hasCue(clause, 'influence')) {
@@ -107,8 +116,15 @@ function applyRelativeDay(clause: Clause, previous: Clause | undefined): Clause 
   if (NEXT_DAY.test(clause.text)) {
     return { ...clause, periods: [createDay(offset - 1)] };
   }
+  // Sleep is recorded on the next date, so "I had wine yesterday. How did I sleep?" means last night.
+  const asksAboutSleepAfterEvent =
+    source &&
+    isStatement(source) &&
+    clause.metrics.some(metric => METRICS[metric].kind === 'sleep');
   // After "How did I sleep on Monday?", "that night" is the one that ended on Monday.
-  const isFollowingNight = SAME_NIGHT.test(clause.text) && !previous?.metrics.some(isOvernight);
+  const isFollowingNight =
+    (SAME_NIGHT.test(clause.text) || asksAboutSleepAfterEvent) &&
+    !(source?.metrics.some(isOvernight) && !source.text.includes('late night'));
   return isFollowingNight ? { ...clause, periods: [createNight(offset)] } : clause;
 }
 
@@ -118,6 +134,9 @@ export function completeClause(
   previous: Clause | undefined,
   next: Clause | undefined,
 ): Clause {
-  const completed = inheritContext(inheritSubject(clause, next), previous);
-  return applyRelativeDay(inheritLaterPeriod(completed, next), previous);
+  const completed = inheritLaterPeriod(
+    inheritContext(inheritSubject(clause, next), previous),
+    next,
+  );
+  return applyRelativeDay(completed, hasPeriod(clause) ? undefined : (previous ?? next));
 }

@@ -48,7 +48,7 @@ export function normalizeText(question: string): string {
 /** A message that is only a courtesy, such as "thanks", is returned unchanged. */
 export function removeCourtesies(text: string): string {
   const remainingText = applyRewrites(text, COURTESY_REWRITES).trim();
-  return /\b(?!(ok|great|cool|perfect|brilliant|lovely|awesome|nice|coach)\b)[a-z]/.test(
+  return /\b(?!(ok|great|cool|perfect|brilliant|lovely|awesome|nice|coach|no)\b)[a-z]/.test(
     remainingText,
   )
     ? remainingText

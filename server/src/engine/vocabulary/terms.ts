@@ -37,6 +37,7 @@ export const TERM_PHRASES = {
   nervousSystem: `vagus (nerve|), vagal (tone|), (nervous|autonomic) system, parasympathetic, sympathetic,
     fight or flight`,
   units: `(bpm|ms|db|kcal) (stand for|meaning), what (is|are) (bpm|ms|db|kcal)`,
+  sdnn: `what (is|does) (sdnn|rmssd), (sdnn|rmssd) (or|vs|and) (sdnn|rmssd), (use|it|this) (sdnn|rmssd)`,
   nudges: `(stress|) nudges`,
   mascot: `mascot, blob, green (guy|character|thing),
     (little|red|orange|yellow) (guy|character|creature|face), character, creature, avatar, (frowning|grimacing)`,
@@ -131,11 +132,13 @@ export const SMALL_TALK_PHRASES = {
   greeting: `hi, hello, hey, heya, hiya, howdy, yo, sup, hola, greetings, nice to meet you,
     morning, what is up, good (morning|afternoon|evening), how are you, how is it going,
     (are|) you (still|) there, anyone there,
-    hope you are (doing|) (well|good|ok)`,
+    hope you are (doing|) (well|good|ok),
+    i just woke up`,
   acknowledgement: `ok, cool, nice, great, awesome, perfect, got it, makes sense, sounds good,
     will do, lol,
     nvm, never mind, nevermind, brilliant, lovely, alright, noted, fair enough, gotcha, wow, yes, yep, nope,
-    i will (try|do) (that|it|this)`,
+    i will (try|do) (that|it|this),
+    no thanks, i (feel|am) (fine|good|great)`,
 };
 
 export type Term = keyof typeof TERM_PHRASES;

@@ -1,10 +1,14 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { listReadings, type Week } from '../compute/week';
+import type { Intent } from '../parse/classifyIntent';
 import type { Question } from '../parse/parseMessage';
 import { mergeSingleDays, type Period, THIS_WEEK } from '../period';
 import type { AnswerWriter } from './answer';
 import { selectTip } from './selectTip';
 import { describeMissingData } from './sentences';
+
+/** These ask how the user is doing. The other intents ask only for a figure. */
+const INTENTS_WITH_TIP: readonly Intent[] = ['assessment', 'average', 'trend', 'value'];
 
 /** One metric and one period of a question. */
 export interface MetricQuery {
@@ -41,7 +45,10 @@ export function createMetricWriter(
       paragraphs: queries.flatMap(
         query => describe(query) ?? describeMissingData(week, query.metric, query.period),
       ),
-      tip: answered && selectTip(week, answered.metric, answered.period),
+      tip:
+        answered && INTENTS_WITH_TIP.includes(question.intent)
+          ? selectTip(week, answered.metric, answered.period)
+          : undefined,
     };
   };
 }

@@ -100,8 +100,8 @@ export function formatAgainstReference(
   value: number,
   reference: Reference,
 ): string {
-  const name = reference.kind === 'baseline' ? 'baseline' : 'week’s average';
-  return `${formatGap(week, metric, value, reference.value)} your ${name} of ${formatValue(week, metric, reference.value)}`;
+  const name = reference.kind === 'baseline' ? 'usual' : 'week’s average of';
+  return `${formatGap(week, metric, value, reference.value)} your ${name} ${formatValue(week, metric, reference.value)}`;
 }
 
 /** Restates `value` in a unit that the question asks for and the app does not show. */

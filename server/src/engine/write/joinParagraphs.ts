@@ -1,11 +1,15 @@
 const SENTENCE_BOUNDARY = /(?<=\.) (?=[A-Z*])/;
+const REFERENCE_SUFFIX = /( \((usually|week’s average) |, [^*]+ your (usual|week’s average of) ).*/;
 
 /** A short sentence, such as "Yes." or "That is 5% higher.", belongs to the one beside it. */
-const MIN_STANDALONE_WORD_COUNT = 6;
+const MIN_STANDALONE_WORD_COUNT = 5;
 
-/** Gives "- **You slept 7 h**, …" and "You slept **7 h** last night, …" the same key. */
+/** Gives "- **You slept 7 h** (…)" and "You slept **7 h** last night, …" the same key. */
 function getSentenceKey(sentence: string): string {
-  return sentence.toLowerCase().replace(/\*\*|^- |\b(your|is|was|today|last night)\b|\s/g, '');
+  return sentence
+    .toLowerCase()
+    .replace(REFERENCE_SUFFIX, '')
+    .replace(/\*\*|^- |\b(your|morning|is|was|rose to|fell to|today|last night)\b|\s/g, '');
 }
 
 /** Joins Markdown paragraphs, leaving out empty ones and sentences that were already said. */

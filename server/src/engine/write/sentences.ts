@@ -23,10 +23,18 @@ import {
   formatValue,
 } from './formatValues';
 
+const WATCH_HINT = 'It’s recorded when you wear your watch to bed.';
+const SLEEP_STAGE_HINT = 'Sleep stages need your watch on overnight, with sleep tracking on.';
 const LOGGING_HINT = 'You can log it with one tap on the Dashboard.';
 
 const MISSING_DATA_HINTS: Partial<Record<CoachMetric, string>> = {
   stress: 'Each day’s score appears from 5 AM, once your watch has an HRV reading.',
+  hrvMs: WATCH_HINT,
+  sleepMin: WATCH_HINT,
+  deepMin: SLEEP_STAGE_HINT,
+  remMin: SLEEP_STAGE_HINT,
+  coreMin: SLEEP_STAGE_HINT,
+  steps: 'Steps are counted while you carry your phone or wear your watch.',
   waterMl: LOGGING_HINT,
   caffeineMg: LOGGING_HINT,
 };
@@ -90,7 +98,7 @@ function describeAverage(week: Week, metric: CoachMetric, period: Period): strin
     (kind === 'sleep' || kind === 'total') && unit !== 'points' ? ` a ${getDayNoun(metric)}` : '';
   const when =
     period.kind === 'previousWeek'
-      ? 'in the week before the last 7 days'
+      ? 'last week (7 to 13 days ago)'
       : formatPeriod(week, metric, period);
   return average === undefined
     ? undefined

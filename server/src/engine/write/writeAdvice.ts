@@ -1,7 +1,7 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { QUICK_LOG_AMOUNT } from '../../../../src/domain/intake/intakeLog';
 import { listFactors } from '../compute/factors';
-import { assessReadiness, hasShortNight } from '../compute/readiness';
+import { assessReadiness, hasShortNight, needsRecovery } from '../compute/readiness';
 import { computeAverage } from '../compute/statistics';
 import { findReading, type Week } from '../compute/week';
 import { ADVICE, type Advice, ADVICE_BY_METRIC } from '../content/advice';
@@ -20,10 +20,27 @@ import { describeCurrentScore, describePeriod } from './sentences';
 import { findWeakestHabit } from './writeSummary';
 
 const ASKS_FOR_METHOD = /^(how (do|can|to|should)|what|which)\b/;
+const ASKS_TO_TRAIN =
+  /^((should|can|shall) i|am i (ready|ok|good) to|is (it ok|today a good day) to) (still |go )?(to the |for a )?(train|work out|workout|exercise|run|lift|gym)\b/;
+const ASKS_TO_REST = /^(should i|do i need) (to )?(take )?(a )?(rest|day off)\b/;
+
+/** Returns no verdict when the advice is to train lightly, which is neither yes nor no. */
+function describeTrainingVerdict(question: Question, state: keyof typeof TRAINING_ADVICE): string {
+  const canTrain = state === 'hard' || state === 'normal';
+  const needsRest = state === 'rest' || state === 'ill';
+  const asksToTrain = ASKS_TO_TRAIN.test(question.text);
+  const isYesNo =
+    (asksToTrain || ASKS_TO_REST.test(question.text)) && !/\b(or|tomorrow)\b/.test(question.text);
+  if (!isYesNo || !(canTrain || needsRest)) {
+    return '';
+  }
+  return asksToTrain === canTrain ? 'Yes.' : 'No.';
+}
 
 function writeTrainingAdvice(question: Question, week: Week): Answer {
   const feeling = (['ill', 'sore'] as const).find(cue => hasCue(question, cue));
-  const { verdict, tip } = TRAINING_ADVICE[feeling ?? assessReadiness(week)];
+  const state = feeling ?? assessReadiness(week);
+  const { verdict, tip } = TRAINING_ADVICE[state];
   const evidence = listFactors(week, 'stress', 0)
     .filter(factor => isOvernight(factor.metric))
     .map(factor => describeFactor(week, factor));
@@ -33,6 +50,7 @@ function writeTrainingAdvice(question: Question, week: Week): Answer {
         question.unmatchedWordCount > 0 &&
           ASKS_FOR_METHOD.test(question.text) &&
           'I can’t coach technique or write a program, only tell how ready you are.',
+        describeTrainingVerdict(question, state),
         verdict,
         question.text.includes('tomorrow') && 'For tomorrow, check your new score in the morning.',
       ),
@@ -47,20 +65,24 @@ function writeTrainingAdvice(question: Question, week: Week): Answer {
 function describeDecision(question: Question, week: Week, advice: Advice): string {
   const isDecision = hasCue(question, 'decision') && !/^(when|what|how)\b/.test(question.text);
   const caffeineMg = findReading(week, 'caffeineMg', 0)?.value;
-  if (advice === ADVICE.caffeine && caffeineMg !== undefined) {
-    const remainingMg = MAX_DAILY_CAFFEINE_MG - Math.round(caffeineMg);
+  if (advice === ADVICE.caffeine) {
+    if (isDecision && /\b(evening|tonight|before bed|after dinner)\b/.test(question.text)) {
+      return '**That’s late for caffeine**, unless you’ll be up for another 8 hours.';
+    }
+    const remainingMg = MAX_DAILY_CAFFEINE_MG - Math.round(caffeineMg ?? 0);
     if (remainingMg < QUICK_LOG_AMOUNT.caffeine) {
       return '**You’ve had enough caffeine for today.**';
     }
     return isDecision && /\b(another|more|second|third|have a|now)\b/.test(question.text)
-      ? `**There’s room for another cup, unless bedtime is under 8 hours away.** You’re ${remainingMg} mg below the daily limit.`
+      ? joinSentences(
+          '**Another cup should be fine, unless bedtime is near.**',
+          caffeineMg === undefined
+            ? 'You haven’t logged any today.'
+            : `You’re ${remainingMg} mg below the daily limit.`,
+        )
       : '';
   }
-  if (
-    advice === ADVICE.alcohol &&
-    isDecision &&
-    ['strained', 'easy', 'rest'].includes(assessReadiness(week))
-  ) {
+  if (advice === ADVICE.alcohol && isDecision && needsRecovery(week)) {
     return '**Today is a good day to skip it**, since your body is already catching up.';
   }
   return advice === ADVICE.nap && hasShortNight(week)
@@ -81,7 +103,7 @@ function writeTirednessAdvice(week: Week): Answer {
     .map(factor => describeFactor(week, factor));
   const shortWeek =
     missesGuideline(week, 'sleepMin', THIS_WEEK) && describePeriod(week, 'sleepMin', THIS_WEEK);
-  const evidence = shortWeek ? [...causes, shortWeek] : causes;
+  const evidence = shortWeek && !hasShortNight(week) ? [...causes, shortWeek] : causes;
   const lastNight = describePeriod(week, 'sleepMin', TODAY);
   return {
     paragraphs:
@@ -111,19 +133,31 @@ function writeTopicAdvice(
     missesGuideline(week, 'sleepMin', THIS_WEEK);
   return {
     paragraphs: [
-      joinSentences(describeDecision(question, week, advice), advice.answer),
+      describeDecision(question, week, advice),
+      advice.answer,
       joinSentences(
         metric && (describePeriod(week, metric, TODAY) ?? describePeriod(week, metric, THIS_WEEK)),
         needsSleep && describeHabit(week, 'sleepMin'),
       ),
     ],
-    tip: formatTip(advice.heading, advice.tips.join(' ')),
+    tip: needsSleep
+      ? formatTip(ADVICE.sleep.heading, ADVICE.sleep.tips[0])
+      : formatTip(advice.heading, advice.tips.join(' ')),
   };
 }
 
 function writeGeneralAdvice(question: Question, week: Week): Answer {
   if (/\b(tonight|evening|tomorrow)\b/.test(question.text)) {
     return writeTopicAdvice(question, week, ADVICE.evening);
+  }
+  if (needsRecovery(week)) {
+    return {
+      paragraphs: [
+        '**Make recovery your focus today**: keep effort light and get an early night.',
+        joinSentences(describeCurrentScore(week), describePeriod(week, 'sleepMin', TODAY)),
+      ],
+      tip: formatTip(ADVICE.sleep.heading, ADVICE.sleep.tips[0]),
+    };
   }
   const habit = findWeakestHabit(week, THIS_WEEK);
   const { heading, tips } = ADVICE_BY_METRIC[habit ?? 'stress'];
@@ -137,7 +171,7 @@ function writeGeneralAdvice(question: Question, week: Week): Answer {
         question.text.includes('today') && TRAINING_ADVICE[assessReadiness(week)].verdict,
       ),
     ],
-    tip: formatTip(heading, tips.join(' ')),
+    tip: formatTip(heading, tips[0]),
   };
 }
 

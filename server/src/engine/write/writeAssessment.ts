@@ -1,6 +1,7 @@
+import { getGrade } from '../../../../src/domain/stress/grade';
 import { findReference } from '../compute/factors';
 import { computeAverage } from '../compute/statistics';
-import { listReadings } from '../compute/week';
+import { isComplete, listReadings } from '../compute/week';
 import { GUIDELINES } from '../content/guidelines';
 import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
@@ -15,45 +16,81 @@ import { describeMissingData, describePeriod } from './sentences';
 /** A value within this fraction of the user's usual counts as usual. */
 const USUAL_FRACTION = 0.1;
 
-function describeStanding({ week, metric, period }: MetricQuery): string {
+type Standing = 'low' | 'inRange' | 'high';
+
+/** The standings for which the answer to each wording is yes. The first match applies. */
+const VERDICT_RULES: [wording: RegExp, standings: Standing[]][] = [
+  [/\btoo (much|many|high|loud|long)\b/, ['high']],
+  [/\btoo (little|few|low|short)\b|\bneed .*\bmore\b|\bnot .*\benough\b/, ['low']],
+  [/\benough\b/, ['inRange', 'high']],
+  [/\b(good|well|ok|fine|alright|decent|normal|healthy)\b/, ['inRange']],
+  [/\b(bad|unhealthy)\b/, ['low', 'high']],
+];
+
+/** Without a guideline, a value is low only if it is well below the user's usual. */
+function findStanding({ week, metric, period }: MetricQuery): Standing | undefined {
   const { min, max } = GUIDELINES[metric];
   const value = computeAverage(week, metric, period);
+  const usual = findReference(week, metric, 0)?.value;
   if (value === undefined) {
-    return '';
+    return undefined;
   }
   if (min === undefined && max === undefined) {
-    const usual = findReference(week, metric, 0)?.value;
     if (usual === undefined || usual === value) {
-      return '';
+      return undefined;
     }
-    const side = value > usual ? 'above' : 'below';
-    return `That’s ${Math.abs(value - usual) <= USUAL_FRACTION * usual ? 'in line with' : side} your usual.`;
+    return value < (1 - USUAL_FRACTION) * usual ? 'low' : 'inRange';
   }
   if (Math.round(value) < (min ?? 0)) {
-    return 'That’s less than the usual guidance.';
+    return 'low';
   }
-  return Math.round(value) > (max ?? Infinity)
-    ? 'That’s more than the usual guidance.'
-    : 'That’s in a good range.';
+  return Math.round(value) > (max ?? Infinity) ? 'high' : 'inRange';
 }
 
-function describeSufficiency({ question, week, metric, period }: MetricQuery): string {
-  const { min } = GUIDELINES[metric];
-  const value = computeAverage(week, metric, period);
-  const isAnswerable =
-    min !== undefined && value !== undefined && /^(?!.*\bnot\b).*enough/.test(question.text);
-  return isAnswerable ? formatVerdict(question, Math.round(value) >= min) : '';
+function describeVerdict(query: MetricQuery): string {
+  const { question, week, metric, period } = query;
+  const standing = findStanding(query);
+  if (!standing) {
+    return '';
+  }
+  if (metric === 'stress' && getGrade(computeAverage(week, metric, period) ?? 0) === 'Fair') {
+    return 'It’s in the typical range.';
+  }
+  // "Is my score low enough?" has no answer in VERDICT_RULES, which reads "enough" as a minimum.
+  const isInverted = METRICS[metric].better === 'lower' && question.text.includes('enough');
+  const standings = VERDICT_RULES.find(([wording]) => wording.test(question.text))?.[1];
+  if (question.isYesNo && standings && !isInverted) {
+    return formatVerdict(question, standings.includes(standing));
+  }
+  return standing === 'inRange' ? 'You’re in a good range.' : `It’s on the ${standing} side.`;
 }
 
-/** An average within the limit can hide single days above it. */
-function describeDaysOverLimit({ week, metric, period }: MetricQuery): string {
-  const { max = Infinity } = GUIDELINES[metric];
-  const readings = listReadings(week, metric, period).filter(
-    ({ value }) => Math.round(value) > max,
+/** An average within the guideline can hide single days outside it. */
+function describeOutliers({ week, metric, period }: MetricQuery): string {
+  const { min = 0, max = Infinity } = GUIDELINES[metric];
+  const readings = isSingleDay(period) ? [] : listReadings(week, metric, period);
+  const low = readings.filter(reading => isComplete(reading) && Math.round(reading.value) < min);
+  const high = readings.filter(reading => Math.round(reading.value) > max);
+  return joinSentences(
+    low.length > 0 &&
+      `It was under ${formatValue(week, metric, min)} ${formatReadingDays(week, metric, low)}.`,
+    high.length > 0 &&
+      `It went above ${formatValue(week, metric, max)} ${formatReadingDays(week, metric, high)}.`,
   );
-  return readings.length === 0 || isSingleDay(period)
-    ? ''
-    : `It went above ${formatValue(week, metric, max)} ${formatReadingDays(week, metric, readings)}.`;
+}
+
+/** Grades the 21 of "Is 21 a good score?" */
+function describeStatedScore({ question, metric }: MetricQuery): string {
+  const score =
+    metric === 'stress' && question.hasUnusedNumber && /\b(100|\d\d?)\b/.exec(question.text)?.[0];
+  if (!score) {
+    return '';
+  }
+  const grade = getGrade(Number(score));
+  return joinSentences(
+    grade !== 'Fair' && question.text.includes('good') && formatVerdict(question, grade !== 'Poor'),
+    `A score of ${Number(score)} is **${grade}**.`,
+  );
 }
 
 function listAssessedPeriods(question: Question): readonly Period[] {
@@ -72,14 +109,6 @@ export const writeAssessment = createMetricWriter(query => {
     describePeriod(week, metric, period) ?? describeMissingData(week, metric, period);
   const isAboutOwnValue = hasCue(question, 'self') && !/\d|^(how|what)\b/.test(question.text);
   return isAboutOwnValue
-    ? [
-        joinSentences(
-          describeSufficiency(query),
-          evidence,
-          describeStanding(query),
-          describeDaysOverLimit(query),
-        ),
-        guideline,
-      ]
-    : [guideline, evidence];
+    ? [joinSentences(describeVerdict(query), evidence, describeOutliers(query)), guideline]
+    : [joinSentences(describeStatedScore(query), guideline), evidence];
 }, listAssessedPeriods);

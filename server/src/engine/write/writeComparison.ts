@@ -20,7 +20,6 @@ import {
   formatValue,
   getSizeAdjective,
 } from './formatValues';
-import { selectTip } from './selectTip';
 import { describeExclusions, describeMissingData, describePeriod } from './sentences';
 import { OUT_OF_RANGE_REPLY } from './writeConversation';
 
@@ -38,7 +37,7 @@ function findSide(
 ): Side | undefined {
   if (period === 'baseline') {
     const value = findBaseline(week, metric);
-    return value === undefined ? undefined : { label: 'your baseline', value, isAverage: false };
+    return value === undefined ? undefined : { label: 'your usual', value, isAverage: false };
   }
   const readings = listReadings(week, metric, period);
   if (isTotal && readings.length > 1) {
@@ -96,8 +95,12 @@ function describeDifference(
   if (difference === 0) {
     return `${opening} **the same** ${subject.label} as ${referencePart}.`;
   }
+  const finding =
+    metric === 'steps'
+      ? `You ${subject.isAverage ? 'averaged' : 'walked'} **${formatAmount(week, metric, difference)} ${difference > 0 ? 'more' : 'fewer'}**`
+      : `${opening} **${formatAmount(week, metric, difference)} ${getSizeAdjective(metric, difference)}er**`;
   return joinSentences(
-    `${opening} **${formatAmount(week, metric, difference)} ${getSizeAdjective(metric, difference)}er** ${formatSide(subject)} than ${referencePart}.`,
+    `${finding} ${formatSide(subject)} than ${referencePart}.`,
     describeInUnit(metric, Math.abs(subject.value - reference.value), question.requestedUnit),
     describeProportion(
       question,
@@ -142,6 +145,9 @@ function compareMetric(
   const averagedPeriods = periods.filter(period => period !== 'baseline');
   return [
     joinSentences(
+      agreement !== 0 &&
+        question.text.includes('better or worse') &&
+        (agreement > 0 ? 'Better.' : 'Worse.'),
       askedSign !== 0 && !asksAboutSize && formatVerdict(question, agreement > 0),
       describeDifference(
         question,
@@ -195,6 +201,5 @@ export function writeComparison(question: Question, week: Week): Answer {
       ),
       formatBullets(otherLines),
     ],
-    tip: selectTip(week, metrics[0] ?? 'stress', question.periods[0] ?? TODAY),
   };
 }

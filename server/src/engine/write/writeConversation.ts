@@ -2,6 +2,7 @@ import type { Week } from '../compute/week';
 import { HELP_REPLIES, UNTRACKED_REPLIES } from '../content/conversation';
 import { METRIC_DEFINITIONS, TERM_DEFINITIONS } from '../content/definitions';
 import { GENERAL_SUGGESTIONS, SUGGESTIONS_BY_METRIC } from '../content/suggestions';
+import { ALL_DAY_METRICS } from '../metrics';
 import { hasSubject } from '../parse/findSubjects';
 import type { Question } from '../parse/parseMessage';
 import { REQUEST_OPENER } from '../parse/splitClauses';
@@ -10,26 +11,30 @@ import { type Answer, joinSentences } from './answer';
 import { describeCurrentScore, describeMissingData, describePeriod } from './sentences';
 
 export const OUT_OF_RANGE_REPLY =
-  'I don’t have that period: I only see your last 7 days. Insights shows longer trends.';
+  'I don’t have that far back: I only see your last 7 days. Ask me about “this week”, or open Insights for longer trends.';
 export const UNKNOWN_PERIOD_REPLY =
   'I can’t tell which days you mean. Try naming one, such as “Monday” or “yesterday”.';
 export const UNKNOWN_METRIC_REPLY =
-  'I don’t have anything by that name. I see your stress, HRV, resting heart rate, sleep, activity, daylight, mindful time, noise, water and caffeine.';
+  'I don’t have anything by that name. Ask me about your stress, HRV, resting heart rate, sleep, activity, daylight, mindful time, noise, water and caffeine.';
 export const FUTURE_REPLY = 'I can’t tell what’s ahead, only what your last 7 days show.';
 export const NO_DATA_REPLY =
   'I don’t have any health data from you yet. Wear your watch overnight and ask me again in the morning.';
 export const TIME_OF_DAY_REPLY =
   'I don’t have times of day, only one number for each day. The Day view in Insights shows your stress hour by hour.';
 export const OTHER_PERSON_REPLY =
-  'I don’t have anyone else’s numbers, only yours. People differ a lot, so your own baseline is the fairest comparison.';
+  'I don’t have anyone else’s numbers, only yours. People differ a lot, so your own usual is the fairest comparison.';
 
 export function writeDefinition({ terms, metrics, periods }: Question, week: Week): Answer {
   const quotedMetrics = terms.includes('grades') ? (['stress'] as const) : metrics;
   const [period = TODAY] = periods;
+  // An all-day metric's definition already contrasts it with the morning one.
+  const definedMetrics = metrics.filter(
+    metric => !metrics.some(other => ALL_DAY_METRICS[metric] === other),
+  );
   return {
     paragraphs: [
       ...terms.map(term => TERM_DEFINITIONS[term]),
-      ...(terms.length > 0 ? [] : metrics.map(metric => METRIC_DEFINITIONS[metric])),
+      ...(terms.length > 0 ? [] : definedMetrics.map(metric => METRIC_DEFINITIONS[metric])),
       joinSentences(...quotedMetrics.map(metric => describePeriod(week, metric, period))),
     ],
   };
@@ -72,6 +77,8 @@ export function writeSmallTalk({ smallTalk = 'greeting' }: Question, week: Week)
 /** Gives no number, and offers questions on the metric that was recognized, if any. */
 export function writeUnknown(question: Question): Answer {
   const [metric] = question.metrics;
+  const isFollowUp =
+    question.unmatchedWordCount === 0 && /\b(that|it|why|more)\b/.test(question.text);
   const isOffTopic =
     REQUEST_OPENER.test(question.text) && question.unmatchedWordCount > 0 && !hasSubject(question);
   const examples = Object.values(metric ? SUGGESTIONS_BY_METRIC[metric] : GENERAL_SUGGESTIONS)
@@ -81,7 +88,9 @@ export function writeUnknown(question: Question): Answer {
     paragraphs: [
       joinSentences(
         isOffTopic ? 'Sorry, I can’t help with that one.' : 'Sorry, I didn’t get that.',
-        'I know your stress, HRV, sleep and activity for the last 7 days.',
+        isFollowUp
+          ? 'I read each message on its own, so I need the whole question.'
+          : 'I’m best with your stress, HRV, sleep and activity over the last 7 days.',
         `Try ${examples.join(' or ')}`,
       ),
     ],

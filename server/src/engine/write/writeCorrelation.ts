@@ -8,12 +8,13 @@ import {
 } from '../compute/correlation';
 import { computeMeanOfReadings } from '../compute/statistics';
 import type { Week } from '../compute/week';
+import { FACTOR_TIPS } from '../content/factorTips';
 import { COMMON_INFLUENCES } from '../content/guidelines';
-import { METRICS } from '../metrics';
+import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { THIS_WEEK } from '../period';
-import { type Answer, joinSentences } from './answer';
+import { type Answer, formatTip, joinSentences } from './answer';
 import { getDayNoun } from './formatPeriods';
 import { formatCount, formatValue, getSizeAdjective } from './formatValues';
 import { selectTip } from './selectTip';
@@ -22,6 +23,9 @@ export const MIN_NOTABLE_CORRELATION = 0.5;
 
 /** In a question that names no direction, the earlier kind is taken as the input. */
 const KIND_ORDER = ['total', 'level', 'sleep', 'morning'];
+
+/** Exertion can help or hinder the next night, so neither direction of a link is unexpected. */
+const EXERTION_METRICS: readonly CoachMetric[] = ['steps', 'activeKcal', 'exerciseMin'];
 
 type MetricPair = [input: CoachMetric, outcome: CoachMetric];
 
@@ -34,13 +38,20 @@ function orderMetrics(question: Question): MetricPair {
   return isInOrder && !isPassive ? [first, second] : [second, first];
 }
 
+/** Returns the sign of the correlation if a better input goes with a better outcome. */
+function getExpectedSign([input, outcome]: MetricPair): number {
+  return getDirectionSign(input, 'better') * getDirectionSign(outcome, 'better');
+}
+
 function describeLink([input, outcome]: MetricPair, correlation: number): string {
   const names = `your ${METRICS[input].name} and ${METRICS[outcome].name}`;
   if (Math.abs(correlation) < MIN_NOTABLE_CORRELATION) {
     return `I see **no clear link** between ${names} this week.`;
   }
-  const movement = correlation > 0 ? 'moved together' : 'moved in opposite directions';
-  return `This week ${names} **${movement}**: with ${getSizeAdjective(input, 1)}er ${METRICS[input].name}, your ${METRICS[outcome].name} tended to be ${getSizeAdjective(outcome, correlation)}er.`;
+  const finding = `${getSizeAdjective(input, 1)}er ${METRICS[input].name} went with ${outcome === 'stress' ? 'a ' : ''}${getSizeAdjective(outcome, correlation)}er ${METRICS[outcome].name}`;
+  return correlation * getExpectedSign([input, outcome]) < 0 && !EXERTION_METRICS.includes(input)
+    ? `**It’s too early to say.** This week, ${finding}, but that link usually runs the other way.`
+    : `**There may be a link.** This week, ${finding}.`;
 }
 
 function describeHalves(
@@ -80,6 +91,8 @@ export function writeCorrelation(question: Question, week: Week): Answer {
     };
   }
   const correlation = computeCorrelation(pairs);
+  const linkTip =
+    correlation * getExpectedSign(metrics) >= MIN_NOTABLE_CORRELATION && FACTOR_TIPS[input];
   const hasVariation = pairs[0]?.input.value !== pairs.at(-1)?.input.value;
   return {
     paragraphs: [
@@ -93,6 +106,6 @@ export function writeCorrelation(question: Question, week: Week): Answer {
         : '',
       `With only ${pairs.length} days, a pattern can be chance, and it can’t prove a cause. Habit effects in Insights looks at up to 90 days.`,
     ],
-    tip: selectTip(week, input, THIS_WEEK),
+    tip: linkTip ? formatTip('Try this week', linkTip) : selectTip(week, input, THIS_WEEK),
   };
 }

@@ -91,6 +91,7 @@ function describeMatches(
     hasCue(question, 'streak') &&
       streakLength > 0 &&
       `Your longest run was **${streakLength} in a row**.`,
+    matching.length === 0 && 'Not once.',
     `${capitalizeText(statement)} on **${matching.length} of ${formatCount(dayCount, noun)}** ${formatPeriod(week, metric, period)}${share}.`,
   );
 }

@@ -14,7 +14,7 @@ import { type Answer, joinSentences } from './answer';
 import { describeFactors } from './describeFactors';
 import { formatReadingDays, getDayName } from './formatPeriods';
 import { formatGap, formatValue, getSizeAdjective } from './formatValues';
-import { selectTip } from './selectTip';
+import { selectFactorTip, selectTip } from './selectTip';
 import { describeMissingData, describePeriod, describeReading } from './sentences';
 
 /** In "Did coffee hurt my sleep?", the metric to explain is the one measured last. */
@@ -103,15 +103,15 @@ function describeScoreContext(week: Week, { offset, value }: Reading): string {
   if (grade === 'Great' || grade === 'Good') {
     return 'A lower score is calmer: it falls when HRV is up and resting heart rate is down.';
   }
+  if (grade === 'Fair' && !isStrained(week, offset)) {
+    return 'Fair is a typical day. It means your body is close to its usual.';
+  }
   const recovery = listReadings(week, 'stress').find(
     later => later.offset < offset && Math.round(later.value) <= MAX_STRESS_BY_GRADE.Good,
   );
-  return joinSentences(
-    grade === 'Fair' && !isStrained(week, offset) && 'Fair is a typical day.',
-    recovery
-      ? `You were back to ${getGrade(recovery.value)} by ${getDayName(week, 'stress', recovery.offset)}.`
-      : 'The score reflects strain on your body, which can differ from how you feel. Alcohol, illness or a tense day can also raise it, and I can’t see those.',
-  );
+  return recovery
+    ? `You were back to ${getGrade(recovery.value)} by ${getDayName(week, 'stress', recovery.offset)}.`
+    : 'The score reflects strain on your body, so it can differ from how you feel. Alcohol, illness or a tense day can push your score up too.';
 }
 
 export function writeExplanation(question: Question, week: Week): Answer {
@@ -129,20 +129,25 @@ export function writeExplanation(question: Question, week: Week): Answer {
     };
   }
   const factors = listFactors(week, metric, reading.offset);
-  const habit = factors.find(
-    factor => factor.effect === 'unfavorable' && METRICS[factor.metric].kind !== 'morning',
-  );
+  const usual = findReference(week, metric, reading.offset)?.value ?? reading.value;
+  const isWorse = (reading.value - usual) * getDirectionSign(metric, 'worse') > 0;
   return {
     paragraphs: [
       isSingleDay(period) ? '' : (describePeriod(week, metric, period) ?? ''),
       joinSentences(headline, describePremise(question, week, metric, reading)),
-      ...describeFactors(week, factors, reading.offset, question.metrics),
+      ...describeFactors(
+        week,
+        factors,
+        reading.offset,
+        question.metrics,
+        isWorse ? 'unfavorable' : 'favorable',
+      ),
       metric === 'stress'
         ? describeScoreContext(week, reading)
         : `I can’t be sure of the cause. It usually comes down to ${COMMON_INFLUENCES[METRICS[metric].kind]}.`,
     ],
-    tip:
-      (habit && selectTip(week, habit.metric, createDay(habit.offset))) ??
-      selectTip(week, metric, day),
+    tip: isWorse
+      ? (selectFactorTip(factors, reading.offset) ?? selectTip(week, metric, day))
+      : undefined,
   };
 }

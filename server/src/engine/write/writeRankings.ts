@@ -37,14 +37,17 @@ export function describeExtreme(query: MetricQuery, direction: Direction): strin
     return '';
   }
   const sign = getDirectionSign(metric, direction);
-  const adjective = metric === 'stress' && sign < 0 ? 'calm' : getSizeAdjective(metric, sign);
-  const subject = `${RANK_PREFIXES[question.rankIndex] ?? ''}${adjective}est ${METRICS[metric].name}`;
+  const rank = RANK_PREFIXES[question.rankIndex] ?? '';
   const value =
     formatKeyValue(week, metric, reading.value) +
     (reading.status === 'unfinishedDay' ? ' so far' : '');
   const date =
     readings.length === 1 ? ` (${formatShortDate(shiftDate(week.today, -reading.offset))})` : '';
-  return `Your ${subject} ${formatPeriod(week, metric, period)} was ${value}, **${formatReadingDays(week, metric, readings)}**${date}.`;
+  const when = formatPeriod(week, metric, period);
+  const days = `**${formatReadingDays(week, metric, readings)}**${date}`;
+  return metric === 'stress'
+    ? `Your ${rank}${sign < 0 ? 'calmest' : 'most stressed'} morning ${when} was ${days}, with a score of ${value}.`
+    : `Your ${rank}${getSizeAdjective(metric, sign)}est ${METRICS[metric].name} ${when} was ${value}, ${days}.`;
 }
 
 /** Answers "Was Monday my best day?" and "What was my highest stress on Monday?" */

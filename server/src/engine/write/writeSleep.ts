@@ -12,16 +12,22 @@ import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { createDay, isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
 import type { Direction } from '../vocabulary/cues';
-import { type Answer, formatBullets, joinSentences } from './answer';
+import { type Answer, capitalizeText, formatBullets, joinSentences } from './answer';
 import { formatPeriod } from './formatPeriods';
-import { formatCount, formatValue } from './formatValues';
+import { formatCount, formatPercent, formatValue } from './formatValues';
 import { selectTip } from './selectTip';
 import { describeExclusions, describeMissingData, describePeriod } from './sentences';
 
 const STAGES: readonly CoachMetric[] = ['coreMin', 'deepMin', 'remMin'];
 
 /** Uses only the nights that have both metrics. */
-function describeShare(week: Week, part: CoachMetric, whole: CoachMetric, period: Period): string {
+function describeShare(
+  week: Week,
+  part: CoachMetric,
+  whole: CoachMetric,
+  period: Period,
+  isListItem = false,
+): string {
   const offsets = listOffsets(part, period);
   const pairs = listReadingPairs(week, part, whole).filter(pair =>
     offsets.includes(pair.input.offset),
@@ -35,8 +41,12 @@ function describeShare(week: Week, part: CoachMetric, whole: CoachMetric, period
       period,
     );
   }
-  const amount = `${isSingleDay(period) ? 'was' : 'averaged'} ${formatValue(week, part, partMin / pairs.length)}`;
-  return `Your ${METRICS[part].name} ${amount} ${formatPeriod(week, part, period)}, **${Math.round((100 * partMin) / wholeMin)}%** of your ${METRICS[whole].name}.`;
+  const amount = formatValue(week, part, partMin / pairs.length);
+  const share = formatPercent(partMin / wholeMin);
+  if (isListItem) {
+    return `${capitalizeText(METRICS[part].name)}: **${amount}** (${share})`;
+  }
+  return `Your ${METRICS[part].name} ${isSingleDay(period) ? 'was' : 'averaged'} ${amount} ${formatPeriod(week, part, period)}, **${share}** of your ${METRICS[whole].name}.`;
 }
 
 /** Answers "Which night had the highest share of deep sleep?" */
@@ -87,10 +97,10 @@ export function writeSleepStages(question: Question, week: Week): Answer {
     paragraphs: [
       describePeriod(week, 'sleepMin', period) ?? '',
       formatBullets([
-        ...STAGES.map(stage => describeShare(week, stage, 'sleepMin', period)),
+        ...STAGES.map(stage => describeShare(week, stage, 'sleepMin', period, true)),
         ...(awakeMin === undefined
           ? []
-          : [`You were awake for ${formatValue(week, 'awakeMin', awakeMin)}.`]),
+          : [`Awake: **${formatValue(week, 'awakeMin', awakeMin)}**`]),
       ]),
     ],
     tip,

@@ -51,7 +51,7 @@ export const writeDistance = createMetricWriter(({ question, week, metric, perio
   const reading = least(readings, candidate => sign * Math.abs(candidate.value - value));
   return (
     reading && [
-      `Your ${METRICS[metric].name} was ${sign > 0 ? 'closest to' : 'farthest from'} your ${kind} **${formatReadingDays(week, metric, [reading])}**: ${formatKeyValue(week, metric, reading.value)}, ${formatAgainstReference(week, metric, reading.value, { kind, value })}.`,
+      `Your ${METRICS[metric].name} was ${sign > 0 ? 'closest to' : 'farthest from'} your ${kind === 'baseline' ? 'usual' : kind} **${formatReadingDays(week, metric, [reading])}**: ${formatKeyValue(week, metric, reading.value)}, ${formatAgainstReference(week, metric, reading.value, { kind, value })}.`,
     ]
   );
 });
@@ -90,7 +90,7 @@ export const writeTopDays = createMetricWriter(({ question, week, metric, period
 });
 
 /** Answers "How many nights of data do you have?" and "Which days are missing?" */
-export const writeCoverage = createMetricWriter(({ week, metric, period }) => {
+export const writeCoverage = createMetricWriter(({ question, week, metric, period }) => {
   const readings = listReadings(week, metric, period);
   return readings.length === 0
     ? undefined
@@ -99,7 +99,9 @@ export const writeCoverage = createMetricWriter(({ week, metric, period }) => {
           `I have your ${METRICS[metric].name} for **${formatCount(readings.length, getDayNoun(metric))}**.`,
           describeExclusions(week, metric, period, []) || 'None is missing.',
         ),
-        formatReadingList(week, metric, readings),
+        /\b(missing|no|without|gaps)\b/.test(question.text)
+          ? ''
+          : formatReadingList(week, metric, readings),
       ];
 });
 

@@ -1,12 +1,14 @@
 import type { CoachMetric } from '../../../../contracts/coach';
+import { getGrade, type Grade } from '../../../../src/domain/stress/grade';
+import { needsRecovery } from '../compute/readiness';
 import { computeAverage, rankReadings } from '../compute/statistics';
 import { listReadings, type Week } from '../compute/week';
 import { METRICS } from '../metrics';
 import type { Question } from '../parse/parseMessage';
-import { isSingleDay, isWholeWeek, type Period, PREVIOUS_WEEK, THIS_WEEK } from '../period';
+import { isSingleDay, isWholeWeek, type Period, PREVIOUS_WEEK, THIS_WEEK, TODAY } from '../period';
 import { type Answer, capitalizeText, formatBullets, joinSentences } from './answer';
-import { formatReadingDays } from './formatPeriods';
-import { formatGap, formatReading, formatValue } from './formatValues';
+import { formatPeriod, formatReadingDays } from './formatPeriods';
+import { formatReading, formatValue } from './formatValues';
 import { missesGuideline, selectTip } from './selectTip';
 import {
   describeCurrentScore,
@@ -14,6 +16,15 @@ import {
   describePeriod,
   describeWeeklyChange,
 } from './sentences';
+
+const MIN_VERDICT_DAY_COUNT = 4;
+
+const WEEK_VERDICTS: Record<Grade, string> = {
+  Great: 'A very calm week',
+  Good: 'A good week',
+  Fair: 'A typical week',
+  Poor: 'A demanding week',
+};
 
 /** In order of their effect on recovery. */
 const HABIT_METRICS: readonly CoachMetric[] = [
@@ -40,9 +51,8 @@ function describeMetric(week: Week, metric: CoachMetric, period: Period): string
     return undefined;
   }
   const previous = isWholeWeek(period) ? computeAverage(week, metric, PREVIOUS_WEEK) : undefined;
-  const change =
-    previous === undefined ? '' : `, ${formatGap(week, metric, average, previous)} the week before`;
-  return `${name}: **${formatValue(week, metric, average)}** on average${change}`;
+  const change = previous === undefined ? '' : ` (was ${formatValue(week, metric, previous)})`;
+  return `${name}: **${formatValue(week, metric, average)}**${change}`;
 }
 
 function describeScoreExtremes(week: Week, period: Period): string {
@@ -57,16 +67,31 @@ function describeScoreExtremes(week: Week, period: Period): string {
     : '';
 }
 
+function describeWeekVerdict(week: Week): string {
+  const average = computeAverage(week, 'stress');
+  if (average === undefined || listReadings(week, 'stress').length < MIN_VERDICT_DAY_COUNT) {
+    return '';
+  }
+  const grade = getGrade(average);
+  const ending = grade !== 'Poor' && needsRecovery(week) ? ', though today calls for rest' : '';
+  return `**${WEEK_VERDICTS[grade]}${ending}.**`;
+}
+
 function describeOverview(week: Week, period: Period): string[] {
   const sleepMetric =
     computeAverage(week, 'sleepMin', period) === undefined ? 'inBedMin' : 'sleepMin';
   const metrics: CoachMetric[] = ['hrvMs', 'restingHr', sleepMetric, 'deepMin', 'steps'];
+  const lines = metrics.flatMap(metric => describeMetric(week, metric, period) ?? []);
   return [
     joinSentences(
+      isWholeWeek(period) && describeWeekVerdict(week),
       describePeriod(week, 'stress', period) ?? describeMissingData(week, 'stress', period),
       isWholeWeek(period) && describeWeeklyChange(week, 'stress'),
     ),
-    formatBullets(metrics.flatMap(metric => describeMetric(week, metric, period) ?? [])),
+    lines.length > 0 && !isSingleDay(period)
+      ? `Daily averages ${formatPeriod(week, 'stress', period)}:`
+      : '',
+    formatBullets(lines),
     describeScoreExtremes(week, period),
   ];
 }
@@ -81,7 +106,7 @@ export function writeSummary({ periods }: Question, week: Week): Answer {
         : [describeCurrentScore(week), ...describeOverview(week, period)],
     tip:
       selectTip(week, 'sleepMin', period) ??
-      selectTip(week, 'stress', period) ??
+      selectTip(week, 'stress', isWholeWeek(period) ? TODAY : period) ??
       selectTip(week, 'steps', period),
   };
 }

@@ -48,7 +48,7 @@ function describeEndpoints(
 
 /** Compares the two halves of the period, which one unusual day sways less than its endpoints. */
 function describeTrend(query: MetricQuery): string[] | undefined {
-  const { week, metric, period } = query;
+  const { question, week, metric, period } = query;
   const readings = listReadings(week, metric, period).filter(isComplete);
   const [first] = readings;
   const last = readings.at(-1);
@@ -70,13 +70,20 @@ function describeTrend(query: MetricQuery): string[] | undefined {
       halfCount > 1 &&
         `It averaged ${formatValue(week, metric, earlier)} over the first ${halfCount} ${getDayNoun(metric)}s and ${formatValue(week, metric, later)} over the last ${halfCount}.`,
     ),
-    joinSentences(describeEndpoints(query, first, last), describeExclusions(week, metric, period)),
+    joinSentences(
+      (halfCount === 1 || !question.isYesNo) && describeEndpoints(query, first, last),
+      describeExclusions(week, metric, period),
+    ),
     weeklyChange && joinSentences(describePeriod(week, metric, period), weeklyChange),
   ];
 }
 
 const writeMetricTrend = createMetricWriter(describeTrend);
-const writeTrendHeadlines = createMetricWriter(query => describeTrend(query)?.slice(0, 1));
+const writeTrendHeadlines = createMetricWriter(query => {
+  // Only the score's trend is answered with yes or no.
+  const isYesNo = query.question.isYesNo && query.metric === 'stress';
+  return describeTrend({ ...query, question: { ...query.question, isYesNo } })?.slice(0, 1);
+});
 
 export function writeTrend(question: Question, week: Week): Answer {
   return question.metrics.length > 0

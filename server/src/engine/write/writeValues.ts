@@ -7,6 +7,7 @@ import { hasCue } from '../parse/parseClause';
 import { isSingleDay, isWholeWeek, TODAY } from '../period';
 import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
+import { describeReview } from './describeReview';
 import { formatPeriod, getDayNoun } from './formatPeriods';
 import {
   describeInUnit,
@@ -55,6 +56,10 @@ function describeAverage(query: MetricQuery): string[] | undefined {
     return undefined;
   }
   if (isSingleDay(period)) {
+    const review = describeReview(query, headline);
+    if (review) {
+      return [...review, describeLastNight(query)];
+    }
     const value = listReadings(week, metric, period)[0]?.value;
     return [
       joinSentences(
@@ -175,7 +180,7 @@ function describeBaseline({ week, metric }: MetricQuery): string[] {
     ];
   }
   return [
-    `The baseline for your ${name} is **${formatValue(week, metric, baseline)}**, your average over the days before today.`,
+    `Your usual ${name} is **${formatValue(week, metric, baseline)}**. That’s your baseline: the average of the days before today.`,
     reading ? describeReading(week, metric, reading) : '',
   ];
 }
