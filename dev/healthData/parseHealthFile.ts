@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { ML_PER_US_FLUID_OUNCE } from '../../src/domain/intake/intakeUnits';
 import type { FakeSample, NumericSampleType } from '../fakes/fakeSamples';
 
 /** The type of each identifier, and the unit in which the app reads it. */
@@ -25,7 +26,7 @@ const UNIT_CONVERSIONS: Record<string, ((value: number) => number) | undefined> 
   'Cal>kcal': value => value,
   'kJ>kcal': value => value / 4.184,
   'L>mL': value => value * 1000,
-  'fl_oz_us>mL': value => value * 29.5735,
+  'fl_oz_us>mL': value => value * ML_PER_US_FLUID_OUNCE,
 };
 
 const SLEEP_VALUES = {

@@ -1,6 +1,6 @@
 import { WATCH_PROTOCOL_VERSION, type WatchEntry } from '../../contracts/watch';
 import type { AppServices } from '../../src/actions/AppServices';
-import { createIntakeLog } from '../../src/actions/intake/createIntakeLog';
+import { createIntakeLog, type IntakeEntry } from '../../src/actions/intake/createIntakeLog';
 import { writePendingIntakeLogs } from '../../src/actions/intake/writeIntakeLog';
 import { toggleHabitTag } from '../../src/actions/toggleHabitTag';
 import { receiveWatchEntry } from '../../src/actions/watch/receiveWatchEntry';
@@ -32,26 +32,15 @@ export function createWatchBreathing(id: string, startedAtMs: number): WatchEntr
 
 /** Logs a morning's drinks and a breathing session, on the phone and on the watch. */
 export async function logMorningEntries(services: AppServices, today: LocalDate): Promise<void> {
-  await createIntakeLog(services, {
-    kind: 'water',
-    amount: 500,
-    atMs: getTimeOnDate(today, 7, 50),
-  });
-  await createIntakeLog(services, {
-    kind: 'caffeine',
-    amount: 95,
-    atMs: getTimeOnDate(today, 8, 5),
-  });
-  await createIntakeLog(services, {
-    kind: 'caffeine',
-    amount: 65,
-    atMs: getTimeOnDate(today, 11, 20),
-  });
-  await createIntakeLog(services, {
-    kind: 'water',
-    amount: 500,
-    atMs: getTimeOnDate(today, 12, 40),
-  });
+  const drinks: IntakeEntry[] = [
+    { kind: 'water', amount: 500, atMs: getTimeOnDate(today, 7, 50) },
+    { kind: 'caffeine', amount: 95, atMs: getTimeOnDate(today, 8, 5) },
+    { kind: 'caffeine', amount: 65, atMs: getTimeOnDate(today, 11, 20) },
+    { kind: 'water', amount: 500, atMs: getTimeOnDate(today, 12, 40) },
+  ];
+  for (const drink of drinks) {
+    await createIntakeLog(services, drink);
+  }
   await receiveWatchEntry(
     services,
     createWatchDrink(services.createUuid(), getTimeOnDate(today, 10, 15)),

@@ -1,7 +1,7 @@
 import { Button } from '../ui/controls/Button';
 import { MascotHeading } from '../ui/layout/MascotHeading';
 import { Screen } from '../ui/layout/Screen';
-import { getMascotAppearance } from '../ui/mascot/mascotAppearance';
+import { SLEEPING_MASCOT } from '../ui/mascot/mascotAppearance';
 import { useTheme } from '../ui/theme/useTheme';
 
 interface ErrorScreenProps {
@@ -17,7 +17,7 @@ export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps) {
       footer={<Button label="Try again" onPress={onRetry} />}
     >
       <MascotHeading
-        appearance={{ ...getMascotAppearance(null), expression: 'grimacing' }}
+        appearance={{ ...SLEEPING_MASCOT, expression: 'grimacing' }}
         title={title}
         message={message}
       />

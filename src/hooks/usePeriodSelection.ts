@@ -7,9 +7,14 @@ import { useToday } from './useClock';
 export function usePeriodSelection<SelectedPeriod extends Period>(initialPeriod: SelectedPeriod) {
   const today = useToday();
   const [{ period, periodsAgo }, setSelection] = useState({ period: initialPeriod, periodsAgo: 0 });
+  const range = useMemo(
+    () => getPeriodRange(period, today, periodsAgo),
+    [period, today, periodsAgo],
+  );
   return {
     period,
-    range: useMemo(() => getPeriodRange(period, today, periodsAgo), [period, today, periodsAgo]),
+    range,
+    today,
     selectPeriod: (nextPeriod: SelectedPeriod) =>
       setSelection({ period: nextPeriod, periodsAgo: 0 }),
     stepPeriod: (direction: 1 | -1) => setSelection({ period, periodsAgo: periodsAgo - direction }),

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import phoneMessages from '../../contracts/fixtures/phoneMessages.json';
@@ -40,10 +42,6 @@ function getSentMessages(nativeMethod) {
 
 function getPublishedTimes() {
   return getSentMessages(nativeModule.updateApplicationContext).map(state => state.sentAtMs);
-}
-
-function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
 }
 
 async function emitUserInfo(message) {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, renderApp } from '../helpers/renderApp';
 import { createSample, createScoreSamples } from '../helpers/samples';
+import { getButton } from '../helpers/screenQueries';
 import { createTestDevice } from '../helpers/testServices';
 import { pressControl } from '../helpers/userActions';
 
@@ -37,15 +38,15 @@ describe('a stress of 70 with 7 days of data', () => {
   beforeEach(() => renderApp({ samples: createScoreSamples(70) }));
 
   it('has the grade Poor', () => {
-    expect(screen.getByRole('button', { name: 'Poor, stress 70 of 100' })).toBeOnTheScreen();
+    expect(getButton('Poor, stress 70 of 100')).toBeOnTheScreen();
   });
 
   it('makes the mascot red and grimacing', () => {
-    expect(screen.getByRole('button', { name: 'Mascot, red and grimacing' })).toBeOnTheScreen();
+    expect(getButton('Mascot, red and grimacing')).toBeOnTheScreen();
   });
 
   it('shows the Breathe banner', () => {
-    expect(screen.getByRole('button', { name: /^Breathe\./ })).toBeOnTheScreen();
+    expect(getButton(/^Breathe\./)).toBeOnTheScreen();
   });
 });
 
@@ -55,7 +56,7 @@ describe('tapping +250 ml', () => {
 
     await pressControl('Add 250 ml of water');
 
-    expect(screen.getByRole('button', { name: 'Water, 750 ml' })).toBeOnTheScreen();
+    expect(getButton('Water, 750 ml')).toBeOnTheScreen();
   });
 
   it('writes a water sample to the health store', async () => {

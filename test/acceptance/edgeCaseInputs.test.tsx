@@ -96,16 +96,11 @@ describe('the score', () => {
 
 describe('the date on which clocks go back', () => {
   const now = '2026-11-02 07:30';
-  const moveSample = (sample, isoTime) => ({
-    ...sample,
-    startMs: Date.parse(isoTime),
-    endMs: Date.parse(isoTime),
-  });
 
   it('has both of its 1 AM hours in the Day chart', async () => {
     const samples = [
-      moveSample(createHrvSample('01:30', 45), '2026-11-01T01:30-05:00'),
-      moveSample(createHrvSample('01:30', 90), '2026-11-01T01:30-06:00'),
+      createHrvSample('2026-11-01 01:30-05:00', 45),
+      createHrvSample('2026-11-01 01:30-06:00', 90),
       createHrvSample('2026-11-01 23:30', 45),
     ];
     await renderApp({ now, samples });

@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 
+import { createWatchBreathing, createWatchDrink } from '../../dev/scenarios/userActions';
 import { saveCoachQuestion, sendCoachQuestion } from '../../src/actions/coach/sendCoachQuestion';
 import { createIntakeLog } from '../../src/actions/intake/createIntakeLog';
 import { deleteIntakeLog } from '../../src/actions/intake/deleteIntakeLog';
@@ -18,17 +19,9 @@ function createWatchEntry(simulation, kind) {
   const { clock, createUuid } = simulation.device;
   const amount = simulation.createAmount();
   const atMs = clock.getNowMs();
-  const fields =
-    kind === 'breathing'
-      ? {
-          type: 'breathingSession',
-          pattern: 'box',
-          durationSec: amount,
-          startedAtMs: atMs,
-          completed: true,
-        }
-      : { type: 'intake', kind, amount, atMs };
-  return { version: 1, id: createUuid(), ...fields };
+  return kind === 'breathing'
+    ? { ...createWatchBreathing(createUuid(), atMs), durationSec: amount }
+    : { ...createWatchDrink(createUuid(), atMs), kind, amount };
 }
 
 /** Each action starts work in the app without waiting for it. A screen would show its rejection. */

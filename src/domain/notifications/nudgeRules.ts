@@ -11,7 +11,7 @@ import {
 } from '../dates/time';
 import type { QuantitySample, SleepSample } from '../health/samples';
 import type { Settings } from '../settings/settings';
-import type { SleepNight, SleepSession } from '../sleep/sleepNight';
+import { getNightSession, type SleepNight, type SleepSession } from '../sleep/sleepNight';
 import { getGrade } from '../stress/grade';
 import type { StressSample } from '../stress/stressSample';
 import type { NudgeContext } from './nudgeLog';
@@ -79,7 +79,7 @@ export function isDuringUnrecordedSleep(
   sample: Pick<StressSample, 'atMs' | 'date'>,
   recentNights: readonly SleepNight[],
 ): boolean {
-  const sessions = recentNights.flatMap(night => night.mainSleep ?? night.inBed ?? []);
+  const sessions = recentNights.flatMap(night => getNightSession(night) ?? []);
   const bedtimeMinute = median(sessions, session => session.startMinute);
   const wakeMinute = median(sessions, getEndMinute);
   if (bedtimeMinute === undefined || wakeMinute === undefined) {

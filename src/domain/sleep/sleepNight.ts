@@ -38,6 +38,11 @@ export interface SleepTotals {
   bedtimeMinute: number | null;
 }
 
+/** Returns the main sleep, or the time in bed without one. */
+export function getNightSession(night: SleepNight | null | undefined): SleepSession | null {
+  return night?.mainSleep ?? night?.inBed ?? null;
+}
+
 export function getSleepTotals(night: SleepNight | undefined): SleepTotals {
   const stageMinutes = night?.mainSleep?.stageMinutes;
   return {
@@ -47,7 +52,7 @@ export function getSleepTotals(night: SleepNight | undefined): SleepTotals {
     remMin: stageMinutes?.rem ?? null,
     awakeMin: stageMinutes?.awake ?? null,
     inBedMin: night?.inBed?.durationMin ?? null,
-    bedtimeMinute: (night?.mainSleep ?? night?.inBed)?.startMinute ?? null,
+    bedtimeMinute: getNightSession(night)?.startMinute ?? null,
   };
 }
 

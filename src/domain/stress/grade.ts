@@ -3,6 +3,7 @@ export const GRADES = ['Great', 'Good', 'Fair', 'Poor'] as const;
 export type Grade = (typeof GRADES)[number];
 
 export const MAX_STRESS = 100;
+export const STRESS_RANGE = { min: 0, max: MAX_STRESS };
 
 export const MAX_STRESS_BY_GRADE: Record<Grade, number> = {
   Great: 25,

@@ -1,7 +1,7 @@
 import { filterByDateRange, getRangeBefore } from '../dates/localDate';
 import { computeMean, isInRange } from '../math/numbers';
 import type { DailyScore } from './dailyScore';
-import { MAX_STRESS } from './grade';
+import { STRESS_RANGE } from './grade';
 import { NEUTRAL_STRESS, type StressSample } from './stressSample';
 
 export const RANK_DATE_COUNT = 30;
@@ -29,11 +29,7 @@ export function computeScoreBreakdown(
   );
   const remainingPoints = stress - NEUTRAL_STRESS - restingHrPoints;
   const hasClampedSample = samples.some(
-    sample =>
-      !isInRange(NEUTRAL_STRESS + sample.hrvPoints + sample.restingHrPoints, {
-        min: 0,
-        max: MAX_STRESS,
-      }),
+    sample => !isInRange(NEUTRAL_STRESS + sample.hrvPoints + sample.restingHrPoints, STRESS_RANGE),
   );
   // Without clamping, the HRV term absorbs the rounding difference of at most 1 point.
   const hrvPoints = hasClampedSample

@@ -5,7 +5,7 @@ import { MS_PER_HOUR } from '../dates/time';
 import type { QuantitySample } from '../health/samples';
 import { clampToRange } from '../math/numbers';
 import type { Baseline } from './baseline';
-import { MAX_STRESS } from './grade';
+import { STRESS_RANGE } from './grade';
 
 /** The stress of a sample that equals both baselines. */
 export const NEUTRAL_STRESS = 50;
@@ -40,7 +40,7 @@ export function computeSampleStress(
       ? 0
       : POINTS_PER_BPM * (restingHr - baselineRestingHr);
   const stress = Math.round(
-    clampToRange(NEUTRAL_STRESS + hrvPoints + restingHrPoints, { min: 0, max: MAX_STRESS }),
+    clampToRange(NEUTRAL_STRESS + hrvPoints + restingHrPoints, STRESS_RANGE),
   );
   return { stress, hrvPoints, restingHrPoints };
 }

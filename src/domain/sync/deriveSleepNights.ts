@@ -1,7 +1,7 @@
 import { filterByDateRange } from '../dates/localDate';
 import { buildSleepNights } from '../sleep/buildSleepNights';
 import { selectHeartRates } from '../sleep/overnightHeartRate';
-import type { SleepNight } from '../sleep/sleepNight';
+import { getNightSession, type SleepNight } from '../sleep/sleepNight';
 import type { SyncInput } from './history';
 
 export function deriveSleepNights({ range, measurements, stored }: SyncInput): SleepNight[] {
@@ -9,11 +9,11 @@ export function deriveSleepNights({ range, measurements, stored }: SyncInput): S
     return filterByDateRange(stored.sleepNights, range);
   }
 
-  function getHeartRates({ date, mainSleep, inBed }: SleepNight): SleepNight['heartRates'] {
+  function getHeartRates(night: SleepNight): SleepNight['heartRates'] {
     if (measurements.heartRate.length === 0) {
-      return stored.sleepNights.find(night => night.date === date)?.heartRates ?? [];
+      return stored.sleepNights.find(({ date }) => date === night.date)?.heartRates ?? [];
     }
-    const session = mainSleep ?? inBed;
+    const session = getNightSession(night);
     return session ? selectHeartRates(measurements.heartRate, session) : [];
   }
 

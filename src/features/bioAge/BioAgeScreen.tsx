@@ -12,13 +12,12 @@ import {
 } from '../../domain/bioAge/bioAge';
 import { getRangeEndingOn } from '../../domain/dates/localDate';
 import { formatNumber, formatSignedNumber } from '../../domain/format/formatNumber';
-import { AGE_RANGE } from '../../domain/settings/settings';
 import { getScoreDate } from '../../domain/stress/dailyScore';
 import { useClock } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { ContributionRow } from '../../ui/charts/ContributionRow';
-import { Stepper } from '../../ui/controls/Stepper';
+import { AgeStepper } from '../../ui/controls/ProfileSteppers';
 import { Card } from '../../ui/layout/Card';
 import { Column } from '../../ui/layout/Column';
 import { EmptyState } from '../../ui/layout/EmptyState';
@@ -143,10 +142,9 @@ export function BioAgeScreen() {
         </Card>
       )}
       <Card>
-        <Stepper
+        <AgeStepper
           label="Your age"
           value={age}
-          range={AGE_RANGE}
           onChange={nextAge => updateSettings({ age: nextAge })}
         />
       </Card>

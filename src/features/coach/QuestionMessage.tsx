@@ -9,7 +9,7 @@ import { formatTime } from '../../domain/format/formatDate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClock } from '../../hooks/useClock';
 import { Button } from '../../ui/controls/Button';
-import { getMascotAppearance } from '../../ui/mascot/mascotAppearance';
+import { SLEEPING_MASCOT } from '../../ui/mascot/mascotAppearance';
 import { AppText } from '../../ui/text/AppText';
 import { Caption } from '../../ui/text/Caption';
 import { CARD_RADIUS } from '../../ui/theme/tokens';
@@ -80,7 +80,7 @@ export function QuestionMessage({
       </View>
       {state === 'sending' && <TypingIndicator />}
       {failure && (
-        <CoachBubble appearance={getMascotAppearance(null)}>
+        <CoachBubble appearance={SLEEPING_MASCOT}>
           <FailureText failure={failure} />
           <Button
             variant="secondary"

@@ -7,6 +7,7 @@ import {
   getQuantities,
 } from '../../domain/format/formatNumber';
 import { describePartialNight, getNightLabel } from '../../domain/sleep/describeNight';
+import { getNightSession } from '../../domain/sleep/sleepNight';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { StageBar } from '../../ui/charts/StageBar';
 import { TouchableCard } from '../../ui/layout/Card';
@@ -24,7 +25,7 @@ export function SleepCard({
 }) {
   const navigation = useAppNavigation();
   const title = scoreDate === today ? 'Sleep' : 'Yesterday’s sleep';
-  const session = night?.mainSleep ?? night?.inBed;
+  const session = getNightSession(night);
   const nightLabel = night && session ? getNightLabel(night, sleepQuality) : null;
   const partialNote = night && describePartialNight(night);
   const spokenValue = session ? formatDuration(session.durationMin) : 'no data';

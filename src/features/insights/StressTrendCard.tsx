@@ -3,13 +3,10 @@ import { useCallback } from 'react';
 
 import { formatShortDate, formatShortWeekday, formatTime } from '../../domain/format/formatDate';
 import type { StressSample } from '../../domain/stress/stressSample';
-import { formatPeriod } from '../../domain/trends/periods';
 import type { TrendPeriod } from '../../domain/trends/stressTrend';
-import { useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
-import { PeriodPager } from '../../ui/controls/PeriodPager';
-import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { PeriodControls } from '../../ui/controls/PeriodControls';
 import { Card } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
 import { EmptyState } from '../../ui/layout/EmptyState';
@@ -17,11 +14,7 @@ import { Separator } from '../../ui/layout/Separator';
 import { loadStressTrend } from './loadInsights';
 import { StressTrendChart } from './StressTrendChart';
 
-const PERIOD_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-] as const;
+const PERIODS: TrendPeriod[] = ['day', 'week', 'month'];
 
 function describeCalmestMoment({ date, atMs, stress }: StressSample, period: TrendPeriod): string {
   const datePrefixes = {
@@ -33,8 +26,8 @@ function describeCalmestMoment({ date, atMs, stress }: StressSample, period: Tre
 }
 
 export function StressTrendCard() {
-  const today = useToday();
-  const { period, range, selectPeriod, stepPeriod } = usePeriodSelection<TrendPeriod>('week');
+  const periodSelection = usePeriodSelection<TrendPeriod>('week');
+  const { period, range, today } = periodSelection;
   const data = useDatabaseQuery(
     useCallback(database => loadStressTrend(database, period, range), [period, range]),
   );
@@ -44,19 +37,7 @@ export function StressTrendCard() {
   const { trend, scores, hasEarlier } = data;
   return (
     <Card>
-      <SegmentedControl
-        label="Period"
-        options={PERIOD_OPTIONS}
-        value={period}
-        onChange={selectPeriod}
-      />
-      <PeriodPager
-        title={formatPeriod(period, range, today)}
-        periodName={period}
-        hasEarlier={hasEarlier}
-        hasLater={range.lastDate < today}
-        onStep={stepPeriod}
-      />
+      <PeriodControls periods={PERIODS} selection={periodSelection} hasEarlier={hasEarlier} />
       {trend.calmest ? (
         <>
           <StressTrendChart trend={trend} scores={scores} today={today} />

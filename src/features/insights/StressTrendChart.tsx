@@ -15,6 +15,7 @@ import {
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { ChartHeadline } from '../../ui/charts/ChartHeadline';
+import { getSelectedItem } from '../../ui/charts/getSelectedItem';
 import type { ChartMarker } from '../../ui/charts/LabelledMarker';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { TextLink } from '../../ui/controls/TextLink';
@@ -96,7 +97,7 @@ export function StressTrendChart({ trend, scores, today }: StressTrendChartProps
   const points = trend.points
     .map((point, x) => ({ ...point, x, value: point.meanStress }))
     .filter(point => !isDay || point.value !== null);
-  const selectedPoint = points[selection.selectedIndex ?? -1];
+  const selectedPoint = getSelectedItem(points, selection.selectedIndex);
   const stress = selectedPoint ? selectedPoint.value : average;
   const title = selectedPoint
     ? `Average stress · ${formatPointTime(selectedPoint, today)}`

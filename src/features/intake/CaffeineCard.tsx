@@ -15,6 +15,7 @@ import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { useCurrentMinute } from '../../hooks/useClock';
 import { createValueTicks } from '../../ui/charts/axes';
+import { getSelectedItem } from '../../ui/charts/getSelectedItem';
 import type { ChartMarker } from '../../ui/charts/LabelledMarker';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { Card } from '../../ui/layout/Card';
@@ -71,7 +72,7 @@ export function CaffeineCard({ days, today }: { days: readonly DailyMetrics[]; t
   const points = curve.map(({ atMs, value }) => ({ x: atMs, value }));
   const xRange = { min: getTimeOnDate(today, 0), max: points.at(-1)?.x ?? bedtimeMs };
   const yRange = { min: 0, max: 1.35 * Math.max(CUP_MG, ...curve.map(({ value }) => value)) };
-  const selectedPoint = curve[selection.selectedIndex ?? -1];
+  const selectedPoint = getSelectedItem(curve, selection.selectedIndex);
   const selectionText = selectedPoint
     ? `${formatTime(selectedPoint.atMs)} · ${formatNumber(selectedPoint.value)} mg`
     : '';

@@ -6,6 +6,7 @@ import { formatPeriod } from '../../domain/trends/periods';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { useSettings } from '../../hooks/useSettings';
 import { ChartHeadline } from '../../ui/charts/ChartHeadline';
+import { getSelectedItem } from '../../ui/charts/getSelectedItem';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { Badge } from '../../ui/text/Badge';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
@@ -34,7 +35,7 @@ function getPointHeadline({ range, value, isComplete }: MetricPoint): Headline {
 /** Without a selection: the average, or the latest point when no value is complete yet. */
 function getHeadline({ points, summary }: MetricTrend, selectedIndex: number | null): Headline {
   const fallbackPoint = summary ? undefined : points.filter(({ value }) => value !== null).at(-1);
-  const point = points[selectedIndex ?? -1] ?? fallbackPoint;
+  const point = getSelectedItem(points, selectedIndex) ?? fallbackPoint;
   return point
     ? getPointHeadline(point)
     : { title: 'Daily average', value: summary?.average ?? null, isComplete: true };

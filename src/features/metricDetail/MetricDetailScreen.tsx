@@ -1,13 +1,10 @@
 import { useCallback } from 'react';
 
 import type { MetricPeriod } from '../../domain/trends/metricTrend';
-import { formatPeriod } from '../../domain/trends/periods';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { usePeriodSelection } from '../../hooks/usePeriodSelection';
-import { PeriodPager } from '../../ui/controls/PeriodPager';
-import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { PeriodControls } from '../../ui/controls/PeriodControls';
 import { Card } from '../../ui/layout/Card';
 import { EmptyState } from '../../ui/layout/EmptyState';
 import { Notice } from '../../ui/layout/Notice';
@@ -19,18 +16,14 @@ import { MetricChart } from './MetricChart';
 import { METRIC_EXPLANATIONS } from './metricExplanations';
 import { MetricStats } from './MetricStats';
 
-const PERIOD_OPTIONS = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-] as const;
+const PERIODS: MetricPeriod[] = ['week', 'month', 'year'];
 
 export function MetricDetailScreen({ route }: ScreenProps<'MetricDetail'>) {
   const { metric } = route.params;
   const { icon, tone } = METRIC_STYLES[metric];
   const { tones } = useTheme();
-  const today = useToday();
-  const { period, range, selectPeriod, stepPeriod } = usePeriodSelection<MetricPeriod>('week');
+  const periodSelection = usePeriodSelection<MetricPeriod>('week');
+  const { period, range, today } = periodSelection;
   const detail = useDatabaseQuery(
     useCallback(
       database => loadMetricDetail(database, { metric, period, range, today }),
@@ -44,19 +37,7 @@ export function MetricDetailScreen({ route }: ScreenProps<'MetricDetail'>) {
   return (
     <Screen backdropColor={tones[tone].backdrop}>
       <Card>
-        <SegmentedControl
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={selectPeriod}
-        />
-        <PeriodPager
-          title={formatPeriod(period, range, today)}
-          periodName={period}
-          hasEarlier={hasEarlier}
-          hasLater={range.lastDate < today}
-          onStep={stepPeriod}
-        />
+        <PeriodControls periods={PERIODS} selection={periodSelection} hasEarlier={hasEarlier} />
         {trend.points.some(point => point.value !== null) ? (
           <MetricChart trend={trend} />
         ) : (

@@ -10,7 +10,7 @@ import { Button } from '../../ui/controls/Button';
 import { ListCard } from '../../ui/layout/ListCard';
 import { ListRow } from '../../ui/layout/ListRow';
 import { MascotHeading } from '../../ui/layout/MascotHeading';
-import { getMascotAppearance, SERENE_MASCOT } from '../../ui/mascot/mascotAppearance';
+import { SERENE_MASCOT, SLEEPING_MASCOT } from '../../ui/mascot/mascotAppearance';
 import { StepLayout } from './StepLayout';
 
 export function ConnectHealthStep({ onBack }: { onBack: () => void }) {
@@ -48,7 +48,7 @@ export function ConnectHealthStep({ onBack }: { onBack: () => void }) {
     <StepLayout stepNumber={3} onBack={onBack} footer={footer}>
       {isBlocked ? (
         <MascotHeading
-          appearance={getMascotAppearance(null)}
+          appearance={SLEEPING_MASCOT}
           title={isAvailable ? 'Health didn’t respond' : 'Health isn’t available'}
           message="A work profile or Screen Time can restrict it. You can still log drinks and breathe, and connect later in Settings."
         />

@@ -1,11 +1,6 @@
-import {
-  AGE_RANGE,
-  DEEP_SLEEP_GOAL_RANGE,
-  DEEP_SLEEP_GOAL_STEP_MIN,
-} from '../../domain/settings/settings';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { Button } from '../../ui/controls/Button';
-import { Stepper } from '../../ui/controls/Stepper';
+import { AgeStepper, DeepSleepGoalStepper } from '../../ui/controls/ProfileSteppers';
 import { Card } from '../../ui/layout/Card';
 import { MascotHeading } from '../../ui/layout/MascotHeading';
 import { CHEERFUL_MASCOT } from '../../ui/mascot/mascotAppearance';
@@ -32,20 +27,11 @@ export function ProfileStep({
         message="These two make your results personal. Both stay on this iPhone."
       />
       <Card>
-        <Stepper
-          label="Age"
-          value={settings.age}
-          range={AGE_RANGE}
-          onChange={age => updateSettings({ age })}
-        />
+        <AgeStepper value={settings.age} onChange={age => updateSettings({ age })} />
       </Card>
       <Card>
-        <Stepper
-          label="Deep sleep goal"
-          unit="min"
+        <DeepSleepGoalStepper
           value={settings.deepSleepGoalMin}
-          range={DEEP_SLEEP_GOAL_RANGE}
-          step={DEEP_SLEEP_GOAL_STEP_MIN}
           onChange={deepSleepGoalMin => updateSettings({ deepSleepGoalMin })}
         />
       </Card>

@@ -1,13 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AGE_RANGE,
-  DEEP_SLEEP_GOAL_RANGE,
-  DEEP_SLEEP_GOAL_STEP_MIN,
-} from '../../domain/settings/settings';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
+import { AgeStepper, DeepSleepGoalStepper } from '../../ui/controls/ProfileSteppers';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
-import { Stepper } from '../../ui/controls/Stepper';
 import { Card } from '../../ui/layout/Card';
 import { Row } from '../../ui/layout/Row';
 import { Separator } from '../../ui/layout/Separator';
@@ -23,19 +18,10 @@ export function PersonalSettings() {
   const updateSettings = useSettingsUpdate();
   return (
     <Card style={styles.card}>
-      <Stepper
-        label="Age"
-        value={settings.age}
-        range={AGE_RANGE}
-        onChange={age => updateSettings({ age })}
-      />
+      <AgeStepper value={settings.age} onChange={age => updateSettings({ age })} />
       <Separator />
-      <Stepper
-        label="Deep sleep goal"
-        unit="min"
+      <DeepSleepGoalStepper
         value={settings.deepSleepGoalMin}
-        range={DEEP_SLEEP_GOAL_RANGE}
-        step={DEEP_SLEEP_GOAL_STEP_MIN}
         onChange={deepSleepGoalMin => updateSettings({ deepSleepGoalMin })}
       />
       <Separator />

@@ -4,9 +4,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import { formatTime } from '../../domain/format/formatDate';
 import { formatNumber } from '../../domain/format/formatNumber';
 import { computeMean } from '../../domain/math/numbers';
-import type { SleepNight } from '../../domain/sleep/sleepNight';
+import { getNightSession, type SleepNight } from '../../domain/sleep/sleepNight';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { createTimeTicks, createValueTicks, getPaddedRange } from '../../ui/charts/axes';
+import { getSelectedItem } from '../../ui/charts/getSelectedItem';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { Card } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
@@ -17,7 +18,7 @@ const TITLE = 'Overnight heart rate';
 export function HeartRateCard({ night }: { night: SleepNight }) {
   const selection = useChartSelection(night.date);
   const { heartRates } = night;
-  const session = night.mainSleep ?? night.inBed;
+  const session = getNightSession(night);
   if (!session) {
     return null;
   }
@@ -36,7 +37,7 @@ export function HeartRateCard({ night }: { night: SleepNight }) {
   }
   const lowestLabel = `Lowest ${lowest.value}`;
   const averageText = `Average ${formatNumber(average)} bpm`;
-  const selected = heartRates[selection.selectedIndex ?? -1];
+  const selected = getSelectedItem(heartRates, selection.selectedIndex);
   const selectionText = selected ? `${formatTime(selected.atMs)} · ${selected.value} bpm` : '';
   const yRange = getPaddedRange(values);
   return (

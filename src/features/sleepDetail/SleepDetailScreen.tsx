@@ -16,6 +16,7 @@ import {
 } from '../../domain/format/formatDate';
 import { formatDuration } from '../../domain/format/formatNumber';
 import { selectSleepMetric } from '../../domain/metrics/metricStatistics';
+import { getNightSession } from '../../domain/sleep/sleepNight';
 import { computeSleepQuality, USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
@@ -74,7 +75,7 @@ export function SleepDetailScreen({ navigation, route }: ScreenProps<'SleepDetai
         </View>
         {night && <SleepSummary night={night} quality={quality} days={days} />}
       </NightSky>
-      {sleep && !night?.mainSleep && !night?.inBed && (
+      {sleep && !getNightSession(night) && (
         <Card>
           <EmptyState
             title="No sleep recorded"

@@ -1,7 +1,7 @@
 import { formatDuration, getDurationQuantities } from '../../domain/format/formatNumber';
 import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { describePartialNight, getNightLabel } from '../../domain/sleep/describeNight';
-import type { SleepNight } from '../../domain/sleep/sleepNight';
+import { getNightSession, type SleepNight } from '../../domain/sleep/sleepNight';
 import { computeUsualSleepValue, type SleepQuality } from '../../domain/sleep/sleepQuality';
 import { Column } from '../../ui/layout/Column';
 import { Row } from '../../ui/layout/Row';
@@ -29,7 +29,7 @@ interface SleepSummaryProps {
 }
 
 export function SleepSummary({ night, quality, days }: SleepSummaryProps) {
-  const session = night.mainSleep ?? night.inBed;
+  const session = getNightSession(night);
   if (!session) {
     return null;
   }

@@ -6,6 +6,7 @@ import { getQuantities } from '../../domain/format/formatNumber';
 import { SLEEP_STAGES } from '../../domain/health/samples';
 import type { SleepSession } from '../../domain/sleep/sleepNight';
 import { useChartSelection } from '../../hooks/useChartSelection';
+import { getSelectedItem } from '../../ui/charts/getSelectedItem';
 import { StageBar } from '../../ui/charts/StageBar';
 import { Card } from '../../ui/layout/Card';
 import { CardHeader } from '../../ui/layout/CardHeader';
@@ -32,7 +33,7 @@ export function StagesCard({ session }: { session: SleepSession }) {
       </Card>
     );
   }
-  const selectedSegment = segments[selection.selectedIndex ?? -1];
+  const selectedSegment = getSelectedItem(segments, selection.selectedIndex);
   const selectionText = selectedSegment
     ? `${STAGE_STYLES[selectedSegment.stage].name} · ${formatTimeRange(selectedSegment)}`
     : '';

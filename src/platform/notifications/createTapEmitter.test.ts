@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { Notifications } from 'react-native-notifications';
 
 import { createTapEmitter } from './createTapEmitter';
@@ -12,10 +14,6 @@ const listener = jest.fn();
 function emitTap(identifier, complete = jest.fn()) {
   const [handleTap] = Notifications.events().registerNotificationOpened.mock.lastCall;
   handleTap({ identifier }, complete);
-}
-
-function flushPromises() {
-  return new Promise(resolve => setTimeout(resolve));
 }
 
 beforeEach(() => {

@@ -9,6 +9,7 @@ import { AreaSeries } from './AreaSeries';
 import { BarSeries } from './BarSeries';
 import { ChartLabel, estimateLabelWidth } from './ChartLabel';
 import type { AxisTick, ChartPoint, ChartScales, ColorStop } from './chartTypes';
+import { getSelectedItem } from './getSelectedItem';
 import { type ChartMarker, LabelledMarker } from './LabelledMarker';
 import { PointMarker } from './PointMarker';
 import { type ChartDescription, type ChartSelection, ScrubbableChart } from './ScrubbableChart';
@@ -78,7 +79,8 @@ export function SeriesChart({
   function renderContent(width: number) {
     const scales = createScales(width);
     const { getX, getY, plotWidth, baselineY } = scales;
-    const selectedPoint = kind === 'bars' ? undefined : points[selection.selectedIndex ?? -1];
+    const selectedPoint =
+      kind === 'bars' ? undefined : getSelectedItem(points, selection.selectedIndex);
     const selectedPosition = selectedPoint && {
       x: getX(selectedPoint.x),
       y: getY(selectedPoint.value ?? 0),

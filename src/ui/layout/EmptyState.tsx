@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Mascot } from '../mascot/Mascot';
-import { getMascotAppearance } from '../mascot/mascotAppearance';
+import { SLEEPING_MASCOT } from '../mascot/mascotAppearance';
 import { AppText } from '../text/AppText';
 import { Paragraph } from '../text/Paragraph';
 import { Column } from './Column';
@@ -10,7 +10,7 @@ import { Column } from './Column';
 export function EmptyState({ title, message }: { title: string; message: string }) {
   return (
     <Column accessible align="center" gap={6} style={styles.container}>
-      <Mascot appearance={getMascotAppearance(null)} size={104} />
+      <Mascot appearance={SLEEPING_MASCOT} size={104} />
       <AppText variant="heading" align="center">
         {title}
       </AppText>

@@ -23,6 +23,7 @@ const STRESS_STOPS = [0, 35, 48, 66, 100];
 const getHue = scaleLinear(STRESS_STOPS, [150, 98, 44, 10, 0]);
 const getSaturation = scaleLinear(STRESS_STOPS, [54, 54, 90, 80, 76]);
 
+export const SLEEPING_MASCOT = getMascotAppearance(null);
 export const CHEERFUL_MASCOT = getMascotAppearance(12);
 export const SMILING_MASCOT = getMascotAppearance(30);
 export const SERENE_MASCOT: MascotAppearance = { ...getMascotAppearance(8), expression: 'serene' };

@@ -1,0 +1,6 @@
+export function getSelectedItem<Item>(
+  items: readonly Item[],
+  selectedIndex: number | null,
+): Item | undefined {
+  return selectedIndex === null ? undefined : items[selectedIndex];
+}
