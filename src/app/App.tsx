@@ -38,9 +38,10 @@ function AppContent() {
 }
 
 export function App({ startup }: { startup: Startup }) {
+  const theme = useTheme();
   const state = useStore(startup);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useTheme().background }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.background }}>
       <SafeAreaProviderCompat>
         {state.status === 'failed' && (
           <ErrorScreen

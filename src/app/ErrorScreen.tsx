@@ -11,9 +11,10 @@ interface ErrorScreenProps {
 }
 
 export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps) {
+  const theme = useTheme();
   return (
     <Screen
-      backdropColor={useTheme().tones.sleep.backdrop}
+      backdropColor={theme.tones.sleep.backdrop}
       footer={<Button label="Try again" onPress={onRetry} />}
     >
       <MascotHeading

@@ -19,11 +19,12 @@ function createTabOptions(TabIcon: Icon) {
 }
 
 export function TabNavigator() {
+  const theme = useTheme();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: useTheme().secondaryText,
+        tabBarInactiveTintColor: theme.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, flexShrink: 0 },
       }}

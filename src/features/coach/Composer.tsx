@@ -33,12 +33,13 @@ export function Composer({
   conversation: CoachConversation;
 }) {
   const theme = useTheme();
+  const isFocused = useIsFocused();
   const [text, setText] = useState('');
   // The field has no maxLength, which would silently cut off pasted text.
   const { length } = text.trim();
   const isTooLong = length > MAX_QUESTION_LENGTH;
   const isSendEnabled = canSend && length > 0 && !isTooLong;
-  useAnnouncement(useIsFocused() && !isOnline ? OFFLINE_NOTICE : null);
+  useAnnouncement(isFocused && !isOnline ? OFFLINE_NOTICE : null);
 
   async function sendText() {
     if (!isSendEnabled) {

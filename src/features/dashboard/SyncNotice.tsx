@@ -20,7 +20,8 @@ export function SyncNotice({
   isRetrying,
   onRetry,
 }: SyncNoticeProps) {
-  if (useHasSyncFailed()) {
+  const hasSyncFailed = useHasSyncFailed();
+  if (hasSyncFailed) {
     return (
       <Notice
         icon={CloudOff}

@@ -29,7 +29,8 @@ import { TimeStepper } from './TimeStepper';
 
 export function IntakeAmountScreen({ navigation, route }: ScreenProps<'IntakeAmount'>) {
   const { kind } = route.params;
-  const unit = getIntakeUnit(kind, useSettings().units);
+  const { units } = useSettings();
+  const unit = getIntakeUnit(kind, units);
   const { initialAmount, step, presets } = AMOUNT_OPTIONS[unit];
   const logIntake = useIntakeLogging();
   const [text, setText] = useState(String(initialAmount));

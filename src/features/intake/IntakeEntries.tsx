@@ -32,7 +32,8 @@ interface IntakeEntriesProps {
 
 /** Today's entries, then the earlier ones, newest first. */
 export function IntakeEntries({ kind, logs, days, today }: IntakeEntriesProps) {
-  const unit = getIntakeUnit(kind, useSettings().units);
+  const { units } = useSettings();
+  const unit = getIntakeUnit(kind, units);
   const runOncePerTap = useDoubleTapGuard();
   const logsByDate = group([...logs].reverse(), log => log.date);
   const otherAmountByDate = new Map(days.map(day => [day.date, day[OTHER_AMOUNT_FIELDS[kind]]]));

@@ -14,8 +14,10 @@ export function TimeStepper({
   atMs: number | undefined;
   onChange: (atMs: number | undefined) => void;
 }) {
-  const startMs = getStartOfDate(useToday());
-  const nowIndex = Math.ceil((useCurrentMinute() - startMs) / TIME_STEP_MS);
+  const today = useToday();
+  const nowMs = useCurrentMinute();
+  const startMs = getStartOfDate(today);
+  const nowIndex = Math.ceil((nowMs - startMs) / TIME_STEP_MS);
   const getTime = (index: number) => startMs + index * TIME_STEP_MS;
   return (
     <Stepper

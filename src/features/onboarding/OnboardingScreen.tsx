@@ -7,8 +7,9 @@ import { ProfileStep } from './ProfileStep';
 import { WelcomeStep } from './WelcomeStep';
 
 export function OnboardingScreen() {
+  const { healthAccessRequested } = useSettings();
   const [step, setStep] = useState<'welcome' | 'profile' | 'connect'>('welcome');
-  if (useSettings().healthAccessRequested) {
+  if (healthAccessRequested) {
     return <ImportStep />;
   }
   switch (step) {

@@ -13,13 +13,14 @@ export function PointMarker({
   color: string;
   testID?: string;
 }) {
+  const theme = useTheme();
   return (
     <Circle
       testID={testID}
       cx={x}
       cy={y}
       r={5.5}
-      fill={useTheme().card}
+      fill={theme.card}
       stroke={color}
       strokeWidth={3}
     />

@@ -76,9 +76,10 @@ export function ScrubbableChart({
       onSelect(index === selectedIndex ? null : index);
     },
   });
+  const gesture = useCompetingGestures(panGesture, tapGesture);
 
   return (
-    <GestureDetector gesture={useCompetingGestures(panGesture, tapGesture)}>
+    <GestureDetector gesture={gesture}>
       <View
         onLayout={onLayout}
         style={{ height }}

@@ -11,11 +11,13 @@ function useCardStyle(): StyleProp<ViewStyle> {
 }
 
 export function Card({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
-  return <View style={[useCardStyle(), style]}>{children}</View>;
+  const cardStyle = useCardStyle();
+  return <View style={[cardStyle, style]}>{children}</View>;
 }
 
 export function TouchableCard({ style, ...touchableProps }: TouchableProps) {
-  return <Touchable {...touchableProps} style={[useCardStyle(), style]} />;
+  const cardStyle = useCardStyle();
+  return <Touchable {...touchableProps} style={[cardStyle, style]} />;
 }
 
 const styles = StyleSheet.create({

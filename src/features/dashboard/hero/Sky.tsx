@@ -11,7 +11,8 @@ const DAYLIGHT_HOURS = { min: 5, max: 19 };
 
 /** A cloud, and the sun or the moon by the time of day. */
 export function Sky() {
-  const isDaytime = isInRange(useClock(getLocalHour), DAYLIGHT_HOURS);
+  const hour = useClock(getLocalHour);
+  const isDaytime = isInRange(hour, DAYLIGHT_HOURS);
   return (
     <>
       <View style={styles.halo}>
