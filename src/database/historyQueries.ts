@@ -4,14 +4,12 @@ import { type DateRange, filterByDateRange, type LocalDate } from '../domain/dat
 import type { History } from '../domain/sync/history';
 import { INITIAL_SYNC_STATE, type SyncState } from '../domain/sync/syncPlan';
 import type { AppDatabase } from './AppDatabase';
-import { prepareDelete, prepareReplace, type RowChange } from './changes';
-import { SINGLE_ROW_ID, type Table, type TableLayout } from './table';
+import { prepareReplace, type RowChange } from './changes';
+import { SINGLE_ROW_ID, type Table } from './table';
 import {
-  ALL_TABLES,
   dailyScoresTable,
   dateStartsTable,
   healthDaysTable,
-  HISTORY_TABLES,
   intakeLogsTable,
   overnightVitalsTable,
   scoreWindowsTable,
@@ -67,27 +65,4 @@ export function prepareHistoryChanges(
     ...prepareTable(healthDaysTable, history => history.healthDays),
     ...prepareTable(intakeLogsTable, history => history.intakeLogs),
   ];
-}
-
-/** Deletes the rows of `tables` that match `clauses`, in one transaction. */
-export function deleteRows(
-  database: AppDatabase,
-  tables: readonly TableLayout[],
-  clauses: Q.Clause[] = [],
-): Promise<void> {
-  return database.writeChanges(async () => {
-    const changesByTable = tables.map(async table => {
-      const ids = await database.queryIds(table, clauses);
-      return ids.map(id => prepareDelete(table, id));
-    });
-    return (await Promise.all(changesByTable)).flat();
-  });
-}
-
-export function deleteHistoryBefore(database: AppDatabase, date: LocalDate): Promise<void> {
-  return deleteRows(database, HISTORY_TABLES, [Q.where('date', Q.lt(date))]);
-}
-
-export function deleteAllRows(database: AppDatabase): Promise<void> {
-  return deleteRows(database, ALL_TABLES);
 }

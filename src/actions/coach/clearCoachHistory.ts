@@ -1,4 +1,4 @@
-import { deleteRows } from '../../database/historyQueries';
+import { deleteRows } from '../../database/deletionQueries';
 import { coachMessagesTable } from '../../database/tables';
 import type { AppServices } from '../AppServices';
 

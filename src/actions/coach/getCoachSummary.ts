@@ -19,7 +19,8 @@ import { computeMean } from '../../domain/math/numbers';
 import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { computeMetricAverage } from '../../domain/metrics/metricStatistics';
 import { isPartialSleep } from '../../domain/sleep/sleepNight';
-import { computeSleepQuality, USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
+import { computeSleepQuality } from '../../domain/sleep/sleepQuality';
+import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/usualSleep';
 import { isCalibrating } from '../../domain/stress/baseline';
 import { computeBaselineStress, type DailyScore } from '../../domain/stress/dailyScore';
 

@@ -14,7 +14,7 @@ import {
   shouldSendNudge,
 } from '../../domain/notifications/nudgeRules';
 import { getNudgeText } from '../../domain/notifications/nudgeTexts';
-import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
+import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/usualSleep';
 import type { StressSample } from '../../domain/stress/stressSample';
 import type { AppServices } from '../AppServices';
 

@@ -1,4 +1,4 @@
-import { deleteAllRows } from '../../database/historyQueries';
+import { deleteAllRows } from '../../database/deletionQueries';
 import { saveResetTime } from '../../database/resetQueries';
 import type { AppServices } from '../AppServices';
 import { updateOutputs } from '../updateOutputs';

@@ -1,4 +1,4 @@
-import { deleteHistoryBefore } from '../../database/historyQueries';
+import { deleteHistoryBefore } from '../../database/deletionQueries';
 import { SINGLE_ROW_ID } from '../../database/table';
 import { retentionStateTable } from '../../database/tables';
 import { getLocalDate } from '../../domain/dates/localDate';

@@ -3,7 +3,7 @@ import { range as listSteps, sort, sum } from 'd3-array';
 import { getStartOfDate, getTimeOnDate, type LocalDate, shiftDate } from '../dates/localDate';
 import { containsTime, MS_PER_HOUR, MS_PER_MINUTE, type TimedValue } from '../dates/time';
 import type { DailyMetrics } from '../metrics/dailyMetrics';
-import { computeUsualSleepValue } from '../sleep/sleepQuality';
+import { computeUsualSleepValue } from '../sleep/usualSleep';
 import { QUICK_LOG_AMOUNT } from './intakeLog';
 
 export const CAFFEINE_HALF_LIFE_HOURS = 5;

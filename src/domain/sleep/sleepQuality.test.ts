@@ -1,11 +1,5 @@
-import {
-  createDay,
-  createMetricDays,
-  createNight,
-  YESTERDAY,
-} from '../../../test/helpers/domainRows';
-import { TODAY } from '../../../test/helpers/samples';
-import { computeSleepQuality, computeUsualSleepValue } from './sleepQuality';
+import { createMetricDays, createNight, YESTERDAY } from '../../../test/helpers/domainRows';
+import { computeSleepQuality } from './sleepQuality';
 
 function createBedtimeDays(minute) {
   return createMetricDays(YESTERDAY, 'bedtimeMinute', [minute, minute, minute]);
@@ -14,29 +8,6 @@ function createBedtimeDays(minute) {
 function getPart(name, night, days = []) {
   return computeSleepQuality(night, days).parts.find(part => part.name === name);
 }
-
-describe('computeUsualSleepValue', () => {
-  it('returns the median from 3 nights on', () => {
-    expect(
-      computeUsualSleepValue(
-        createMetricDays(YESTERDAY, 'deepMin', [40, 120, 50]),
-        TODAY,
-        'deepMin',
-      ),
-    ).toBe(50);
-  });
-
-  it.each([
-    ['a night without the value', createDay('2027-01-05')],
-    ['the night itself', createDay(TODAY, { deepMin: 60 })],
-    ['the 15th night before', createDay('2026-12-24', { deepMin: 60 })],
-    ['a partial night', createDay('2027-01-05', { deepMin: 60, sleepMin: 100, inBedMin: 480 })],
-  ])('does not count %s as the third', (_, day) => {
-    const days = [day, ...createMetricDays(YESTERDAY, 'deepMin', [40, 50])];
-
-    expect(computeUsualSleepValue(days, TODAY, 'deepMin')).toBeNull();
-  });
-});
 
 describe('computeSleepQuality', () => {
   it('returns null for an in-bed-only night', () => {

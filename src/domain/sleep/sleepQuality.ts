@@ -1,21 +1,12 @@
-import { median, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
-import { filterByDateRange, getRangeBefore, type LocalDate } from '../dates/localDate';
 import { MS_PER_MINUTE } from '../dates/time';
 import { clampToRange } from '../math/numbers';
-import { computeClockOffset, computeMedianBedtime } from './bedtime';
-import {
-  getSleepTotals,
-  isPartialSleep,
-  type SleepNight,
-  type SleepSession,
-  type SleepTotals,
-} from './sleepNight';
+import { computeClockOffset } from './bedtime';
+import { getSleepTotals, isPartialSleep, type SleepNight, type SleepSession } from './sleepNight';
+import { computeUsualSleepValue, type SleepDay } from './usualSleep';
 
-export const USUAL_SLEEP_NIGHT_COUNT = 14;
 export const SHORT_SLEEP_MIN = 6 * 60;
-
-const MIN_USUAL_SLEEP_NIGHT_COUNT = 3;
 
 /** Each part is linear from no points at `worstMin` to `maxPoints` at `bestMin`. */
 const PART_CURVES = {
@@ -30,8 +21,6 @@ const QUALITY_LABELS = [
   { minScore: 50, label: 'Okay' },
 ];
 
-type SleepDay = SleepTotals & { date: LocalDate };
-
 export interface SleepQualityPart {
   name: keyof typeof PART_CURVES;
   /** Time asleep, the signed offset from the usual bedtime, or time awake. */
@@ -45,21 +34,6 @@ export interface SleepQuality {
   label: string;
   /** The parts that have data. */
   parts: SleepQualityPart[];
-}
-
-/** Returns the median `field` of the complete nights among the 14 before `date`, from 3 nights on. */
-export function computeUsualSleepValue(
-  days: readonly SleepDay[],
-  date: LocalDate,
-  field: keyof SleepTotals,
-): number | null {
-  const values = filterByDateRange(days, getRangeBefore(date, USUAL_SLEEP_NIGHT_COUNT))
-    .filter(day => !isPartialSleep(day))
-    .flatMap(day => day[field] ?? []);
-  const medianValue = field === 'bedtimeMinute' ? computeMedianBedtime(values) : median(values);
-  return medianValue === undefined || values.length < MIN_USUAL_SLEEP_NIGHT_COUNT
-    ? null
-    : Math.round(medianValue);
 }
 
 /** Returns null for one unbroken block without stages: that source does not record waking. */

@@ -8,7 +8,7 @@ import { getDailyMetrics } from '../../database/metricQueries';
 import { containsDate, getRangeEndingOn, type LocalDate } from '../../domain/dates/localDate';
 import { INTAKE_METRICS, type IntakeKind } from '../../domain/intake/intakeLog';
 import { getMetricQuantities } from '../../domain/metrics/formatMetric';
-import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
+import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/usualSleep';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

@@ -4,7 +4,7 @@ import { getQuantities } from '../../domain/format/formatNumber';
 import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { countNightsAtGoal, suggestDeepSleepGoal } from '../../domain/sleep/deepSleepGoal';
 import { getCompleteDeepMinutes, type SleepNight } from '../../domain/sleep/sleepNight';
-import { computeUsualSleepValue } from '../../domain/sleep/sleepQuality';
+import { computeUsualSleepValue } from '../../domain/sleep/usualSleep';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { Ring } from '../../ui/charts/Ring';
 import { Button } from '../../ui/controls/Button';

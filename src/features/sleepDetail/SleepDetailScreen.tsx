@@ -17,7 +17,8 @@ import {
 import { formatDuration } from '../../domain/format/formatNumber';
 import { selectSleepMetric } from '../../domain/metrics/metricStatistics';
 import { getNightSession } from '../../domain/sleep/sleepNight';
-import { computeSleepQuality, USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/sleepQuality';
+import { computeSleepQuality } from '../../domain/sleep/sleepQuality';
+import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/usualSleep';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

@@ -2,7 +2,8 @@ import { formatDuration, getDurationQuantities } from '../../domain/format/forma
 import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
 import { describePartialNight, getNightLabel } from '../../domain/sleep/describeNight';
 import { getNightSession, type SleepNight } from '../../domain/sleep/sleepNight';
-import { computeUsualSleepValue, type SleepQuality } from '../../domain/sleep/sleepQuality';
+import type { SleepQuality } from '../../domain/sleep/sleepQuality';
+import { computeUsualSleepValue } from '../../domain/sleep/usualSleep';
 import { Column } from '../../ui/layout/Column';
 import { Row } from '../../ui/layout/Row';
 import { Badge } from '../../ui/text/Badge';
