@@ -49,7 +49,7 @@ const metricsSchema = z.strictObject({
   caffeineMg: createMetricSchema(0, 100_000).optional(),
 });
 
-const daySchema = metricsSchema.extend({
+export const coachDaySchema = metricsSchema.extend({
   date: z
     .string()
     .date('Expected a calendar date as YYYY-MM-DD')
@@ -61,7 +61,7 @@ const daySchema = metricsSchema.extend({
 const summarySchema = z.strictObject({
   /** In any order. The latest date is today, so send today even if all of its metrics are null. */
   days: z
-    .array(daySchema)
+    .array(coachDaySchema)
     .max(MAX_SUMMARY_DAYS)
     .refine(days => new Set(days.map(day => day.date)).size === days.length, 'Duplicate date'),
   /** The baselines of today's score. Omit them while calibrating. */
@@ -90,7 +90,7 @@ export const coachResponseSchema = z.object({
 });
 
 export type CoachMetric = keyof z.infer<typeof metricsSchema>;
-export type CoachDay = z.infer<typeof daySchema>;
+export type CoachDay = z.infer<typeof coachDaySchema>;
 export type CoachSummary = z.infer<typeof summarySchema>;
 export type CoachRequest = z.infer<typeof coachRequestSchema>;
 export type CoachResponse = z.infer<typeof coachResponseSchema>;

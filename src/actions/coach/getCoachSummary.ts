@@ -1,6 +1,6 @@
 import {
   type CoachDay,
-  coachRequestSchema,
+  coachDaySchema,
   type CoachSummary,
   MAX_SUMMARY_DAYS,
 } from '../../../contracts/coach';
@@ -40,7 +40,7 @@ const SHARED_METRICS = [
 
 const STAGE_FIELDS = ['deepMin', 'remMin', 'coreMin', 'awakeMin'] as const;
 
-const dayFieldsSchema = coachRequestSchema.shape.summary.shape.days.innerType().element.partial();
+const dayFieldsSchema = coachDaySchema.partial();
 
 /** One value outside the contract's range, such as another app's typo, would fail every request. */
 function clearInvalidValues<Values extends object>(values: Values): Values {

@@ -18,6 +18,8 @@ import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/usualSleep';
 import type { StressSample } from '../../domain/stress/stressSample';
 import type { AppServices } from '../AppServices';
 
+const MAX_CHECK_AGE_MS = MS_PER_MINUTE;
+
 async function isExplainedBySleepOrExercise(
   { database, healthStore }: AppServices,
   sample: StressSample,
@@ -70,7 +72,7 @@ export function sendNudgeIfDue(services: AppServices): Promise<void> {
       }),
     ]);
     // iOS can suspend the app at any await above, and the checks are obsolete when it resumes.
-    if (Math.abs(clock.getNowMs() - nowMs) > MS_PER_MINUTE) {
+    if (Math.abs(clock.getNowMs() - nowMs) > MAX_CHECK_AGE_MS) {
       return;
     }
     const sentCount = nudgeLogs.filter(log => log.context === context).length;

@@ -7,6 +7,7 @@ import {
   getContextRange,
   type HealthReadings,
   type IntakeReadings,
+  MAX_TIME_ZONE_SHIFT_DAYS,
 } from '../../domain/sync/history';
 import type { HealthStore } from '../../services/HealthStore';
 
@@ -81,8 +82,10 @@ export async function readHealthData(
   range: DateRange,
   periods = [getTimeRange(range)],
 ): Promise<HealthReadings> {
-  // A night starts on an earlier date, and a time zone change moves an instant by up to 2 dates.
-  const paddedRange = getTimeRange(extendDateRange(range, 2, 2));
+  // The padding also covers a night that starts on the date before `range`.
+  const paddedRange = getTimeRange(
+    extendDateRange(range, MAX_TIME_ZONE_SHIFT_DAYS, MAX_TIME_ZONE_SHIFT_DAYS),
+  );
   const [heartSamples, nights, activity, water, caffeine] = await Promise.all([
     readHeartSamples(healthStore, getTimeRange(getContextRange(range))),
     readNights(healthStore, paddedRange),

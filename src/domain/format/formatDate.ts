@@ -1,5 +1,11 @@
 import { countDaysBetween, type DateRange, getLocalDate, type LocalDate } from '../dates/localDate';
-import { getMinuteOfDay, MS_PER_HOUR, MS_PER_MINUTE, type TimeRange } from '../dates/time';
+import {
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  type TimeRange,
+} from '../dates/time';
 
 // A DateTimeFormat keeps the time zone of its construction. These receive wall-clock values as
 // UTC, so they stay correct when the device's time zone changes.
@@ -72,7 +78,7 @@ export function formatTimeAgo(atMs: number, nowMs: number): string {
     return `${elapsedMin} min ago`;
   }
   const dayCount = countDaysBetween(getLocalDate(atMs), getLocalDate(nowMs));
-  if (elapsedMin < 24 * 60 || dayCount === 0) {
+  if (elapsedMin < MINUTES_PER_DAY || dayCount === 0) {
     return `${Math.floor(elapsedMin / 60)} h ago`;
   }
   return dayCount === 1 ? 'yesterday' : `${dayCount} days ago`;
@@ -80,10 +86,11 @@ export function formatTimeAgo(atMs: number, nowMs: number): string {
 
 /** "Today", "Yesterday" or "Tue, Jan 5" */
 export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
-  return (
-    ['Today', 'Yesterday'][countDaysBetween(date, today)] ??
-    `${formatShortWeekday(date)}, ${formatShortDate(date)}`
-  );
+  const daysAgo = countDaysBetween(date, today);
+  if (daysAgo === 0) {
+    return 'Today';
+  }
+  return daysAgo === 1 ? 'Yesterday' : `${formatShortWeekday(date)}, ${formatShortDate(date)}`;
 }
 
 /** "11:12 PM – 7:02 AM" */

@@ -5,7 +5,12 @@ import { computeClockOffset, computeMedianBedtime } from '../sleep/bedtime';
 import { isPartialSleep } from '../sleep/sleepNight';
 import { HABIT_TAGS, type HabitTag, type TaggedDay } from './habitTags';
 
+// The on-screen names in HABIT_NAMES state these thresholds.
 const LATE_CAFFEINE_HOUR = 14;
+const MIN_DAYLIGHT_MIN = 30;
+const MIN_EXERCISE_MIN = 30;
+const MIN_MINDFUL_MIN = 5;
+
 const EARLY_BEDTIME_MARGIN_MIN = 30;
 
 export type Habit =
@@ -89,9 +94,14 @@ export function listHabitExposures(
     createMetricExposure('lateCaffeine', days, 'caffeineMg', day =>
       day.caffeineDoses.some(dose => getLocalHour(dose.atMs) >= LATE_CAFFEINE_HOUR),
     ),
-    createWatchExposure('daylight', days, 'daylightMin', 30),
-    createWatchExposure('exercise', days, 'exerciseMin', 30),
-    createMetricExposure('mindfulness', days, 'mindfulMin', day => (day.mindfulMin ?? 0) >= 5),
+    createWatchExposure('daylight', days, 'daylightMin', MIN_DAYLIGHT_MIN),
+    createWatchExposure('exercise', days, 'exerciseMin', MIN_EXERCISE_MIN),
+    createMetricExposure(
+      'mindfulness',
+      days,
+      'mindfulMin',
+      day => (day.mindfulMin ?? 0) >= MIN_MINDFUL_MIN,
+    ),
     createBedtimeExposure(days),
   ];
 }

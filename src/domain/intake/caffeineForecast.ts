@@ -11,9 +11,10 @@ export const CUP_MG = QUICK_LOG_AMOUNT.caffeine;
 export const BEDTIME_LIMIT_MG = CUP_MG / 2;
 
 const HALF_LIFE_MS = CAFFEINE_HALF_LIFE_HOURS * MS_PER_HOUR;
-/** 23:00 */
+/** 23:00, in minutes after the next midnight. */
 const DEFAULT_BEDTIME_MINUTE = -60;
 const CURVE_STEP_MS = 30 * MS_PER_MINUTE;
+const CURVE_END_MARGIN_MS = 2 * MS_PER_HOUR;
 
 export interface CaffeineForecast {
   /** From the start of today until after bedtime. */
@@ -62,7 +63,7 @@ export function computeCaffeineForecast(
   const doses = days.flatMap(day => day.caffeineDoses);
   const curveRange = {
     startMs: getStartOfDate(today),
-    endMs: sleepStartMs + 2 * MS_PER_HOUR,
+    endMs: sleepStartMs + CURVE_END_MARGIN_MS,
   };
   const doseTimes = doses.map(dose => dose.atMs).filter(atMs => containsTime(curveRange, atMs));
   const curveTimes = new Set([

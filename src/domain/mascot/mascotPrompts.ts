@@ -5,6 +5,11 @@ import { getGrade, type Grade } from '../stress/grade';
 
 const WORKOUT_MIN = 30;
 const NOTABLE_CHANGE_POINTS = 10;
+const SEDENTARY_STEP_COUNT = 3000;
+const HIGH_CAFFEINE_MG = 240;
+const LOW_DAYLIGHT_MIN = 15;
+const LOW_WATER_ML = 750;
+const EVENING_START_HOUR = 18;
 
 interface PromptContext {
   stress: number;
@@ -54,11 +59,11 @@ function hadWorkout({ day }: PromptContext): boolean {
 /** Cycling and swimming add exercise minutes without steps. */
 function isSedentary(context: PromptContext): boolean {
   const { steps } = context.day;
-  return steps !== null && steps < 3000 && !hadWorkout(context);
+  return steps !== null && steps < SEDENTARY_STEP_COUNT && !hadWorkout(context);
 }
 
-/** These come before the grade's own prompt. */
-const LEADING_RULES: PromptRule[] = [
+/** The first relevant rule replaces the grade's own opening prompt. */
+const OPENING_RULES: PromptRule[] = [
   {
     isRelevant: ({ hour }) => hour < 5 || hour >= 23,
     prompt: 'It’s late. Sleep is the best thing for us now.',
@@ -81,7 +86,7 @@ const LEADING_RULES: PromptRule[] = [
   },
   {
     isRelevant: ({ stress, previousStress, hour }) =>
-      hour < 18 &&
+      hour < EVENING_START_HOUR &&
       getGrade(stress) === 'Good' &&
       previousStress !== null &&
       previousStress - stress >= NOTABLE_CHANGE_POINTS,
@@ -92,7 +97,7 @@ const LEADING_RULES: PromptRule[] = [
 const FOLLOWING_RULES: PromptRule[] = [
   { isRelevant: hadShortNight, prompt: 'We’re short on sleep. Bed a bit earlier tonight?' },
   {
-    isRelevant: ({ day }) => (day.caffeineMg ?? 0) >= 240,
+    isRelevant: ({ day }) => (day.caffeineMg ?? 0) >= HIGH_CAFFEINE_MG,
     prompt: 'That’s plenty of caffeine. Water next?',
   },
   { isRelevant: hadWorkout, prompt: 'Good workout. Rest is when it pays off.' },
@@ -101,11 +106,12 @@ const FOLLOWING_RULES: PromptRule[] = [
     prompt: 'We’ve barely moved. Ten minutes outside?',
   },
   {
-    isRelevant: ({ day, hour }) => hour >= 7 && hour < 16 && (day.daylightMin ?? 0) < 15,
+    isRelevant: ({ day, hour }) =>
+      hour >= 7 && hour < 16 && (day.daylightMin ?? 0) < LOW_DAYLIGHT_MIN,
     prompt: 'My leaves would love some daylight.',
   },
   {
-    isRelevant: ({ day, hour }) => hour >= 10 && hour < 21 && (day.waterMl ?? 0) < 750,
+    isRelevant: ({ day, hour }) => hour >= 10 && hour < 21 && (day.waterMl ?? 0) < LOW_WATER_ML,
     prompt: 'I’m a little thirsty. Are you?',
   },
 ];
@@ -115,6 +121,7 @@ export function listMascotPrompts(context: PromptContext): string[] {
   const selectPrompts = (rules: readonly PromptRule[]) =>
     rules.filter(rule => rule.isRelevant(context)).map(rule => rule.prompt);
   const { daytime, evening, tip } = GRADE_PROMPTS[getGrade(context.stress)];
-  const [openingPrompt = context.hour >= 18 ? evening : daytime] = selectPrompts(LEADING_RULES);
+  const gradePrompt = context.hour >= EVENING_START_HOUR ? evening : daytime;
+  const openingPrompt = selectPrompts(OPENING_RULES)[0] ?? gradePrompt;
   return [openingPrompt, ...selectPrompts(FOLLOWING_RULES), tip, 'One long breath out. Feel that?'];
 }

@@ -4,6 +4,7 @@ import type { DailyMetrics } from '../metrics/dailyMetrics';
 import { DEEP_SLEEP_GOAL_RANGE, DEEP_SLEEP_GOAL_STEP_MIN } from '../settings/settings';
 import { isPartialSleep } from './sleepNight';
 
+export const GOAL_NIGHT_COUNT = 7;
 const MIN_SUGGESTED_CHANGE_MIN = 15;
 
 /** Returns the goal closest to `usualDeepMin`, or null if `goalMin` is already near it. */
@@ -19,7 +20,7 @@ export function countNightsAtGoal(
   date: LocalDate,
   goalMin: number,
 ): number {
-  return filterByDateRange(days, getRangeEndingOn(date, 7)).filter(
+  return filterByDateRange(days, getRangeEndingOn(date, GOAL_NIGHT_COUNT)).filter(
     day => !isPartialSleep(day) && (day.deepMin ?? 0) >= goalMin,
   ).length;
 }

@@ -14,7 +14,6 @@ describe('getNightLabel', () => {
   it.each([
     ['Partly recorded', PARTIAL_NIGHT],
     ['Time in bed', createNight(['inBed', '00:00', '07:30'])],
-    ['Naps only', createNight(['core', '14:00', '15:00'])],
   ])('returns "%s" as the reason for no quality', (expectedLabel, night) => {
     expect(getNightLabel(night, null)).toBe(expectedLabel);
   });

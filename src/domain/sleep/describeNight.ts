@@ -2,15 +2,12 @@ import { formatDuration } from '../format/formatNumber';
 import { getSleepTotals, isPartialSleep, type SleepNight } from './sleepNight';
 import type { SleepQuality } from './sleepQuality';
 
-/** Returns the night's quality, or the reason that it has none. */
+/** Returns the quality, or the reason for none. `night` has a main sleep or a time in bed. */
 export function getNightLabel(night: SleepNight, quality: SleepQuality | null): string {
   if (quality) {
     return `Quality ${quality.score} · ${quality.label}`;
   }
-  if (night.mainSleep) {
-    return 'Partly recorded';
-  }
-  return night.inBed ? 'Time in bed' : 'Naps only';
+  return night.mainSleep ? 'Partly recorded' : 'Time in bed';
 }
 
 /** Returns null unless the night is partial. */

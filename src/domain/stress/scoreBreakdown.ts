@@ -31,7 +31,7 @@ export function computeScoreBreakdown(
   const hasClampedSample = samples.some(
     sample => !isInRange(NEUTRAL_STRESS + sample.hrvPoints + sample.restingHrPoints, STRESS_RANGE),
   );
-  // Without clamping, the HRV term absorbs the rounding difference of at most 1 point.
+  // Without clamping, the HRV term absorbs the rounding differences.
   const hrvPoints = hasClampedSample
     ? Math.round(computeMean(samples.map(sample => sample.hrvPoints)) ?? 0)
     : remainingPoints;

@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import { filterByDateRange } from '../dates/localDate';
 import { containsTime, type TimeRange } from '../dates/time';
 import type { QuantitySample } from '../health/samples';
@@ -7,6 +9,11 @@ import { getSleepTotals, isPartialSleep, type SleepNight } from '../sleep/sleepN
 import type { StressSample } from '../stress/stressSample';
 import { type OvernightVitals, VITAL_KEYS } from '../vitals/overnightVitals';
 import type { SyncInput } from './history';
+
+/** A floating-point sum depends on its order, and a different result would rewrite the stored row. */
+function computeSortedMean(values: readonly number[]): number | null {
+  return computeMean(sort(values));
+}
 
 /** Returns `storedValue` when the type has no samples at all. Zeros are failed measurements. */
 function computeSessionMean(
@@ -21,12 +28,7 @@ function computeSessionMean(
     ({ startMs, endMs, value }) =>
       startMs <= session.endMs && endMs >= session.startMs && value > 0,
   );
-  // Sorted, so that the floating-point sum does not depend on HealthKit's result order.
-  return computeMean(
-    removeDuplicateSamples(sessionSamples)
-      .map(sample => sample.value)
-      .sort(),
-  );
+  return computeSortedMean(removeDuplicateSamples(sessionSamples).map(sample => sample.value));
 }
 
 export function deriveOvernightVitals(
@@ -51,7 +53,7 @@ export function deriveOvernightVitals(
       const sleepingSamples = stressSamples.filter(sample => containsTime(mainSleep, sample.atMs));
       return {
         date,
-        hrvMs: computeMean(sleepingSamples.map(sample => sample.hrvMs).sort()),
+        hrvMs: computeSortedMean(sleepingSamples.map(sample => sample.hrvMs)),
         heartRate: computeMean(heartRates.map(heartRate => heartRate.value)),
         respiratoryRate: computeSessionMean(
           measurements.respiratoryRate,

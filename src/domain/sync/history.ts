@@ -16,6 +16,9 @@ import type { StressSample } from '../stress/stressSample';
 import type { OvernightVitals } from '../vitals/overnightVitals';
 import type { DateStart } from './dateStarts';
 
+/** UTC offsets differ by up to 26 hours, so a time zone change moves an instant by up to 2 dates. */
+export const MAX_TIME_ZONE_SHIFT_DAYS = 2;
+
 /** The types that the app only reads. An empty list can mean that access was revoked. */
 export interface Measurements {
   hrv: QuantitySample[];
@@ -72,5 +75,5 @@ export interface SyncInput extends HealthReadings {
  * and the next 2 dates, which can hold samples of `range` after a time zone change.
  */
 export function getContextRange(range: DateRange): DateRange {
-  return extendDateRange(range, EXTENDED_BASELINE_DATE_COUNT + 1, 2);
+  return extendDateRange(range, EXTENDED_BASELINE_DATE_COUNT + 1, MAX_TIME_ZONE_SHIFT_DAYS);
 }

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
-import { selectSleepMetric } from '../../domain/metrics/metricStatistics';
+import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
+import { type MetricKey, selectSleepMetric } from '../../domain/metrics/metricStatistics';
 import { useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { CardGrid } from '../../ui/layout/CardGrid';
@@ -12,6 +13,10 @@ import { HabitTagsCard } from './HabitTagsCard';
 import { loadHabits, loadWeekMetrics } from './loadInsights';
 import { StressTrendCard } from './StressTrendCard';
 import { WeekMetricTile } from './WeekMetricTile';
+
+function listWeekMetrics(week: readonly DailyMetrics[]): MetricKey[] {
+  return ['hrvMs', selectSleepMetric(week), 'activeKcal', 'steps', 'mindfulMin', 'noiseDb'];
+}
 
 export function InsightsScreen() {
   const today = useToday();
@@ -27,16 +32,7 @@ export function InsightsScreen() {
         <>
           <SectionTitle>Last 7 days</SectionTitle>
           <CardGrid>
-            {(
-              [
-                'hrvMs',
-                selectSleepMetric(week),
-                'activeKcal',
-                'steps',
-                'mindfulMin',
-                'noiseDb',
-              ] as const
-            ).map(metric => (
+            {listWeekMetrics(week).map(metric => (
               <WeekMetricTile key={metric} metric={metric} week={week} today={today} />
             ))}
           </CardGrid>

@@ -9,6 +9,8 @@ import type { Theme } from '../../ui/theme/themes';
 const HOURS_PER_TICK = 6;
 /** Two grades' colors blend over this distance on each side of their boundary. */
 const BLEND_POINTS = 4;
+/** Leaves room for the label below the calmest marker. */
+const BOTTOM_MARGIN_POINTS = 20;
 const GRADE_BOUNDARIES = [
   MAX_STRESS_BY_GRADE.Great,
   MAX_STRESS_BY_GRADE.Good,
@@ -34,7 +36,10 @@ export function createStressAxes(trend: StressTrend) {
       trend.period === 'day'
         ? createHourTicks(trend)
         : createDateTicks(trend.points.map(point => point.date)),
-    yRange: { min: Math.min(...values) - 20, max: Math.max(...values) + BLEND_POINTS },
+    yRange: {
+      min: Math.min(...values) - BOTTOM_MARGIN_POINTS,
+      max: Math.max(...values) + BLEND_POINTS,
+    },
     yTicks: GRADE_BOUNDARIES.map(stress => ({ position: stress, label: String(stress) })),
   };
 }

@@ -2,7 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 
 import { getQuantities } from '../../domain/format/formatNumber';
 import type { DailyMetrics } from '../../domain/metrics/dailyMetrics';
-import { countNightsAtGoal, suggestDeepSleepGoal } from '../../domain/sleep/deepSleepGoal';
+import {
+  countNightsAtGoal,
+  GOAL_NIGHT_COUNT,
+  suggestDeepSleepGoal,
+} from '../../domain/sleep/deepSleepGoal';
 import { getCompleteDeepMinutes, type SleepNight } from '../../domain/sleep/sleepNight';
 import { computeUsualSleepValue } from '../../domain/sleep/usualSleep';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
@@ -56,7 +60,11 @@ export function DeepSleepCard({
           <Paragraph weight="semibold">Deep sleep goal</Paragraph>
           <QuantityText quantities={getQuantities(deepMin, `of ${goalMin} min`)} />
           {usualMin !== null && <Caption>You usually get {usualMin} min</Caption>}
-          {nightsAtGoal > 0 && <Caption>Reached on {nightsAtGoal} of the last 7 nights</Caption>}
+          {nightsAtGoal > 0 && (
+            <Caption>
+              Reached on {nightsAtGoal} of the last {GOAL_NIGHT_COUNT} nights
+            </Caption>
+          )}
         </Column>
       </Row>
       {suggestedGoalMin !== null && (
