@@ -12,7 +12,7 @@ import {
   WATCH_SOURCE_ID,
 } from './fakeSamples';
 import { SampleIndex } from './SampleIndex';
-import { computeHeartRateStatistics, mergeHourlyTotals, sumByDay } from './sampleStatistics';
+import { computeHeartRateStatistics, mergeHourlyTotals, sumValuesByDay } from './sampleStatistics';
 
 const ALL_TIME = { startMs: -Infinity, endMs: Infinity };
 
@@ -85,7 +85,7 @@ export class FakeHealthStore implements HealthStore {
     );
     // Drinks are instants, so the samples of different apps never overlap.
     const isIntake = type === 'water' || type === 'caffeine';
-    return sumByDay(
+    return sumValuesByDay(
       isIntake
         ? samples.map(({ startMs, value }) => ({ atMs: startMs, value }))
         : mergeHourlyTotals(samples),

@@ -32,7 +32,7 @@ export function mergeHourlyTotals(samples: readonly NumericSample[]): TimedValue
 }
 
 /** Each day starts at the local time of `anchorMs`. */
-export function sumByDay(values: readonly TimedValue[], anchorMs: number): TimedValue[] {
+export function sumValuesByDay(values: readonly TimedValue[], anchorMs: number): TimedValue[] {
   return rollups(
     values,
     dayValues => sum(dayValues, ({ value }) => value),

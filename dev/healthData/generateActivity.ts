@@ -17,18 +17,21 @@ function generateHour(
   const startMs = getTimeOnDate(date, hour, 28);
   const steps = Math.round(activityLevel * random.drawUniform(60, 950));
   const isOutside = hour < 18 && random.drawBoolean(0.4 * activityLevel);
-  const span = { durationMin: 10 };
+  const sampleOptions = { durationMin: 10 };
   return [
-    createSample('steps', steps, startMs, span),
-    createSample('steps', Math.round(steps * 0.85), startMs, { ...span, sourceId: 'phone' }),
-    createSample('activeEnergy', 6 + steps * 0.035, startMs, span),
+    createSample('steps', steps, startMs, sampleOptions),
+    createSample('steps', Math.round(steps * 0.85), startMs, {
+      ...sampleOptions,
+      sourceId: 'phone',
+    }),
+    createSample('activeEnergy', 6 + steps * 0.035, startMs, sampleOptions),
     createSample('standHour', steps > 240 ? 'stood' : 'idle', getTimeOnDate(date, hour), {
       durationMin: 60,
     }),
-    createSample('noise', random.drawNormal(noiseDb, 6), startMs, span),
+    createSample('noise', random.drawNormal(noiseDb, 6), startMs, sampleOptions),
     createSample('heartRate', Math.round(random.drawNormal(76, 9)), startMs),
     ...(isOutside
-      ? [createSample('daylight', Math.round(random.drawUniform(4, 10)), startMs, span)]
+      ? [createSample('daylight', Math.round(random.drawUniform(4, 10)), startMs, sampleOptions)]
       : []),
     ...(steps > 700 ? [createSample('exercise', 3, startMs, { durationMin: 3 })] : []),
   ];

@@ -45,7 +45,7 @@ export function generateNight(profile: DayProfile): FakeSample[] {
     sleep: { startMs, endMs },
   } = profile;
   const listTimes = (intervalMin: number) => range(startMs, endMs, intervalMin * MS_PER_MINUTE);
-  const getNightDip = (atMs: number) =>
+  const getHeartRateDecrease = (atMs: number) =>
     9 * Math.sin(Math.PI * 0.85 * ((atMs - startMs) / (endMs - startMs)));
   const breathingRate = random.drawNormal(14.3 + 0.15 * strain, 0.3);
   return [
@@ -53,7 +53,7 @@ export function generateNight(profile: DayProfile): FakeSample[] {
     ...listTimes(5).map(atMs =>
       createSample(
         'heartRate',
-        Math.round(random.drawNormal(60 + 2 * strain - getNightDip(atMs), 1.4)),
+        Math.round(random.drawNormal(60 + 2 * strain - getHeartRateDecrease(atMs), 1.4)),
         atMs,
       ),
     ),

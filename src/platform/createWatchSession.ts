@@ -41,7 +41,7 @@ function subscribeToMessages(listener: (message: WatchMessage) => void): Unsubsc
 }
 
 /** Delivers `payload` without delay if the watch app is open. */
-function sendIfReachable(payload: Payload): void {
+function sendPayloadIfReachable(payload: Payload): void {
   sendMessage(payload, undefined, () => {
     // An unreachable watch receives the queued copy of the payload instead.
   });
@@ -74,7 +74,7 @@ export function createWatchSession(clock: Clock): WatchSession {
         resetAtMs: resetAtMs ?? undefined,
       });
       updateApplicationContext(payload);
-      sendIfReachable(payload);
+      sendPayloadIfReachable(payload);
       // The system gives priority to only 50 complication transfers a day.
       if (!isEqual(reading, previousState?.reading ?? null)) {
         transferCurrentComplicationUserInfo(payload);
@@ -88,7 +88,7 @@ export function createWatchSession(clock: Clock): WatchSession {
         entryIds: [...entryIds],
       });
       transferUserInfo(payload);
-      sendIfReachable(payload);
+      sendPayloadIfReachable(payload);
     },
 
     subscribeToEntries(listener) {

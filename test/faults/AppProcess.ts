@@ -47,27 +47,27 @@ export class AppProcess {
     return new Proxy(service, {
       get: (_, name) => {
         if (SYNC_METHODS.includes(name)) {
-          return (...args) => this.callNow(service, name, args);
+          return (...args) => this.callServiceNow(service, name, args);
         }
         if (ASYNC_METHODS.includes(name)) {
-          return (...args) => this.callInTurn(service, name, args);
+          return (...args) => this.callServiceInTurn(service, name, args);
         }
         if (ADAPTER_METHODS.includes(name)) {
           // An adapter reports to a callback, which is its last argument.
           return (...args) =>
-            this.callInTurn(service, name, args).catch(error => args.at(-1)({ error }));
+            this.callServiceInTurn(service, name, args).catch(error => args.at(-1)({ error }));
         }
         return service[name];
       },
     });
   }
 
-  async callInTurn(service, name, args) {
+  async callServiceInTurn(service, name, args) {
     await this.scheduler.waitForTurn();
-    return this.callNow(service, name, args);
+    return this.callServiceNow(service, name, args);
   }
 
-  callNow(service, name, args) {
+  callServiceNow(service, name, args) {
     if (!this.isKilled) {
       this.onCall(name, args);
     }

@@ -64,13 +64,13 @@ export function createStressSample(time, stress, fields = {}) {
   };
 }
 
-/** Builds nights from rows of `[stage, start, end, sourceId]`. */
-export function createNights(...rows) {
-  return buildSleepNights(rows.map(row => createSleepSample(...row)));
+/** Builds nights from tuples of `[stage, start, end, sourceId]`. */
+export function createNights(...intervals) {
+  return buildSleepNights(intervals.map(interval => createSleepSample(...interval)));
 }
 
-export function createNight(...rows) {
-  return createNights(...rows)[0];
+export function createNight(...intervals) {
+  return createNights(...intervals)[0];
 }
 
 export function createIntakeRow(kind, amount, time, fields = {}) {

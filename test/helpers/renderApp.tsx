@@ -1,10 +1,10 @@
 import { App } from '../../src/app/App';
 import { renderElement } from './rendering';
-import { closeApp, createOnboardedDevice, launchInBackground } from './runningApp';
+import { closeApp, createOnboardedDevice, launchAppInBackground } from './runningApp';
 
 /** Starts the whole app on `device`, and returns its services after the launch sync. */
 export async function launchApp(device) {
-  const { startup, services } = await launchInBackground(device);
+  const { startup, services } = await launchAppInBackground(device);
   await renderElement(<App startup={startup} />);
   return services;
 }

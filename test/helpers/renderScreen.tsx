@@ -11,7 +11,7 @@ import { useDatabaseQuery } from '../../src/hooks/useDatabaseQuery';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { SettingsContext } from '../../src/hooks/useSettings';
 import { renderElement } from './rendering';
-import { createOnboardedDevice, launchInBackground } from './runningApp';
+import { createOnboardedDevice, launchAppInBackground } from './runningApp';
 
 const Stack = createNativeStackNavigator();
 
@@ -44,7 +44,7 @@ function ScreenStack({ component, params }) {
  * Going back shows the text "Previous screen".
  */
 export async function renderScreen(component, { params, ...options } = {}) {
-  const { services } = await launchInBackground(await createOnboardedDevice(options));
+  const { services } = await launchAppInBackground(await createOnboardedDevice(options));
   await renderElement(
     <GestureHandlerRootView>
       <SafeAreaProviderCompat>

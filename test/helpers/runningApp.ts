@@ -15,7 +15,7 @@ export function createOnboardedDevice(options) {
 }
 
 /** Starts the app on `device` with no screen, and waits for the launch sync. */
-export async function launchInBackground(device) {
+export async function launchAppInBackground(device) {
   const startup = createStartup(device);
   runningServices = await runTimersUntilSettled(waitForServices(startup));
   await runTimersUntilSettled(waitUntilIdle(runningServices));

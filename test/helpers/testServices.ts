@@ -65,7 +65,7 @@ export async function restartServices(services) {
 }
 
 /** Moves the clock to `time` and syncs. */
-export async function syncAt(services, time, options) {
+export async function syncAtTime(services, time, options) {
   services.clock.setNowMs(parseTime(time));
   await syncHealthData(services, options);
   await waitUntilIdle(services);

@@ -24,7 +24,7 @@ import { USUAL_SLEEP_NIGHT_COUNT } from '../../domain/sleep/usualSleep';
 import { isCalibrating } from '../../domain/stress/baseline';
 import { computeBaselineStress, type DailyScore } from '../../domain/stress/dailyScore';
 
-const SHARED_METRICS = [
+const AVERAGED_METRICS = [
   'sleepMin',
   'inBedMin',
   'steps',
@@ -99,7 +99,7 @@ function computeWeekAverages(
       STAGE_FIELDS.map(field => [field, computeMean(completeNights.map(day => day[field]))]),
     ),
     ...Object.fromEntries(
-      SHARED_METRICS.map(metric => [metric, computeMetricAverage(days, metric, today)]),
+      AVERAGED_METRICS.map(metric => [metric, computeMetricAverage(days, metric, today)]),
     ),
   });
 }

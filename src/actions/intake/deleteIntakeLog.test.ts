@@ -2,7 +2,7 @@ import { createBaselineSamples, createSample } from '../../../test/helpers/sampl
 import {
   getStoredDay,
   startTestServices,
-  syncAt,
+  syncAtTime,
   waitUntilIdle,
 } from '../../../test/helpers/testServices';
 import { getIntakeLogs } from '../../database/intakeQueries';
@@ -45,7 +45,7 @@ beforeEach(() => startApp([...createBaselineSamples(), OTHER_APP_WATER]));
 describe('a deletion in the app', () => {
   it('lowers the total without a sync', async () => {
     const log = await logWater();
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
 
     await deleteIntakeLog(services, log.id);
 
@@ -84,7 +84,7 @@ describe('a deletion in the app', () => {
     await deleteIntakeLog(services, log.id);
     setRevokedTypes([]);
 
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
 
     expect(await getIntakeLogs(services.database)).toEqual([]);
   });
@@ -95,7 +95,7 @@ describe('a deletion in Apple Health', () => {
     const log = await logWater();
     healthStore.removeSamples(sample => sample.intakeLogId === log.id);
 
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
 
     expect(await getIntakeLogs(services.database)).toEqual([]);
   });
@@ -105,7 +105,7 @@ describe('a deletion in Apple Health', () => {
     await logWater();
     healthStore.removeSamples(sample => sample.type === 'water');
 
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
 
     expect(await getStoredDay(services)).toMatchObject({ waterMl: null });
   });
@@ -114,7 +114,7 @@ describe('a deletion in Apple Health', () => {
     await logWater();
     setRevokedTypes('all');
 
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
 
     expect(await getStoredDay(services)).toMatchObject({ waterMl: 750 });
   });
@@ -123,7 +123,7 @@ describe('a deletion in Apple Health', () => {
     await logWater();
     setRevokedTypes(['water']);
 
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
 
     expect(await getIntakeLogs(services.database)).toMatchObject([{ syncState: 'written' }]);
   });

@@ -2,7 +2,7 @@ import {
   getStoredDay,
   restartServices,
   startTestServices,
-  syncAt,
+  syncAtTime,
   waitUntilIdle,
 } from '../../../test/helpers/testServices';
 import { getIntakeLogs } from '../../database/intakeQueries';
@@ -77,7 +77,7 @@ it('writes an entry from a locked phone in the next sync', async () => {
   await logWater();
   services.healthStore.isLocked = false;
 
-  await syncAt(services, '08:00');
+  await syncAtTime(services, '08:00');
 
   expect(services.healthStore.getAppSamples()).toMatchObject([{ intakeLogId: log.id }]);
 });

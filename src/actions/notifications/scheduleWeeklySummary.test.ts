@@ -1,5 +1,5 @@
 import { createBaselineSamples, createHrvSample, parseTime } from '../../../test/helpers/samples';
-import { startTestServices, syncAt } from '../../../test/helpers/testServices';
+import { startTestServices, syncAtTime } from '../../../test/helpers/testServices';
 import { updateSettings } from '../settings/updateSettings';
 
 let services;
@@ -32,7 +32,7 @@ it('updates the text after a sync', async () => {
 });
 
 it('schedules the next week after the delivery time', async () => {
-  await syncAt(services, '2027-01-10 18:05');
+  await syncAtTime(services, '2027-01-10 18:05');
 
   expect(getScheduledSummary().fireAtMs).toBe(parseTime('2027-01-17 18:00'));
 });
@@ -47,7 +47,7 @@ it('is rescheduled although the watch update fails', async () => {
 
 it('is cancelled by a toggle that is turned off during a sync', async () => {
   await Promise.all([
-    syncAt(services, '08:00'),
+    syncAtTime(services, '08:00'),
     updateSettings(services, { weeklyEnabled: false }),
   ]);
 

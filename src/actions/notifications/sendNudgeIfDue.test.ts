@@ -8,7 +8,7 @@ import {
 import {
   restartServices,
   startTestServices,
-  syncAt,
+  syncAtTime,
   waitUntilIdle,
 } from '../../../test/helpers/testServices';
 import { nudgeLogsTable } from '../../database/tables';
@@ -17,7 +17,7 @@ import { setNotificationEnabled } from './setNotificationEnabled';
 
 let services;
 
-async function startWithNudges(samples) {
+async function startAppWithNudges(samples) {
   services = await startTestServices({ now: '04:00', samples });
   await setNotificationEnabled(services, 'nudgesEnabled', true);
 }
@@ -32,7 +32,7 @@ function getNudges() {
   return services.notifier.deliveredNotifications;
 }
 
-beforeEach(() => startWithNudges(createBaselineSamples()));
+beforeEach(() => startAppWithNudges(createBaselineSamples()));
 
 it.each([
   [65, 0],
@@ -44,7 +44,7 @@ it.each([
 });
 
 it('sends one for two simultaneous triggers', async () => {
-  await syncAt(services, '09:00');
+  await syncAtTime(services, '09:00');
 
   await Promise.all([deliverStress(72, '09:00'), services.appLifecycle.runBackgroundRefresh()]);
 
@@ -136,11 +136,11 @@ describe('the sample', () => {
   });
 
   it('sends none if it came with a history import, in later syncs too', async () => {
-    await startWithNudges([]);
+    await startAppWithNudges([]);
     services.healthStore.addSamples(createBaselineSamples());
     await deliverStress(72, '09:00');
 
-    await syncAt(services, '09:05');
+    await syncAtTime(services, '09:05');
 
     expect(getNudges()).toEqual([]);
   });

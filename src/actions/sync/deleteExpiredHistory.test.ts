@@ -1,6 +1,6 @@
 import { startPopulatedServices } from '../../../test/helpers/populatedServices';
 import { parseTime, TODAY } from '../../../test/helpers/samples';
-import { startTestServices, syncAt } from '../../../test/helpers/testServices';
+import { startTestServices, syncAtTime } from '../../../test/helpers/testServices';
 import { ALL_TABLES, taggedDaysTable } from '../../database/tables';
 import { getRangeEndingOn, listDates } from '../../domain/dates/localDate';
 import { toggleHabitTag } from '../toggleHabitTag';
@@ -15,7 +15,7 @@ async function listTablesWithDate({ database }, date) {
   return DATED_TABLES.filter((_, index) => rowsByTable[index].length > 0);
 }
 
-async function runDailyUntil(services, lastDate) {
+async function runRetentionUntil(services, lastDate) {
   services.clock.removeListeners();
   for (const date of listDates({ firstDate: TODAY, lastDate })) {
     services.clock.setNowMs(parseTime(`${date} 08:00`));
@@ -26,7 +26,7 @@ async function runDailyUntil(services, lastDate) {
 it('keeps the 400th date in every table', async () => {
   const services = await startPopulatedServices();
 
-  await runDailyUntil(services, '2028-02-11');
+  await runRetentionUntil(services, '2028-02-11');
 
   expect(await listTablesWithDate(services, TODAY)).toEqual(DATED_TABLES);
 });
@@ -34,7 +34,7 @@ it('keeps the 400th date in every table', async () => {
 it('deletes the 401st date from every table', async () => {
   const services = await startPopulatedServices();
 
-  await runDailyUntil(services, '2028-02-12');
+  await runRetentionUntil(services, '2028-02-12');
 
   expect(await listTablesWithDate(services, TODAY)).toEqual([]);
 });
@@ -42,8 +42,8 @@ it('deletes the 401st date from every table', async () => {
 it('keeps recent rows while the clock is years ahead for two days', async () => {
   const services = await startPopulatedServices();
 
-  await syncAt(services, '2037-01-08 08:00');
-  await syncAt(services, '2037-01-09 08:00');
+  await syncAtTime(services, '2037-01-08 08:00');
+  await syncAtTime(services, '2037-01-09 08:00');
 
   expect(await listTablesWithDate(services, TODAY)).toEqual(DATED_TABLES);
 });
@@ -52,7 +52,7 @@ it('runs in a sync without Health access', async () => {
   const services = await startTestServices({ settings: { healthAccessRequested: false } });
   await toggleHabitTag(services, '2025-12-05', 'alcohol');
 
-  await syncAt(services, '2027-01-09 08:00');
+  await syncAtTime(services, '2027-01-09 08:00');
 
   expect(await services.database.getRows(taggedDaysTable)).toEqual([]);
 });

@@ -14,7 +14,7 @@ import {
 import { connectHealth } from './connectHealth';
 import { startSyncTriggers } from './startSyncTriggers';
 
-async function startWithUnreadSteps(now) {
+async function startAppWithUnreadSteps(now) {
   const services = await startTestServices({ now });
   services.healthStore.addSamples([createSample('steps', 100, '01:00')]);
   return services;
@@ -26,7 +26,7 @@ it.each([
   ['a HealthKit delivery', ({ healthStore }) => healthStore.deliverSamples([])],
   ['midnight', ({ clock }) => clock.setNowMs(parseTime('2027-01-09 00:00'))],
 ])('syncs on %s', async (_, emitEvent) => {
-  const services = await startWithUnreadSteps('23:58');
+  const services = await startAppWithUnreadSteps('23:58');
 
   emitEvent(services);
   await waitUntilIdle(services);
@@ -38,7 +38,7 @@ it.each([
   ['backgrounding', ({ appLifecycle }) => appLifecycle.setForeground(false)],
   ['any other minute', ({ clock }) => clock.setNowMs(parseTime('23:59'))],
 ])('does not sync on %s', async (_, emitEvent) => {
-  const services = await startWithUnreadSteps('23:58');
+  const services = await startAppWithUnreadSteps('23:58');
 
   emitEvent(services);
   await waitUntilIdle(services);

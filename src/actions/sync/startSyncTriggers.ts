@@ -19,7 +19,7 @@ function subscribeToRollover({ clock }: AppServices, listener: () => void): void
 }
 
 /** Syncs on each HealthKit delivery. Resolves false before access is requested, and on failure. */
-export async function subscribeToHealthChanges(services: AppServices): Promise<boolean> {
+export async function subscribeToHealthDeliveries(services: AppServices): Promise<boolean> {
   try {
     const { healthAccessRequested } = await getSettings(services.database);
     if (healthAccessRequested) {
@@ -37,7 +37,7 @@ export async function startSyncTriggers(services: AppServices): Promise<void> {
 
   async function syncAndSubscribe(): Promise<void> {
     const sync = syncHealthData(services);
-    isSubscribed ||= await subscribeToHealthChanges(services);
+    isSubscribed ||= await subscribeToHealthDeliveries(services);
     await sync;
   }
 

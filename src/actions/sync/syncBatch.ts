@@ -4,7 +4,7 @@ import { prepareSave } from '../../database/changes';
 import { getHistory, prepareHistoryChanges } from '../../database/historyQueries';
 import { syncStateTable } from '../../database/tables';
 import { type DateRange, filterByDateRange } from '../../domain/dates/localDate';
-import { resolveDateStarts, splitAtTimeZoneChanges } from '../../domain/sync/dateStarts';
+import { resolveDateStarts, splitRangeAtTimeZoneChanges } from '../../domain/sync/dateStarts';
 import { deriveHistory } from '../../domain/sync/deriveHistory';
 import { getContextRange } from '../../domain/sync/history';
 import { type BatchResult, listFoundTypes, type SyncState } from '../../domain/sync/syncPlan';
@@ -29,7 +29,7 @@ export async function syncBatch(
   const contextRange = getContextRange(range);
   const stored = await getHistory(database, contextRange);
   const dateStarts = resolveDateStarts(contextRange, stored.dateStarts, lastSyncAtMs);
-  const periods = splitAtTimeZoneChanges(range, dateStarts);
+  const periods = splitRangeAtTimeZoneChanges(range, dateStarts);
   const readings = await readHealthData(healthStore, range, periods);
   const history = deriveHistory({ ...readings, range, stored, dateStarts, nowMs });
   const nextState = getNextState({

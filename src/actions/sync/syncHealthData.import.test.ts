@@ -10,7 +10,7 @@ import {
   getStoredScore,
   restartServices,
   startTestServices,
-  syncAt,
+  syncAtTime,
 } from '../../../test/helpers/testServices';
 import { getOldestDate, getSyncState } from '../../database/historyQueries';
 import { dailyScoresTable } from '../../database/tables';
@@ -91,7 +91,7 @@ describe('access that is granted later', () => {
     services.healthStore.deniedReadTypes = deniedReadTypes;
     await syncHealthData(services);
     services.healthStore.deniedReadTypes = [];
-    await syncAt(services, '08:00');
+    await syncAtTime(services, '08:00');
     return services;
   }
 

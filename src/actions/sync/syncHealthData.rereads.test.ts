@@ -6,7 +6,7 @@ import {
   parseTime,
   TODAY,
 } from '../../../test/helpers/samples';
-import { getStoredScore, startTestServices, syncAt } from '../../../test/helpers/testServices';
+import { getStoredScore, startTestServices, syncAtTime } from '../../../test/helpers/testServices';
 import { getHistory, getSyncState } from '../../database/historyQueries';
 import { getRangeEndingOn } from '../../domain/dates/localDate';
 import { syncHealthData } from './syncHealthData';
@@ -15,14 +15,14 @@ const RANGE = getRangeEndingOn(TODAY, 20);
 const ALL_TYPE_SAMPLES = generateHealthData(RANGE, TODAY);
 
 describe('a late sample', () => {
-  async function startWithLateSample(time) {
+  async function startAppWithLateSample(time) {
     const services = await startTestServices({ samples: createBaselineSamples(40) });
     services.healthStore.addSamples([createHrvSample(time, 20)]);
     return services;
   }
 
   it('is read by the next sync if it is 2 dates old', async () => {
-    const services = await startWithLateSample('2027-01-06 02:00');
+    const services = await startAppWithLateSample('2027-01-06 02:00');
 
     await syncHealthData(services);
 
@@ -30,7 +30,7 @@ describe('a late sample', () => {
   });
 
   it('is read by a refresh if it is 29 dates old', async () => {
-    const services = await startWithLateSample('2026-12-10 02:00');
+    const services = await startAppWithLateSample('2026-12-10 02:00');
 
     await syncHealthData(services, { isRefresh: true });
 
@@ -38,17 +38,17 @@ describe('a late sample', () => {
   });
 
   it('is read by the first sync of the next date if it is 26 dates old', async () => {
-    const services = await startWithLateSample('2026-12-13 02:00');
+    const services = await startAppWithLateSample('2026-12-13 02:00');
 
-    await syncAt(services, '2027-01-09 07:00');
+    await syncAtTime(services, '2027-01-09 07:00');
 
     expect(await getStoredScore(services, '2026-12-13')).toMatchObject({ stress: 60 });
   });
 
   it('is read after 60 days without a sync if it is from 2 dates before the last one', async () => {
-    const services = await startWithLateSample('2027-01-06 02:00');
+    const services = await startAppWithLateSample('2027-01-06 02:00');
 
-    await syncAt(services, '2027-03-09 07:00');
+    await syncAtTime(services, '2027-03-09 07:00');
 
     expect(await getStoredScore(services, '2027-01-06')).toMatchObject({ stress: 60 });
   });

@@ -9,7 +9,7 @@ import {
   getStoredDay,
   getStoredScore,
   startTestServices,
-  syncAt,
+  syncAtTime,
 } from '../../../test/helpers/testServices';
 import { getDailyMetrics } from '../../database/metricQueries';
 import { getLatestStressSample } from '../../database/stressQueries';
@@ -22,7 +22,7 @@ describe('the cutoff of the daily score', () => {
       samples: [...FOUR_SAMPLES, createHrvSample('15:00', 10)],
     });
 
-    await syncAt(services, '15:05');
+    await syncAtTime(services, '15:05');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 40 });
   });
@@ -32,7 +32,7 @@ describe('the cutoff of the daily score', () => {
       samples: [...FOUR_SAMPLES, createHrvSample('15:00', 10)],
     });
 
-    await syncAt(services, '15:05');
+    await syncAtTime(services, '15:05');
 
     expect(await getLatestStressSample(services.database)).toMatchObject({ stress: 80 });
   });
@@ -41,7 +41,7 @@ describe('the cutoff of the daily score', () => {
     const samples = [...FOUR_SAMPLES, createSleepSample('core', '00:00', '07:30')];
     const services = await startTestServices({ now: '05:10', samples });
 
-    await syncAt(services, '07:45');
+    await syncAtTime(services, '07:45');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 40 });
   });
@@ -50,7 +50,7 @@ describe('the cutoff of the daily score', () => {
     const services = await startTestServices({ samples: createScoreSamples(30) });
     services.healthStore.addSamples([createHrvSample('07:00', 20)]);
 
-    await syncAt(services, '12:00');
+    await syncAtTime(services, '12:00');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 40 });
   });
@@ -64,7 +64,7 @@ describe('the cutoff of the daily score', () => {
   it('is kept when a later date rereads it', async () => {
     const services = await startTestServices({ samples: FOUR_SAMPLES });
 
-    await syncAt(services, '2027-01-20 08:00');
+    await syncAtTime(services, '2027-01-20 08:00');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 40 });
   });
@@ -72,20 +72,20 @@ describe('the cutoff of the daily score', () => {
   it('is not set by a failed sync', async () => {
     const services = await startTestServices({ now: '04:00', samples: FOUR_SAMPLES });
     services.healthStore.isLocked = true;
-    await syncAt(services, '06:00');
+    await syncAtTime(services, '06:00');
     services.healthStore.isLocked = false;
 
-    await syncAt(services, '07:30');
+    await syncAtTime(services, '07:30');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 40 });
   });
 
   it('is not set by a clock that once ran ahead of the date', async () => {
     const services = await startTestServices({ now: '2027-01-07 12:00' });
-    await syncAt(services, '2027-01-20 12:00');
+    await syncAtTime(services, '2027-01-20 12:00');
     services.healthStore.addSamples(FOUR_SAMPLES);
 
-    await syncAt(services, '07:30');
+    await syncAtTime(services, '07:30');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 40 });
   });
@@ -110,7 +110,7 @@ describe('stored values', () => {
     services.healthStore.removeSamples(sample => sample.type === 'restingHeartRate');
     services.healthStore.addSamples([createSample('restingHeartRate', 66, '00:01', '14:00')]);
 
-    await syncAt(services, '15:00');
+    await syncAtTime(services, '15:00');
 
     expect(await getStoredScore(services)).toMatchObject({ stress: 42, restingHr: 58 });
   });

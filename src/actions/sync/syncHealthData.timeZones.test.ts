@@ -7,7 +7,7 @@ import {
   getStoredScore,
   restartServices,
   startTestServices,
-  syncAt,
+  syncAtTime,
   waitUntilIdle,
 } from '../../../test/helpers/testServices';
 import { getHistory } from '../../database/historyQueries';
@@ -24,7 +24,7 @@ const TRAVEL_DATES = { firstDate: '2027-01-05', lastDate: '2027-01-12' };
 async function moveToTimeZone(previousServices, timeZone, time = '2027-01-12 12:00Z') {
   setTimeZone(timeZone);
   const services = await restartServices(previousServices);
-  await syncAt(services, time, { isRefresh: true });
+  await syncAtTime(services, time, { isRefresh: true });
   return services;
 }
 

@@ -6,7 +6,7 @@ import {
   createScoreSamples,
   parseTime,
 } from '../../../test/helpers/samples';
-import { startTestServices, syncAt, waitUntilIdle } from '../../../test/helpers/testServices';
+import { startTestServices, syncAtTime, waitUntilIdle } from '../../../test/helpers/testServices';
 import { updateSettings } from '../settings/updateSettings';
 
 const { stateWithReading, stateWithChangedScore, stateWhileCalibrating } = phoneMessages.valid;
@@ -18,17 +18,19 @@ function getPublishedState({ watchSession }) {
 describe('the readings of the shared fixtures', () => {
   beforeEach(() => setTimeZone('UTC'));
 
-  function startWithScoreOf34() {
+  function startAppWithScoreOf34() {
     const samples = [createHrvSample('04:00', 52), createHrvSample('06:06', 60.4)];
     return startTestServices({ samples: [...createBaselineSamples(), ...samples] });
   }
 
   it('publishes the score with the latest HRV', async () => {
-    expect(getPublishedState(await startWithScoreOf34()).reading).toEqual(stateWithReading.reading);
+    expect(getPublishedState(await startAppWithScoreOf34()).reading).toEqual(
+      stateWithReading.reading,
+    );
   });
 
   it('publishes a score that late samples changed', async () => {
-    const services = await startWithScoreOf34();
+    const services = await startAppWithScoreOf34();
     const lateTimes = ['00:30', '01:00', '02:00', '03:00'];
 
     await services.healthStore.deliverSamples(lateTimes.map(time => createHrvSample(time, 2)));
@@ -47,7 +49,7 @@ it('keeps the score when a sample after the cutoff updates the HRV', async () =>
   const samples = [...createScoreSamples(34), createHrvSample('15:00', 20)];
   const services = await startTestServices({ samples });
 
-  await syncAt(services, '15:05');
+  await syncAtTime(services, '15:05');
 
   expect(getPublishedState(services).reading).toMatchObject({
     stress: 34,

@@ -30,8 +30,8 @@ export interface CaffeineForecast {
 }
 
 /** Treats each dose as absorbed at once. */
-export function computeCaffeineMg(doses: readonly TimedValue[], atMs: number): number {
-  return sum(doses, dose =>
+export function computeCaffeineMg(caffeineDoses: readonly TimedValue[], atMs: number): number {
+  return sum(caffeineDoses, dose =>
     dose.atMs <= atMs ? dose.value * 0.5 ** ((atMs - dose.atMs) / HALF_LIFE_MS) : 0,
   );
 }
@@ -60,21 +60,23 @@ export function computeCaffeineForecast(
     todayBedtimeMs > nowMs ? todayBedtimeMs : getTimeOnDate(tomorrow, 0, bedtimeMinute);
   const sleepStartMs = Math.max(bedtimeMs, nowMs);
 
-  const doses = days.flatMap(day => day.caffeineDoses);
+  const caffeineDoses = days.flatMap(day => day.caffeineDoses);
   const curveRange = {
     startMs: getStartOfDate(today),
     endMs: sleepStartMs + CURVE_END_MARGIN_MS,
   };
-  const doseTimes = doses.map(dose => dose.atMs).filter(atMs => containsTime(curveRange, atMs));
+  const doseTimes = caffeineDoses
+    .map(dose => dose.atMs)
+    .filter(atMs => containsTime(curveRange, atMs));
   const curveTimes = new Set([
     ...listSteps(curveRange.startMs, curveRange.endMs, CURVE_STEP_MS),
     ...doseTimes,
     bedtimeMs,
   ]);
-  const bedtimeMg = computeCaffeineMg(doses, sleepStartMs);
+  const bedtimeMg = computeCaffeineMg(caffeineDoses, sleepStartMs);
   return {
-    curve: sort(curveTimes).map(atMs => ({ atMs, value: computeCaffeineMg(doses, atMs) })),
-    currentMg: computeCaffeineMg(doses, nowMs),
+    curve: sort(curveTimes).map(atMs => ({ atMs, value: computeCaffeineMg(caffeineDoses, atMs) })),
+    currentMg: computeCaffeineMg(caffeineDoses, nowMs),
     bedtimeMs,
     isUsualBedtime: usualBedtimeMinute !== null,
     bedtimeMg,

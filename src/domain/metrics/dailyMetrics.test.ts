@@ -2,7 +2,7 @@ import { createBreathingRow, createIntakeRow } from '../../../test/helpers/domai
 import { parseTime, TODAY } from '../../../test/helpers/samples';
 import { combineDailyMetrics, createEmptyHealthDay } from './dailyMetrics';
 
-function combineToday({ intakeLogs = [], breathingSessions = [], ...healthFields }) {
+function combineTodayMetrics({ intakeLogs = [], breathingSessions = [], ...healthFields }) {
   const healthDays = [{ ...createEmptyHealthDay(TODAY), ...healthFields }];
   return combineDailyMetrics(
     { firstDate: TODAY, lastDate: TODAY },
@@ -21,7 +21,7 @@ describe('combineDailyMetrics', () => {
   });
 
   it('returns null, not 0, for missing values', () => {
-    expect(combineToday({})).toMatchObject({
+    expect(combineTodayMetrics({})).toMatchObject({
       steps: null,
       sleepMin: null,
       mindfulMin: null,
@@ -37,11 +37,11 @@ describe('combineDailyMetrics', () => {
       createIntakeRow('water', 300, '2027-01-07 08:00'),
     ];
 
-    expect(combineToday({ intakeLogs, otherWaterMl: 500 }).waterMl).toBe(750);
+    expect(combineTodayMetrics({ intakeLogs, otherWaterMl: 500 }).waterMl).toBe(750);
   });
 
   it('lists the caffeine doses of all apps in time order', () => {
-    const day = combineToday({
+    const day = combineTodayMetrics({
       intakeLogs: [createIntakeRow('caffeine', 80, '08:00')],
       otherCaffeineDoses: [{ atMs: parseTime('11:00'), value: 40 }],
     });
@@ -50,7 +50,7 @@ describe('combineDailyMetrics', () => {
   });
 
   it('counts the overlap of a mindful session and a breathing session once', () => {
-    const day = combineToday({
+    const day = combineTodayMetrics({
       mindfulSessions: [{ startMs: parseTime('08:00'), endMs: parseTime('08:10') }],
       breathingSessions: [createBreathingRow('08:08', 300)],
     });
@@ -60,8 +60,9 @@ describe('combineDailyMetrics', () => {
 
   it('ignores an incomplete breathing session', () => {
     expect(
-      combineToday({ breathingSessions: [createBreathingRow('08:00', 120, { completed: false })] })
-        .mindfulMin,
+      combineTodayMetrics({
+        breathingSessions: [createBreathingRow('08:00', 120, { completed: false })],
+      }).mindfulMin,
     ).toBeNull();
   });
 });

@@ -41,7 +41,9 @@ export function isCompleteValue(day: DailyMetrics, metric: MetricKey, today: Loc
   if (metric === 'sleepMin') {
     return !isPartialSleep(day);
   }
-  return day.date < today || !CUMULATIVE_METRICS.some(key => key === metric);
+  return (
+    day.date < today || !CUMULATIVE_METRICS.some(cumulativeMetric => cumulativeMetric === metric)
+  );
 }
 
 function getDatedValues(days: readonly DailyMetrics[], metric: MetricKey): DatedValue[] {

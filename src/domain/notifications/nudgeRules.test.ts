@@ -99,14 +99,14 @@ describe('isDuringRecordedSleep', () => {
 });
 
 describe('isDuringUnrecordedSleep', () => {
-  const usualRows = [
+  const usualIntervals = [
     ['core', '2027-01-04 22:00', '2027-01-05 07:00'],
     ['core', '2027-01-05 22:00', '2027-01-06 07:00'],
     ['inBed', '2027-01-06 22:00', '2027-01-07 07:00'],
   ];
 
-  function isAsleepAt(time, rows) {
-    return isDuringUnrecordedSleep(createStressSample(time, 72), createNights(...rows));
+  function isAsleepAt(time, intervals) {
+    return isDuringUnrecordedSleep(createStressSample(time, 72), createNights(...intervals));
   }
 
   it('returns false without recent nights', () => {
@@ -119,15 +119,19 @@ describe('isDuringUnrecordedSleep', () => {
     [false, '21:59'],
     [true, '22:00'],
   ])('returns %s at %s for usual nights from 22:00 to 07:00', (expected, time) => {
-    expect(isAsleepAt(time, usualRows)).toBe(expected);
+    expect(isAsleepAt(time, usualIntervals)).toBe(expected);
   });
 
   it('returns false after a night that ended early', () => {
-    expect(isAsleepAt('06:30', [...usualRows, ['core', '2027-01-07 22:00', '05:30']])).toBe(false);
+    expect(isAsleepAt('06:30', [...usualIntervals, ['core', '2027-01-07 22:00', '05:30']])).toBe(
+      false,
+    );
   });
 
   it('returns true when only the first part of a split night has arrived', () => {
-    expect(isAsleepAt('05:30', [...usualRows, ['core', '2027-01-07 22:00', '02:00']])).toBe(true);
+    expect(isAsleepAt('05:30', [...usualIntervals, ['core', '2027-01-07 22:00', '02:00']])).toBe(
+      true,
+    );
   });
 
   it.each([

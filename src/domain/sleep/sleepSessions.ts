@@ -20,7 +20,7 @@ const MAX_SESSION_GAP_MS = 3 * MS_PER_HOUR;
 const MIN_WATCH_COVERAGE = 0.8;
 const NEXT_DATE_START_HOUR = 20;
 
-function splitAtGaps(samples: readonly SleepSample[]): SleepSample[][] {
+function splitSamplesAtGaps(samples: readonly SleepSample[]): SleepSample[][] {
   const sampleGroups: SleepSample[][] = [];
   let latestEndMs = -Infinity;
   for (const sample of sort(
@@ -98,7 +98,7 @@ export function groupSleepSessions(
   storedSessions: readonly SleepSession[],
 ): SleepSession[] {
   const awakeSamplesBySource = group(awakeSamples, sample => sample.sourceId);
-  return splitAtGaps(samples.filter(sample => sample.endMs > sample.startMs))
+  return splitSamplesAtGaps(samples.filter(sample => sample.endMs > sample.startMs))
     .map(selectSourceSamples)
     .map(sourceSamples => {
       const bounds = getBounds(sourceSamples);

@@ -1,5 +1,5 @@
 import { parseTime } from '../../../test/helpers/samples';
-import { findDate, resolveDateStarts, splitAtTimeZoneChanges } from './dateStarts';
+import { findDate, resolveDateStarts, splitRangeAtTimeZoneChanges } from './dateStarts';
 
 const RANGE = { firstDate: '2027-01-07', lastDate: '2027-01-09' };
 const CONTEXT_RANGE = { firstDate: '2027-01-07', lastDate: '2027-01-10' };
@@ -21,7 +21,7 @@ describe('findDate', () => {
   });
 });
 
-describe('splitAtTimeZoneChanges', () => {
+describe('splitRangeAtTimeZoneChanges', () => {
   it('returns one period across a daylight saving change', () => {
     const dateStarts = resolveDateStarts(
       { firstDate: '2026-10-31', lastDate: '2026-11-03' },
@@ -30,13 +30,13 @@ describe('splitAtTimeZoneChanges', () => {
     );
 
     expect(
-      splitAtTimeZoneChanges({ firstDate: '2026-10-31', lastDate: '2026-11-02' }, dateStarts),
+      splitRangeAtTimeZoneChanges({ firstDate: '2026-10-31', lastDate: '2026-11-02' }, dateStarts),
     ).toEqual([{ startMs: parseTime('2026-10-31 00:00'), endMs: parseTime('2026-11-03 00:00') }]);
   });
 
   it('starts a period at the first midnight of the new time zone', () => {
     expect(
-      splitAtTimeZoneChanges(RANGE, resolveDateStarts(CONTEXT_RANGE, BERLIN_STARTS, null)),
+      splitRangeAtTimeZoneChanges(RANGE, resolveDateStarts(CONTEXT_RANGE, BERLIN_STARTS, null)),
     ).toEqual([
       { startMs: parseTime('2027-01-06 17:00'), endMs: parseTime('2027-01-09 00:00') },
       { startMs: parseTime('2027-01-09 00:00'), endMs: parseTime('2027-01-10 00:00') },
@@ -47,7 +47,9 @@ describe('splitAtTimeZoneChanges', () => {
     setTimeZone('Pacific/Kiritimati');
     const stored = [{ date: '2027-01-07', startMs: parseTime('2027-01-07 00:00-11:00') }];
 
-    expect(splitAtTimeZoneChanges(RANGE, resolveDateStarts(CONTEXT_RANGE, stored, null))).toEqual([
+    expect(
+      splitRangeAtTimeZoneChanges(RANGE, resolveDateStarts(CONTEXT_RANGE, stored, null)),
+    ).toEqual([
       { startMs: parseTime('2027-01-08 01:00'), endMs: parseTime('2027-01-09 00:00') },
       { startMs: parseTime('2027-01-09 00:00'), endMs: parseTime('2027-01-10 00:00') },
     ]);

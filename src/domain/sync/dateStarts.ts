@@ -48,7 +48,7 @@ export function findDate(dateStarts: readonly DateStart[], atMs: number): LocalD
  * Splits `range` into periods whose dates all start at the same local time, as a query for daily
  * totals requires. `dateStarts` includes the date after `range`.
  */
-export function splitAtTimeZoneChanges(
+export function splitRangeAtTimeZoneChanges(
   range: DateRange,
   dateStarts: readonly DateStart[],
 ): TimeRange[] {

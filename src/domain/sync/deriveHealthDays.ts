@@ -79,10 +79,10 @@ function createIntakeReader(input: SyncInput, kind: IntakeKind): FieldReader {
   }
   const intakeByDate = deriveOtherIntake(input, kind);
   return date => {
-    const { total = null, doses = [] } = intakeByDate.get(date) ?? {};
+    const { total = null, timedAmounts = [] } = intakeByDate.get(date) ?? {};
     return kind === 'water'
       ? { otherWaterMl: total }
-      : { otherCaffeineMg: total, otherCaffeineDoses: doses };
+      : { otherCaffeineMg: total, otherCaffeineDoses: timedAmounts };
   };
 }
 

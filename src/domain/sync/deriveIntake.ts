@@ -8,7 +8,7 @@ import type { IntakeReadings, SyncInput } from './history';
 
 interface OtherIntake {
   total: number | null;
-  doses: TimedValue[];
+  timedAmounts: TimedValue[];
 }
 
 /** With write access the app's own samples are readable, so an empty result means deleted drinks. */
@@ -60,8 +60,14 @@ export function deriveOtherIntake(
       const loggedSamples = dateSamples.filter(sample => logIds.has(sample.intakeLogId));
       const otherSamples = dateSamples.filter(sample => !logIds.has(sample.intakeLogId));
       const total = Math.round(healthTotal - sum(loggedSamples, sample => sample.amount));
-      const doses = otherSamples.map(sample => ({ atMs: sample.atMs, value: sample.amount }));
-      return [date, { total: total > 0 ? total : null, doses: sort(doses, dose => dose.atMs) }];
+      const timedAmounts = otherSamples.map(sample => ({
+        atMs: sample.atMs,
+        value: sample.amount,
+      }));
+      return [
+        date,
+        { total: total > 0 ? total : null, timedAmounts: sort(timedAmounts, ({ atMs }) => atMs) },
+      ];
     }),
   );
 }

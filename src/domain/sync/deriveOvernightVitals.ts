@@ -72,5 +72,5 @@ export function deriveOvernightVitals(
         ),
       };
     })
-    .filter(vitals => VITAL_KEYS.some(key => vitals[key] !== null));
+    .filter(vitals => VITAL_KEYS.some(vitalKey => vitals[vitalKey] !== null));
 }

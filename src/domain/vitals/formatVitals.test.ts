@@ -7,13 +7,16 @@ describe('getVitalQuantity', () => {
     ['respiratoryRate', 14, '14.0', '/min'],
     ['wristTemperatureC', 35.94, '35.9', '°C'],
     ['oxygenPercent', 96.66, '96.7', '%'],
-  ])('formats %s of %d as %s %s', (key, value, expectedValue, unit) => {
-    expect(getVitalQuantity({ key, value, usual: null })).toEqual({ value: expectedValue, unit });
+  ])('formats %s of %d as %s %s', (vitalKey, value, expectedValue, unit) => {
+    expect(getVitalQuantity({ vitalKey, value, usual: null })).toEqual({
+      value: expectedValue,
+      unit,
+    });
   });
 
   it('formats wrist temperature as a change once it has a range', () => {
     expect(
-      getVitalQuantity({ key: 'wristTemperatureC', value: 36.4, usual: { mean: 35.9 } }).value,
+      getVitalQuantity({ vitalKey: 'wristTemperatureC', value: 36.4, usual: { mean: 35.9 } }).value,
     ).toBe('+0.5');
   });
 });
@@ -25,7 +28,7 @@ describe('formatVitalNames', () => {
       ['heartRate', 'respiratoryRate', 'wristTemperatureC'],
       'Sleeping heart rate, breathing rate and wrist temperature',
     ],
-  ])('joins %j', (keys, expectedText) => {
-    expect(formatVitalNames(keys.map(key => ({ key })))).toBe(expectedText);
+  ])('joins %j', (vitalKeys, expectedText) => {
+    expect(formatVitalNames(vitalKeys.map(vitalKey => ({ vitalKey })))).toBe(expectedText);
   });
 });

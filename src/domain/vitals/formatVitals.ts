@@ -20,14 +20,14 @@ const VITAL_FORMATS: Record<
   oxygenPercent: { name: 'Blood oxygen', unit: '%', fractionDigits: 1 },
 };
 
-export function getVitalName(key: VitalKey): string {
-  return VITAL_FORMATS[key].name;
+export function getVitalName(vitalKey: VitalKey): string {
+  return VITAL_FORMATS[vitalKey].name;
 }
 
 /** Wrist temperature is not body temperature, so it is shown as a change once there is a range. */
-export function getVitalQuantity({ key, value, usual }: VitalAssessment): Quantity {
-  const { unit, fractionDigits } = VITAL_FORMATS[key];
-  if (key === 'wristTemperatureC' && usual) {
+export function getVitalQuantity({ vitalKey, value, usual }: VitalAssessment): Quantity {
+  const { unit, fractionDigits } = VITAL_FORMATS[vitalKey];
+  if (vitalKey === 'wristTemperatureC' && usual) {
     return {
       value: formatSignedNumber(value - usual.mean, fractionDigits),
       unit: `${unit} vs usual`,
@@ -38,8 +38,8 @@ export function getVitalQuantity({ key, value, usual }: VitalAssessment): Quanti
 
 /** "Sleeping heart rate, breathing rate and wrist temperature", for two or more vitals. */
 export function formatVitalNames(assessments: readonly VitalAssessment[]): string {
-  const names = assessments.map(({ key }, index) =>
-    index === 0 ? getVitalName(key) : lowerFirst(getVitalName(key)),
+  const names = assessments.map(({ vitalKey }, index) =>
+    index === 0 ? getVitalName(vitalKey) : lowerFirst(getVitalName(vitalKey)),
   );
   return [names.slice(0, -1).join(', '), ...names.slice(-1)].join(' and ');
 }

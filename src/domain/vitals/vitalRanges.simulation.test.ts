@@ -9,19 +9,21 @@ const SEED = 1;
 
 /** `illnessSign` is the direction in which illness moves the vital. */
 const VITAL_DISTRIBUTIONS = [
-  { key: 'hrvMs', average: 55, standardDeviation: 9, illnessSign: -1 },
-  { key: 'heartRate', average: 56, standardDeviation: 3, illnessSign: 1 },
-  { key: 'respiratoryRate', average: 14.5, standardDeviation: 0.5, illnessSign: 1 },
-  { key: 'wristTemperatureC', average: 35.8, standardDeviation: 0.25, illnessSign: 1 },
-  { key: 'oxygenPercent', average: 96.5, standardDeviation: 0.7, illnessSign: -1 },
+  { vitalKey: 'hrvMs', average: 55, standardDeviation: 9, illnessSign: -1 },
+  { vitalKey: 'heartRate', average: 56, standardDeviation: 3, illnessSign: 1 },
+  { vitalKey: 'respiratoryRate', average: 14.5, standardDeviation: 0.5, illnessSign: 1 },
+  { vitalKey: 'wristTemperatureC', average: 35.8, standardDeviation: 0.25, illnessSign: 1 },
+  { vitalKey: 'oxygenPercent', average: 96.5, standardDeviation: 0.7, illnessSign: -1 },
 ];
 
 /** Each vital is independent and normal, and shifted by `illnessShift` standard deviations. */
 function simulateNight(drawNormal, date, illnessShift) {
-  const entries = VITAL_DISTRIBUTIONS.map(({ key, average, standardDeviation, illnessSign }) => [
-    key,
-    average + standardDeviation * (drawNormal() + illnessSign * illnessShift),
-  ]);
+  const entries = VITAL_DISTRIBUTIONS.map(
+    ({ vitalKey, average, standardDeviation, illnessSign }) => [
+      vitalKey,
+      average + standardDeviation * (drawNormal() + illnessSign * illnessShift),
+    ],
+  );
   return { date, ...Object.fromEntries(entries) };
 }
 

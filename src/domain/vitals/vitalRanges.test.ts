@@ -43,7 +43,7 @@ describe('assessVitals', () => {
   ])('reports %d as %s the mean ± 2 standard deviations', (value, position) => {
     expect(assessVitals(createHrvNights(TODAY, [...previousValues, value]), TODAY)).toEqual([
       {
-        key: 'hrvMs',
+        vitalKey: 'hrvMs',
         value,
         previousNightCount: 7,
         usual: { min: 40, max: 60, mean: 50, position },
@@ -90,7 +90,9 @@ describe('findAlertVitals', () => {
   };
 
   function findAlertKeys(nightCount, changes) {
-    return findAlertVitals(assessAfterUsualNights(nightCount, changes)).map(({ key }) => key);
+    return findAlertVitals(assessAfterUsualNights(nightCount, changes)).map(
+      ({ vitalKey }) => vitalKey,
+    );
   }
 
   it.each([

@@ -29,7 +29,7 @@ const UNFAVORABLE_POSITIONS: Record<VitalKey, RangePosition> = {
 };
 
 export interface VitalAssessment {
-  key: VitalKey;
+  vitalKey: VitalKey;
   value: number;
   previousNightCount: number;
   /** Null with fewer than 7 previous nights. */
@@ -37,11 +37,11 @@ export interface VitalAssessment {
 }
 
 function assessVital(
-  key: VitalKey,
+  vitalKey: VitalKey,
   value: number,
   previousValues: readonly number[],
 ): VitalAssessment {
-  const assessment = { key, value, previousNightCount: previousValues.length };
+  const assessment = { vitalKey, value, previousNightCount: previousValues.length };
   const meanValue = mean(previousValues);
   const standardDeviation = deviation(previousValues);
   if (
@@ -51,7 +51,10 @@ function assessVital(
   ) {
     return { ...assessment, usual: null };
   }
-  const margin = Math.max(RANGE_STANDARD_DEVIATIONS * standardDeviation, MIN_RANGE_MARGINS[key]);
+  const margin = Math.max(
+    RANGE_STANDARD_DEVIATIONS * standardDeviation,
+    MIN_RANGE_MARGINS[vitalKey],
+  );
   const range = { min: meanValue - margin, max: meanValue + margin };
   return {
     ...assessment,
@@ -66,20 +69,20 @@ export function assessVitals(
 ): VitalAssessment[] {
   const night = nights.find(vitals => vitals.date === date);
   const previousNights = filterByDateRange(nights, getRangeBefore(date, VITAL_RANGE_NIGHT_COUNT));
-  return VITAL_KEYS.flatMap(key => {
-    const value = night?.[key] ?? null;
+  return VITAL_KEYS.flatMap(vitalKey => {
+    const value = night?.[vitalKey] ?? null;
     return value === null
       ? []
       : assessVital(
-          key,
+          vitalKey,
           value,
-          previousNights.flatMap(vitals => vitals[key] ?? []),
+          previousNights.flatMap(vitals => vitals[vitalKey] ?? []),
         );
   });
 }
 
-export function isUnfavorable({ key, usual }: VitalAssessment): boolean {
-  return usual?.position === UNFAVORABLE_POSITIONS[key];
+export function isUnfavorable({ vitalKey, usual }: VitalAssessment): boolean {
+  return usual?.position === UNFAVORABLE_POSITIONS[vitalKey];
 }
 
 /** Returns the unfavorable vitals if at least two of them have 14 previous nights, else none. */

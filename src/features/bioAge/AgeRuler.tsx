@@ -52,8 +52,8 @@ export function AgeRuler({
 }) {
   const theme = useTheme();
   const { width, onLayout } = useLayoutWidth();
-  const limit = MAX_BIO_AGE_DELTA_YEARS;
-  const getX = scaleLinear([-limit, limit], [INSET, width - INSET]);
+  const maxDeltaYears = MAX_BIO_AGE_DELTA_YEARS;
+  const getX = scaleLinear([-maxDeltaYears, maxDeltaYears], [INSET, width - INSET]);
   const { fill } = theme.tones[tone];
   return (
     <View aria-hidden onLayout={onLayout} style={{ height: HEIGHT }}>
@@ -67,7 +67,7 @@ export function AgeRuler({
             fill={fill}
             opacity={0.28}
           />
-          {range(-limit, limit + 1).map(years => (
+          {range(-maxDeltaYears, maxDeltaYears + 1).map(years => (
             <Tick
               key={years}
               x={getX(years)}
@@ -86,7 +86,7 @@ export function AgeRuler({
             centerWithin={width}
             isEmphasized
           />
-          {[-limit, 0, limit].map(years => (
+          {[-maxDeltaYears, 0, maxDeltaYears].map(years => (
             <ChartLabel
               key={years}
               label={years === 0 ? `You are ${age}` : String(age + years)}

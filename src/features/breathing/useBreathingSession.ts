@@ -22,7 +22,7 @@ export function useBreathingSession({ pattern, durationMin }: BreathingPlan, onF
   const services = useServices();
   const { appLifecycle, clock, createUuid, haptics, systemUi } = services;
   const reportFailure = useFailureToast();
-  const [identity] = useState(() => ({ id: createUuid(), startedAtMs: clock.getNowMs() }));
+  const [sessionIdentity] = useState(() => ({ id: createUuid(), startedAtMs: clock.getNowMs() }));
   const { elapsedSec, isPaused, setPaused } = useStopwatch();
   const totalSec = getSessionDurationSec(pattern, durationMin);
   const durationSec = Math.min(elapsedSec, totalSec);
@@ -32,7 +32,7 @@ export function useBreathingSession({ pattern, durationMin }: BreathingPlan, onF
   const saveSession = useEffectEvent(() => {
     if (durationSec > 0) {
       reportFailure(
-        saveBreathingSession(services, { ...identity, pattern, durationSec, completed }),
+        saveBreathingSession(services, { ...sessionIdentity, pattern, durationSec, completed }),
         'Couldn’t save your breathing session.',
       );
     }

@@ -28,13 +28,13 @@ function describeCalmestMoment({ date, atMs, stress }: StressSample, period: Tre
 export function StressTrendCard() {
   const periodSelection = usePeriodSelection<TrendPeriod>('week');
   const { period, range, today } = periodSelection;
-  const data = useDatabaseQuery(
+  const stressHistory = useDatabaseQuery(
     useCallback(database => loadStressTrend(database, period, range), [period, range]),
   );
-  if (!data) {
+  if (!stressHistory) {
     return null;
   }
-  const { trend, scores, hasEarlier } = data;
+  const { trend, scores, hasEarlier } = stressHistory;
   return (
     <Card>
       <PeriodControls periods={PERIODS} selection={periodSelection} hasEarlier={hasEarlier} />

@@ -41,7 +41,7 @@ function getHeadline({ points, summary }: MetricTrend, selectedIndex: number | n
     : { title: 'Daily average', value: summary?.average ?? null, isComplete: true };
 }
 
-function getRemark(
+function getBadgeLabel(
   { value, isComplete }: Headline,
   { metric, usualRange }: MetricTrend,
 ): string | null {
@@ -59,15 +59,18 @@ export function MetricChart({ trend }: { trend: MetricTrend }) {
   const { units } = useSettings();
   const selection = useChartSelection(`${range.firstDate}/${range.lastDate}`);
   const headline = getHeadline(trend, selection.selectedIndex);
-  const remark = getRemark(headline, trend);
+  const badgeLabel = getBadgeLabel(headline, trend);
   return (
     <>
       <ChartHeadline
         title={headline.title}
         quantities={getMetricQuantities(metric, headline.value, units)}
       >
-        {remark ? (
-          <Badge label={remark} tone={remark === POSITION_LABELS.within ? 'neutral' : tone} />
+        {badgeLabel ? (
+          <Badge
+            label={badgeLabel}
+            tone={badgeLabel === POSITION_LABELS.within ? 'neutral' : tone}
+          />
         ) : null}
       </ChartHeadline>
       <SeriesChart

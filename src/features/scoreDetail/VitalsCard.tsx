@@ -97,8 +97,8 @@ export function VitalsCard({ vitals }: { vitals: readonly VitalAssessment[] }) {
       footnote={`Your range comes from up to ${VITAL_RANGE_NIGHT_COUNT} earlier nights. This is wellness information, not a diagnosis.`}
     >
       {vitals.map(vital => (
-        <Row key={vital.key} accessible isWrapping style={styles.row}>
-          <Stat label={getVitalName(vital.key)} quantities={[getVitalQuantity(vital)]} />
+        <Row key={vital.vitalKey} accessible isWrapping style={styles.row}>
+          <Stat label={getVitalName(vital.vitalKey)} quantities={[getVitalQuantity(vital)]} />
           <VitalRange vital={vital} />
         </Row>
       ))}

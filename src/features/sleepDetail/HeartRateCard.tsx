@@ -37,8 +37,10 @@ export function HeartRateCard({ night }: { night: SleepNight }) {
   }
   const lowestLabel = `Lowest ${lowest.value}`;
   const averageText = `Average ${formatNumber(average)} bpm`;
-  const selected = getSelectedItem(heartRates, selection.selectedIndex);
-  const selectionText = selected ? `${formatTime(selected.atMs)} · ${selected.value} bpm` : '';
+  const selectedHeartRate = getSelectedItem(heartRates, selection.selectedIndex);
+  const selectionText = selectedHeartRate
+    ? `${formatTime(selectedHeartRate.atMs)} · ${selectedHeartRate.value} bpm`
+    : '';
   const yRange = getPaddedRange(values);
   return (
     <Card>

@@ -12,7 +12,7 @@ import { QuantityText } from '../../ui/text/QuantityText';
 
 const MIN_NOTABLE_DIFFERENCE_MIN = 5;
 
-function compareWithUsual(durationMin: number, usualMin: number | null): string {
+function describeDurationDifference(durationMin: number, usualMin: number | null): string {
   if (usualMin === null) {
     return 'A few more nights will show what’s usual for you';
   }
@@ -46,7 +46,7 @@ export function SleepSummary({ night, quality, days }: SleepSummaryProps) {
         <Badge label={getNightLabel(night, quality)} tone="accent" isOnBackdrop />
       </Row>
       <Paragraph>
-        {describePartialNight(night) ?? compareWithUsual(session.durationMin, usualMin)}
+        {describePartialNight(night) ?? describeDurationDifference(session.durationMin, usualMin)}
       </Paragraph>
     </Column>
   );
