@@ -45,7 +45,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     useColorScheme.mockReturnValue(colorScheme);
   });
 
-  it('hold in onboarding and on the Dashboard without health data', async () => {
+  it('are valid in onboarding and on the Dashboard without health data', async () => {
     await expectNoViolationsAfterEach(
       () => launchApp(createTestDevice()),
       () => pressControl('Get started'),
@@ -54,21 +54,24 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it.each([18, 34, 52, 70])('hold on the Dashboard and Score Detail at stress %i', async stress => {
-    await expectNoViolationsAfterEach(
-      () => renderApp({ samples: createScoreSamples(stress) }),
-      () => pressControl(/stress \d+ of 100/),
-    );
-  });
+  it.each([18, 34, 52, 70])(
+    'are valid on the Dashboard and Score Detail at stress %i',
+    async stress => {
+      await expectNoViolationsAfterEach(
+        () => renderApp({ samples: createScoreSamples(stress) }),
+        () => pressControl(/stress \d+ of 100/),
+      );
+    },
+  );
 
-  it('hold with overnight vitals outside their range', async () => {
+  it('are valid with overnight vitals outside their range', async () => {
     await expectNoViolationsAfterEach(
       () => renderApp({ samples: createVitalsHistory({ heartRate: 66, respiratoryRate: 17 }) }),
       () => pressControl(/^Your body worked harder/),
     );
   });
 
-  it('hold on Sleep Detail, Metric Detail and Bio Age', async () => {
+  it('are valid on Sleep Detail, Metric Detail and Bio Age', async () => {
     await expectNoViolationsAfterEach(
       renderFullHistory,
       () => pressControl(/^Bio Age,/),
@@ -78,7 +81,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it('hold on Insights', async () => {
+  it('are valid on Insights', async () => {
     await renderFullHistory();
 
     await expectNoViolationsAfterEach(
@@ -88,7 +91,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it('hold on the toast, the intake log and the amount sheet', async () => {
+  it('are valid on the toast, the intake log and the amount sheet', async () => {
     const { healthStore } = await renderApp();
     healthStore.isWriteDenied = true;
 
@@ -100,7 +103,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it('hold on the Breathing screen', async () => {
+  it('are valid on the Breathing screen', async () => {
     await renderApp();
 
     await expectNoViolationsAfterEach(
@@ -114,7 +117,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it('hold on the Coach screens', async () => {
+  it('are valid on the Coach screens', async () => {
     const { coachClient } = await renderApp({ samples: createScoreSamples(34) });
     coachClient.result = { status: 'answered', reply: '# Week\n\n**Calm**\n\n- Sleep\n- `HRV`' };
     jest.spyOn(coachClient, 'sendQuestion').mockResolvedValueOnce({ status: 'server' });
@@ -129,7 +132,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it('hold on the Settings screens', async () => {
+  it('are valid on the Settings screens', async () => {
     await renderApp();
 
     await expectNoViolationsAfterEach(
@@ -143,7 +146,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
     );
   });
 
-  it('hold on the error screen', async () => {
+  it('are valid on the error screen', async () => {
     const createDatabaseAdapter = () => Promise.reject(new Error('SQLITE_FULL'));
     const startup = createStartup({ ...createTestDevice(), createDatabaseAdapter });
 

@@ -58,10 +58,15 @@ describe('createNotifier', () => {
     expect(Notifications.cancelLocalNotification).toHaveBeenCalledWith(2);
   });
 
-  it('clears scheduled and delivered notifications', () => {
+  it('clears scheduled notifications', () => {
     createNotifier().clearNotifications();
 
     expect(Notifications.ios.cancelAllLocalNotifications).toHaveBeenCalledTimes(1);
+  });
+
+  it('clears delivered notifications', () => {
+    createNotifier().clearNotifications();
+
     expect(Notifications.removeAllDeliveredNotifications).toHaveBeenCalledTimes(1);
   });
 

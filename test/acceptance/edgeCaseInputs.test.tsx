@@ -172,7 +172,7 @@ describe('the sync', () => {
     expect(getButton('Good, stress 34 of 100')).toBeOnTheScreen();
   });
 
-  it('catches up after the phone is unlocked', async () => {
+  it('reads the missed sample after the phone is unlocked', async () => {
     const { healthStore } = await renderApp({ samples: createScoreSamples(34) });
     healthStore.isLocked = true;
     await deliverSamples(createHrvSample('09:00', 30));

@@ -19,7 +19,7 @@ test('a new user goes through onboarding to a Dashboard with a score', async ({ 
   await expect(getScoreButton(page)).toBeVisible();
 });
 
-test('the score and a logged drink survive a reload', async ({ page }) => {
+test('the score and a logged drink persist across a reload', async ({ page }) => {
   const scoreLabel = await getScoreButton(page).getAttribute('aria-label');
   await expect(page.getByRole('progressbar', { name: 'Importing your history' })).toBeHidden();
   await getButton(page, 'Add 250 ml of water').click();

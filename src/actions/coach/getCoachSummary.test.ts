@@ -18,13 +18,13 @@ async function getSummary(samples) {
   return getCoachSummary(database, TODAY);
 }
 
-it('holds only fields of the contract', async () => {
+it('contains only fields of the contract', async () => {
   const summary = await getSummary(ALL_TYPE_SAMPLES);
 
   expect(coachRequestSchema.shape.summary.parse(summary)).toEqual(summary);
 });
 
-it('holds the values that the Dashboard shows for today', async () => {
+it('contains the values that the Dashboard shows for today', async () => {
   const { database } = await startTestServices({ now: '18:00', samples: ALL_TYPE_SAMPLES });
   const { week, score, sleepQuality } = await loadDashboard(database, TODAY, TODAY);
 
@@ -44,7 +44,7 @@ it('lists the 7 dates that end today, even without data', async () => {
   expect(days.map(day => day.date.slice(-2))).toEqual(['02', '03', '04', '05', '06', '07', '08']);
 });
 
-it('holds the HRV of the score, not the mean of the date', async () => {
+it('contains the HRV of the score, not the mean of the date', async () => {
   const samples = [...createScoreSamples(30), createHrvSample('15:00', 20)];
   const { database } = await startTestServices({ now: '2027-01-09 08:00', samples });
 

@@ -37,13 +37,13 @@ beforeEach(() => startAppWithNudges(createBaselineSamples()));
 it.each([
   [65, 0],
   [66, 1],
-])('for a delivered sample of stress %d sends %d', async (stress, expectedCount) => {
+])('for a delivered sample of stress %d sends %d nudges', async (stress, expectedCount) => {
   await deliverStress(stress, '09:00');
 
   expect(getNudges()).toHaveLength(expectedCount);
 });
 
-it('sends one for two simultaneous triggers', async () => {
+it('sends one nudge for two simultaneous triggers', async () => {
   await syncAtTime(services, '09:00');
 
   await Promise.all([deliverStress(72, '09:00'), services.appLifecycle.runBackgroundRefresh()]);
@@ -51,7 +51,7 @@ it('sends one for two simultaneous triggers', async () => {
   expect(getNudges()).toHaveLength(1);
 });
 
-it('sends none if the app is suspended during the check until the quiet hours', async () => {
+it('sends no nudge if the app is suspended during the check until the quiet hours', async () => {
   await setNotificationEnabled(services, 'nudgesEnabled', false);
   await deliverStress(72, '22:00');
   await setNotificationEnabled(services, 'nudgesEnabled', true);
@@ -65,7 +65,7 @@ it('sends none if the app is suspended during the check until the quiet hours', 
   expect(getNudges()).toEqual([]);
 });
 
-it('sends none while nudges are off', async () => {
+it('sends no nudge while nudges are off', async () => {
   await setNotificationEnabled(services, 'nudgesEnabled', false);
 
   await deliverStress(72, '09:00');
@@ -92,13 +92,13 @@ describe('after a nudge at 06:00', () => {
   it.each([
     ['09:59', 1],
     ['10:00', 2],
-  ])('a sample at %s makes the count %d', async (time, expectedCount) => {
+  ])('a sample at %s makes the nudge count %d', async (time, expectedCount) => {
     await deliverStress(72, time);
 
     expect(getNudges()).toHaveLength(expectedCount);
   });
 
-  it('sends no second one after a restart an hour later', async () => {
+  it('sends no second nudge after a restart an hour later', async () => {
     services = await restartServices(services);
 
     await deliverStress(72, '07:00');
@@ -117,7 +117,7 @@ describe('the sample', () => {
   it.each([
     ['11:00', 1],
     ['11:01', 0],
-  ])('from 09:00 that arrives at %s sends %d', async (deliveryTime, expectedCount) => {
+  ])('from 09:00 that arrives at %s sends %d nudges', async (deliveryTime, expectedCount) => {
     await deliverStress(72, '09:00', deliveryTime);
 
     expect(getNudges()).toHaveLength(expectedCount);
@@ -127,7 +127,7 @@ describe('the sample', () => {
     ['is not the newest', createHrvSample('09:10', 60)],
     ['was taken asleep', createSleepSample('core', '02:00', '09:15')],
     ['follows 10 exercise minutes', createSample('exercise', 10, '08:00', '08:10')],
-  ])('sends none if it %s', async (_, otherSample) => {
+  ])('sends no nudge if it %s', async (_, otherSample) => {
     services.healthStore.addSamples([otherSample]);
 
     await deliverStress(72, '09:00', '09:20');
@@ -135,7 +135,7 @@ describe('the sample', () => {
     expect(getNudges()).toEqual([]);
   });
 
-  it('sends none if it came with a history import, in later syncs too', async () => {
+  it('sends no nudge if it came with a history import, in later syncs too', async () => {
     await startAppWithNudges([]);
     services.healthStore.addSamples(createBaselineSamples());
     await deliverStress(72, '09:00');

@@ -16,7 +16,7 @@ it('keeps 400 dates again once the clock is corrected', () => {
   expect(getOldestKeptDateAfterRuns(['2027-01-08', '2037-01-08', '2027-01-09'])).toBe('2025-12-06');
 });
 
-it('catches up in two runs after 13 days without one', () => {
+it('keeps 400 dates again by the second run after a 13-day gap', () => {
   expect(getOldestKeptDateAfterRuns(['2027-01-08', '2027-01-21', '2027-01-22'])).toBe('2025-12-19');
 });
 

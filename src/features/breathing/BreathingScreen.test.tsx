@@ -67,7 +67,7 @@ describe('a running session', () => {
     expect(haptics.playedHaptics).toEqual(['impact', 'selection', 'impact', 'selection']);
   });
 
-  it('keeps the screen awake', async () => {
+  it('enables keep-awake', async () => {
     const { systemUi } = await startSession();
 
     expect(systemUi.isKeepingAwake).toBe(true);
@@ -87,7 +87,7 @@ describe('a pause', () => {
     expect(screen.getByText('1:01 left')).toBeOnTheScreen();
   });
 
-  it('lets the screen sleep', async () => {
+  it('disables keep-awake', async () => {
     const { systemUi } = await startSession();
 
     await pressControl('Pause');
@@ -126,7 +126,7 @@ describe('leaving early', () => {
     expect(await getRecentBreathingSessions(database)).toEqual([]);
   });
 
-  it('lets the screen sleep', async () => {
+  it('disables keep-awake', async () => {
     const { systemUi } = await startSession();
 
     await pressControl('Close');
@@ -168,12 +168,19 @@ describe('the end of a session', () => {
     ]);
   });
 
-  it('is shown and announced', async () => {
+  it('shows the cycle count and duration', async () => {
     await startSession();
 
     await skipTime(64_000);
 
     expect(screen.getByText(/^4 slow breaths in 1:04\./)).toBeOnTheScreen();
+  });
+
+  it('is announced', async () => {
+    await startSession();
+
+    await skipTime(64_000);
+
     expect(listAnnouncements().at(-1)).toBe('Session complete');
   });
 
@@ -186,7 +193,7 @@ describe('the end of a session', () => {
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
   });
 
-  it('returns to the previous screen by itself after 4 seconds', async () => {
+  it('returns to the previous screen automatically after 4 seconds', async () => {
     await startSession();
     await skipTime(64_000);
 

@@ -30,10 +30,15 @@ function receiveReply(reply, suggestions) {
 }
 
 describe('asking', () => {
-  it('moves the question from the field to the list, above its reply', async () => {
+  it('clears the field', async () => {
     await askQuestion();
 
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('');
+  });
+
+  it('lists the question above its reply', async () => {
+    await askQuestion();
+
     expect(listSpokenTexts().join('\n')).toContain('Why is my stress high?\nTake it easy today.');
   });
 
@@ -124,14 +129,19 @@ describe('the length of a question', () => {
     expect(screen.queryByText(/\/ 1,000$/)).not.toBeOnTheScreen();
   });
 
-  it('is counted and allowed at 1,000 characters', async () => {
+  it('is counted at 1,000 characters', async () => {
     await enterText(FIELD, 'a'.repeat(1000));
 
     expect(screen.getByText('1,000 / 1,000')).toBeOnTheScreen();
+  });
+
+  it('is accepted at 1,000 characters', async () => {
+    await enterText(FIELD, 'a'.repeat(1000));
+
     expect(getButton('Send')).toBeEnabled();
   });
 
-  it('is refused at 1,001 characters', async () => {
+  it('is rejected at 1,001 characters', async () => {
     await enterText(FIELD, 'a'.repeat(1001));
 
     expect(screen.getByText('Too long to send · 1,001 / 1,000')).toBeOnTheScreen();

@@ -185,19 +185,27 @@ describe('an open Dashboard', () => {
     expect(screen.queryByText('Yesterday’s score')).not.toBeOnTheScreen();
   });
 
-  it('keeps the score and explains when health access is revoked', async () => {
+  it('keeps the score when health access is revoked', async () => {
     const { healthStore } = await renderDashboard({ samples: createScoreSamples(34) });
     healthStore.deniedReadTypes = 'all';
 
     await setForeground(true);
 
     expect(getButton('Good, stress 34 of 100')).toBeOnTheScreen();
+  });
+
+  it('shows a notice when health access is revoked', async () => {
+    const { healthStore } = await renderDashboard({ samples: createScoreSamples(34) });
+    healthStore.deniedReadTypes = 'all';
+
+    await setForeground(true);
+
     expect(screen.getByText('No health data — open settings')).toBeOnTheScreen();
   });
 });
 
 describe('pull to refresh', () => {
-  it('shows data that HealthKit did not announce', async () => {
+  it('shows data that HealthKit did not deliver', async () => {
     const { healthStore } = await renderDashboard();
     healthStore.addSamples([createSample('steps', 900, '07:00')]);
 
@@ -206,7 +214,7 @@ describe('pull to refresh', () => {
     expect(getButton('Steps, 900')).toBeOnTheScreen();
   });
 
-  it('spins while the read is pending', async () => {
+  it('is refreshing while the read is pending', async () => {
     const { healthStore } = await renderDashboard();
     healthStore.getSleepSamples = createPendingPromise;
 
@@ -215,13 +223,21 @@ describe('pull to refresh', () => {
     expect(getRefreshControlProps().refreshing).toBe(true);
   });
 
-  it('stops with a notice when the read fails', async () => {
+  it('stops refreshing when the read fails', async () => {
     const { healthStore } = await renderDashboard();
     healthStore.isLocked = true;
 
     await pullToRefresh();
 
     expect(getRefreshControlProps().refreshing).toBe(false);
+  });
+
+  it('shows a notice when the read fails', async () => {
+    const { healthStore } = await renderDashboard();
+    healthStore.isLocked = true;
+
+    await pullToRefresh();
+
     expect(screen.getByText('Couldn’t refresh')).toBeOnTheScreen();
   });
 

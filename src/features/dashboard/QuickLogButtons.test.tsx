@@ -25,12 +25,19 @@ describe('a tap', () => {
     expect(getButton('Caffeine, 80 mg')).toBeOnTheScreen();
   });
 
-  it('is confirmed by a haptic and an announcement', async () => {
+  it('plays a haptic', async () => {
     const { haptics } = await renderApp();
 
     await pressControl('Add 250 ml of water');
 
     expect(haptics.playedHaptics).toEqual(['success']);
+  });
+
+  it('is announced', async () => {
+    await renderApp();
+
+    await pressControl('Add 250 ml of water');
+
     expect(listAnnouncements()).toEqual(['Added 250 ml of water']);
   });
 
@@ -77,11 +84,11 @@ describe('Undo', () => {
     );
   });
 
-  it('disappears after 6 seconds', async () => {
+  it('disappears after 5 seconds', async () => {
     await renderApp();
     await pressControl('Add 250 ml of water');
 
-    await advanceTimers(6000);
+    await advanceTimers(5000);
 
     expect(queryButton('Undo')).not.toBeOnTheScreen();
   });

@@ -14,13 +14,21 @@ function renderSheet(kind, options) {
 }
 
 describe('adding', () => {
-  it('writes the typed amount and closes the sheet', async () => {
+  it('writes the typed amount', async () => {
     const { healthStore } = await renderSheet('water');
 
     await enterText(WATER_FIELD, '1 200');
     await pressControl('Add 1,200 ml');
 
     expect(healthStore.getAppSamples()).toMatchObject([{ type: 'water', value: 1200 }]);
+  });
+
+  it('closes the sheet', async () => {
+    await renderSheet('water');
+
+    await enterText(WATER_FIELD, '1 200');
+    await pressControl('Add 1,200 ml');
+
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
   });
 
@@ -86,7 +94,7 @@ describe('an invalid amount', () => {
     ['1001', 'caffeine', 'oz', 'Enter an amount up to 1,000 mg'],
     ['0', 'water', 'ml', 'Enter at least 1 ml'],
     ['', 'water', 'ml', 'Enter the amount as a number, in ml'],
-  ])('"%s" of %s with units %s is refused with "%s"', async (text, kind, units, expectedError) => {
+  ])('"%s" of %s with units %s is rejected with "%s"', async (text, kind, units, expectedError) => {
     await renderSheet(kind, { settings: { units } });
 
     await enterText(/^Amount in/, text);

@@ -80,10 +80,15 @@ describe('the readings', () => {
     ]);
   });
 
-  it('carry a caution when there is only one', async () => {
+  it('are counted in the heading', async () => {
     await renderScore([...createBaselineSamples(), createHrvSample('03:00', 40)]);
 
     expect(screen.getByRole('heading', { name: '1 reading used' })).toBeOnTheScreen();
+  });
+
+  it('have a footnote on variance when there is only one', async () => {
+    await renderScore([...createBaselineSamples(), createHrvSample('03:00', 40)]);
+
     expect(screen.getByText(/^Single readings vary a lot/)).toBeOnTheScreen();
   });
 });

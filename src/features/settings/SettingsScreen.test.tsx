@@ -91,13 +91,21 @@ describe('the personal settings', () => {
     expect(watchSession.publishedStates.at(-1).units).toBe('oz');
   });
 
-  it('keep the old value and say so when saving fails', async () => {
+  it('keep the stored value when saving fails', async () => {
     await renderSettings({ settings: { age: 34 } });
     failNextDatabaseWrite();
 
     await pressControl('Increase age');
 
     expect(getSpokenValue('Age')).toBe('34');
+  });
+
+  it('report a failed save', async () => {
+    await renderSettings({ settings: { age: 34 } });
+    failNextDatabaseWrite();
+
+    await pressControl('Increase age');
+
     expect(screen.getByText('Couldn’t save that change. Try again.')).toBeOnTheScreen();
   });
 });
