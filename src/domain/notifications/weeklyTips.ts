@@ -2,6 +2,7 @@ import type { LocalDate } from '../dates/localDate';
 import type { DailyMetrics } from '../metrics/dailyMetrics';
 import {
   computeMetricAverage,
+  isCompleteValue,
   type MetricKey,
   selectSleepMetric,
 } from '../metrics/metricStatistics';
@@ -82,7 +83,9 @@ export function selectWeeklyTips(
   const unreportedMetric = selectSleepMetric(weekDays) === 'sleepMin' ? 'inBedMin' : 'sleepMin';
 
   function isApplicableRule({ metric, isRelevant }: TipRule): boolean {
-    const valueCount = weekDays.filter(day => day[metric] !== null).length;
+    const valueCount = weekDays.filter(
+      day => day[metric] !== null && isCompleteValue(day, metric, today),
+    ).length;
     const average = computeMetricAverage(weekDays, metric, today);
     if (metric === unreportedMetric || valueCount < MIN_TIP_VALUE_COUNT || average === null) {
       return false;
