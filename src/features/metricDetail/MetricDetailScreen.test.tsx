@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createWatchBreathing } from '../../../dev/scenarios/userActions';
 import { createDailySamples, repeatValue } from '../../../test/helpers/dailySamples';
 import { renderScreen } from '../../../test/helpers/renderScreen';
+import { deliverWatchMessage } from '../../../test/helpers/runningApp';
+import { parseTime } from '../../../test/helpers/samples';
 import { getButton, getSpokenValue, listSpokenTexts } from '../../../test/helpers/screenQueries';
 import {
   decrementValue,
@@ -88,6 +91,14 @@ it('shows water in ounces', async () => {
   await renderMetric('waterMl', createDailySamples('water', [1500, 2500, null]), { units: 'oz' });
 
   expect(listSpokenTexts()).toContain('Average, 67.6 oz');
+});
+
+it('pages back to a breathing session that is older than any health data', async () => {
+  const { createUuid } = await renderMetric('mindfulMin', []);
+
+  await deliverWatchMessage(createWatchBreathing(createUuid(), parseTime('2026-12-30 08:00')));
+
+  expect(getButton('Previous week')).toBeEnabled();
 });
 
 it('has an empty state', async () => {

@@ -1,7 +1,7 @@
 import type { AppDatabase } from '../../database/AppDatabase';
 import { getOldestDate } from '../../database/historyQueries';
 import { getDailyMetrics } from '../../database/metricQueries';
-import { healthDaysTable, intakeLogsTable } from '../../database/tables';
+import { breathingSessionsTable, healthDaysTable, intakeLogsTable } from '../../database/tables';
 import {
   computeMetricTrend,
   getMetricTrendInputRange,
@@ -13,6 +13,7 @@ export async function loadMetricDetail(database: AppDatabase, query: MetricTrend
     getDailyMetrics(database, getMetricTrendInputRange(query.range)),
     getOldestDate(database, healthDaysTable),
     getOldestDate(database, intakeLogsTable),
+    getOldestDate(database, breathingSessionsTable),
   ]);
   return {
     trend: computeMetricTrend(days, query),
