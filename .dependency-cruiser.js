@@ -34,6 +34,21 @@ const rules = [
     to: { path: '^src/', pathNot: `^src/(${[directory, ...allowedDirectories].join('|')})/` },
   })),
   {
+    name: 'entry-import-direction',
+    from: { path: '^index\\.js$' },
+    to: { path: '^src/', pathNot: '^src/(app|platform)/' },
+  },
+  {
+    name: 'contracts-import-direction',
+    from: { path: '^contracts/', pathNot: TEST_FILE },
+    to: { path: '^src/', pathNot: '^src/domain/' },
+  },
+  {
+    name: 'no-contracts-below-services',
+    from: { path: '^src/(domain|database|ui)/', pathNot: TEST_FILE },
+    to: { path: '^contracts/' },
+  },
+  {
     name: 'no-imports-between-features',
     from: { path: '^src/features/([^/]+)/' },
     to: { path: '^src/features/', pathNot: '^src/features/$1/' },
