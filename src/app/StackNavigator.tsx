@@ -14,6 +14,7 @@ import { WeeklyScheduleScreen } from '../features/settings/WeeklyScheduleScreen'
 import { SleepDetailScreen } from '../features/sleepDetail/SleepDetailScreen';
 import type { StackRoutes } from '../hooks/useAppNavigation';
 import { useSettings } from '../hooks/useSettings';
+import { useIsCompactHeight } from '../ui/layout/useIsCompactHeight';
 import { METRIC_STYLES } from '../ui/theme/metricStyles';
 import { FONTS } from '../ui/theme/tokens';
 import { useTheme } from '../ui/theme/useTheme';
@@ -23,6 +24,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function StackNavigator() {
   const theme = useTheme();
+  const isCompactHeight = useIsCompactHeight();
   const { onboardingCompleted } = useSettings();
   return (
     <Stack.Navigator
@@ -89,7 +91,7 @@ export function StackNavigator() {
             options={{
               presentation: 'formSheet',
               headerShown: false,
-              sheetAllowedDetents: [0.66, 1],
+              sheetAllowedDetents: [isCompactHeight ? 0.8 : 0.66, 1],
               sheetGrabberVisible: true,
               contentStyle: { backgroundColor: theme.card },
             }}

@@ -56,9 +56,7 @@ function ContributionsCard({
         tone: 'Great',
         title: 'What shapes it',
       }}
-      footnote={
-        isCalibrating ? 'These are typical values until I have three days of your own.' : null
-      }
+      footnote={isCalibrating ? 'Typical values, until I have three days of yours.' : null}
     >
       {contributions.map(({ input, value, years }) => (
         <ContributionRow

@@ -30,7 +30,7 @@ function SleepingScene({
     <>
       <Scene stress={null} />
       <Column align="center" gap={6} style={{ paddingVertical: 8 }}>
-        <AppText role="heading" variant="value" align="center">
+        <AppText role="heading" variant="value" align="center" style={{ fontSize: 23 }}>
           {title}
         </AppText>
         <Paragraph align="center" style={{ paddingHorizontal: 20, paddingBottom: 8 }}>
