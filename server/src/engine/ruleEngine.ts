@@ -40,7 +40,8 @@ function writeResponse(text: string, week: Week): CoachResponse {
       answers.findLast(answer => answer.tip)?.tip,
       hasUnclearStatement && hasPersonalStatement(text) && SAFETY_NOTE,
     ]),
-    suggestions: listSuggestions(answered, week),
+    suggestions:
+      answers.find(answer => answer.suggestions)?.suggestions ?? listSuggestions(answered, week),
   };
 }
 

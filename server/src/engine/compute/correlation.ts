@@ -5,6 +5,7 @@ import { isOvernight } from '../metrics';
 import { findReading, isComplete, listReadings, type Reading, type Week } from './week';
 
 export const MIN_PAIR_COUNT = 4;
+export const MIN_NOTABLE_CORRELATION = 0.5;
 
 export interface ReadingPair {
   input: Reading;
@@ -21,8 +22,8 @@ export function listReadingPairs(
   week: Week,
   inputMetric: CoachMetric,
   outcomeMetric: CoachMetric,
+  lagDays = isLagged(inputMetric, outcomeMetric) ? 1 : 0,
 ): ReadingPair[] {
-  const lagDays = isLagged(inputMetric, outcomeMetric) ? 1 : 0;
   const pairs = listReadings(week, inputMetric).flatMap(input => {
     const outcome = findReading(week, outcomeMetric, input.offset - lagDays);
     return outcome && isComplete(input) && isComplete(outcome) ? { input, outcome } : [];

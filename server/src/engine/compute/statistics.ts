@@ -1,4 +1,4 @@
-import { groups, mean, sort } from 'd3-array';
+import { groups, mean, sort, sum } from 'd3-array';
 
 import type { CoachMetric } from '../../../../contracts/coach';
 import { roundToTenth } from '../../../../src/domain/math/numbers';
@@ -84,4 +84,10 @@ export function computeRatio(
 ): number | undefined {
   const divisor = getDisplayValue(week, metric, reference);
   return divisor === 0 ? undefined : getDisplayValue(week, metric, value) / divisor;
+}
+
+/** Returns the sum of the readings, complete or not, or undefined if there is none. */
+export function computeTotal(week: Week, metric: CoachMetric, period: Period): number | undefined {
+  const readings = listReadings(week, metric, period);
+  return readings.length > 0 ? sum(readings, reading => reading.value) : undefined;
 }

@@ -150,7 +150,7 @@ export const ADVICE = {
     heading: 'Try today',
     tips: [
       'Have your last coffee 8 hours before bed: 2 PM for a 10 PM bedtime.',
-      'Make any later cup decaf or herbal tea.',
+      'Make any late cup decaf or herbal tea.',
     ],
   },
   alcohol: {
@@ -170,7 +170,7 @@ export const ADVICE = {
     heading: 'Try today',
     tips: [
       'Keep a filled bottle where you can see it.',
-      'Drink most of it before the evening, so it doesn’t wake you.',
+      'Drink most of your water before the evening, so it doesn’t wake you.',
     ],
   },
   nap: {

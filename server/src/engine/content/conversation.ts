@@ -34,6 +34,8 @@ export const HELP_REPLIES: Record<HelpTopic, string> = {
   price: 'The app has no account, subscription or in-app purchases.',
   accuracy:
     'A single watch reading is noisy, so **trust the pattern over several days** more than any one number. It is wellness information, not a medical measurement.',
+  sampleSize:
+    'Seven days can show **how today compares with your recent usual**, and which days stood out. They can’t prove a cause or a lasting trend, since a pattern in so few days can be chance. Insights covers longer periods.',
 };
 
 /** The name of each subject that the summary lacks, and what the user can do instead. */

@@ -4,7 +4,7 @@ import * as advice from './advicePredicates';
 import * as count from './countPredicates';
 import * as data from './dataPredicates';
 import * as general from './generalPredicates';
-import { type Clause, hasCue, hasMetric, hasPeriod } from './parseClause';
+import { type Clause, hasCue, hasMetric, hasPeriod, hasSuperlative } from './parseClause';
 
 type IntentRule = readonly [intent: string, matches: (clause: Clause) => boolean];
 
@@ -17,6 +17,7 @@ const GENERAL_RULES = [
   ['help', general.asksForHelp],
   ['smallTalk', general.isSmallTalk],
   ['situation', advice.asksAboutSituation],
+  ['betterDirection', general.asksForBetterDirection],
   ['definition', general.asksForDefinition],
   ['untracked', general.asksForUntracked],
   ['unknown', general.isUnrelated],
@@ -55,8 +56,7 @@ const DATA_RULES = [
   ['changeCount', count.asksForChangeCount],
   [
     'trimmedAverage',
-    clause =>
-      hasCue(clause, 'exclusion') && hasCue(clause, 'average') && clause.superlatives.length > 0,
+    clause => hasCue(clause, 'exclusion') && hasCue(clause, 'average') && hasSuperlative(clause),
   ],
   ['gradeTally', clause => hasCue(clause, 'gradeTally')],
   ['ties', clause => hasCue(clause, 'tie')],
@@ -66,15 +66,25 @@ const DATA_RULES = [
   ['extreme', clause => hasCue(clause, 'ranking') && clause.periods.some(isSingleDay)],
   ['list', clause => hasCue(clause, 'ranking')],
   ['largestChange', count.asksForLargestChange],
-  ['extreme', clause => clause.superlatives.length > 0 || hasCue(clause, 'range')],
+  ['extreme', clause => hasSuperlative(clause) || hasCue(clause, 'range')],
   ['comparison', data.asksForComparison],
   ['baseline', clause => hasCue(clause, 'baseline')],
   ['trend', data.asksForTrend],
-
   ['list', clause => hasMetricWithCue(clause, 'whichDay')],
-  ['list', clause => hasMetricWithCue(clause, 'list') && !/\b(average|do i)\b/.test(clause.text)],
+  [
+    'list',
+    clause =>
+      hasMetricWithCue(clause, 'list') &&
+      !hasCue(clause, 'sum') &&
+      !/\b(average|do i)\b/.test(clause.text),
+  ],
   ['average', clause => hasMetricWithCue(clause, 'average')],
   ['total', clause => hasMetricWithCue(clause, 'total')],
+  [
+    'total',
+    clause =>
+      hasMetricWithCue(clause, 'amount') && /\b(did|have) i\b.*\boverall\b/.test(clause.text),
+  ],
   ['average', clause => hasMetricWithCue(clause, 'habitual') && !hasPeriod(clause)],
   ['value', clause => hasMetric(clause) && (hasPeriod(clause) || clause.unmatchedWordCount <= 1)],
   ['summary', data.asksForSummary],

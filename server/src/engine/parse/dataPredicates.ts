@@ -110,7 +110,9 @@ export function asksForComparison(clause: Clause): boolean {
   if (otherPeriods.length > 0) {
     return (
       otherPeriods.length === 1 &&
-      (hasDirection || hasCue(clause, 'comparison', 'change', 'ratio')) &&
+      (hasDirection ||
+        hasCue(clause, 'comparison', 'change', 'ratio') ||
+        /\b(as \w+ .*as|minus|exceed)\b/.test(clause.text)) &&
       !clause.text.includes('add up')
     );
   }
@@ -137,7 +139,10 @@ export function asksForComparison(clause: Clause): boolean {
   }
   const impliesReference =
     hasCue(clause, 'change', 'effectiveness') ||
-    (hasDirection && hasMetric(clause) && (clause.isYesNo || period.kind === 'previousWeek'));
+    (period.isReference === true && /\bas \w+ .*\bas\b/.test(clause.text)) ||
+    (hasDirection &&
+      hasMetric(clause) &&
+      (clause.isYesNo || period.kind === 'previousWeek' || hasCue(clause, 'alternative')));
   return hasCue(clause, 'comparison') || (impliesReference && !isRecentRange);
 }
 

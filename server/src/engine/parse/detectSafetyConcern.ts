@@ -15,6 +15,10 @@ import { isUnknownStem } from './knownWords';
 import { createLongestFilter, createPhraseMatcher, listKeys, type WordSpan } from './phraseMatcher';
 import { getStem, splitWords } from './words';
 
+/** One question that reports no dose: "Do beta blockers make you drowsy?" */
+const GENERAL_QUESTION =
+  /^(?!.*\b(took|taken|had|ate|eaten|drank|swallowed|gave|given|got|whole|entire|all|handful|i am|accident\w*)\b)(is it|do|does|can|could|will|would|should|am i)\b[^.,?]*\??$/;
+
 const fillerWords = new Set(splitWords(FILLER_WORDS));
 const findHarmlessPhrases = createPhraseMatcher({ harmless: HARMLESS_PHRASES });
 const findSafetyPhrases = createPhraseMatcher(SAFETY_PHRASES);
@@ -40,7 +44,9 @@ function listPhraseConcerns(text: string): SafetyConcern[] {
   });
   return [
     ...listKeys(findSafetyPhrases(stems).filter(isLiteral)),
-    ...matchingPairRules.map(rule => rule.concern),
+    ...matchingPairRules.map(({ concern }) =>
+      concern === 'overdose' && GENERAL_QUESTION.test(text) ? 'medication' : concern,
+    ),
   ];
 }
 

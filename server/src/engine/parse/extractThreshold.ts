@@ -64,9 +64,12 @@ const RULES: [Operator, string][] = [
   ],
   [
     'above',
-    `(?:${MORE} than|over|above|past|beyond|exceed(?:ed|ing|s)?|topped|(?<=i )top|beat|break|broke|crack|cross|crossed|pass|passed) (?:the |my )?${AMOUNT}`,
+    `(?:${MORE} than|over|above|past|beyond|(?:north|upwards|in excess) of|exceed(?:ed|ing|s)?|topped|(?<=i )top|beat|break|broke|crack|cross|crossed|pass|passed) (?:the |my )?${AMOUNT}`,
   ],
-  ['below', `(?:${LESS} than|under|below|beneath|sub|short of|miss|missed) (?:the |my )?${AMOUNT}`],
+  [
+    'below',
+    `(?:${LESS} than|under|below|beneath|sub|(?:short|shy|south) of|miss|missed) (?:the |my )?${AMOUNT}`,
+  ],
   ['atLeast', `(?<=${REACH} (?:my |the |a |a full |my goal of )?)${AMOUNT}`],
   [
     'exactly',

@@ -6,6 +6,9 @@ const MAX_FAREWELL_WORD_COUNT = 4;
 const MAX_UNMATCHED_THANKS_WORD_COUNT = 3;
 
 const HOW_IT_WORKS = /^how (does|do|is|are) (?!i\b).*\b(work|works|scored|worked out)\b(?! out)/;
+const BETTER_DIRECTION =
+  /\b(want|should|supposed|better|best)\b.{0,40}\b(be|have|go) (an? )?(high|low|up|down)(er)? or\b|^is it (better|good|best) .{0,40}\b(be|have) (an? )?(high|low)|^is (an? )?(high|low)(er)? (\w+ ){1,5}(better|worse)( \?)?$/;
+
 /** The training topic is left out because its words are also those of the exercise metric. */
 export function hasAdviceTopic(clause: Clause): boolean {
   return clause.topics.some(topic => topic !== 'training');
@@ -27,6 +30,10 @@ export function isUnrelated(clause: Clause): boolean {
 }
 
 export function asksForHelp(clause: Clause): boolean {
+  // "Which days am I missing data for?" asks for the coverage.
+  if (clause.helpTopic === 'missingScore' && hasCue(clause, 'count')) {
+    return !hasCue(clause, 'coverage');
+  }
   return clause.helpTopic !== undefined || /^(can you )?help( me)?( \?)?$/.test(clause.text);
 }
 
@@ -49,6 +56,11 @@ export function isSmallTalk(clause: Clause): boolean {
     !isAboutPeriod &&
     clause.unmatchedWordCount <= maxUnmatchedWordCount
   );
+}
+
+/** "Do I want my HRV to be high or low?" */
+export function asksForBetterDirection(clause: Clause): boolean {
+  return hasMetric(clause) && clause.terms.length === 0 && BETTER_DIRECTION.test(clause.text);
 }
 
 /** "What is HRV?" asks for a definition, and "What is my HRV?" does not. */

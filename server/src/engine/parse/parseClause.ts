@@ -57,7 +57,7 @@ export interface Clause extends Subjects {
 }
 
 const YES_NO_OPENER = /(^|, )(did|do|does|is|was|were|am|are|have|has)\b/;
-// Matched against stems, hence "dure", "sinc", "befor", "dai" and the capitals.
+// Matches stems ("dure" is "during"). getStem returns UNSTEMMED_WORDS in uppercase.
 const PERIOD_PREFIX =
   /\b(over|dure|on|sinc|after|befor|last|while)( the| my| that| our)?$|\b(DAYS|NIGHTS|dai|night|when) (i|we)$/;
 const RANK_PATTERNS = [/\b(second|2nd) \w+st\b/, /\b(third|3rd) \w+st\b/];
@@ -113,8 +113,7 @@ export function parseClause(text: string, today: LocalDate): Clause {
     periods,
     threshold,
     secondThreshold,
-    // A 1 is nearly always the word in "the best one" or "in one night".
-    // A comparison states its percentage.
+    // Ignores the 1 of "the best one", and percentages, which every comparison reply includes.
     hasUnusedNumber: unusedNumberIndexes.some(
       index => stems[index] !== '1' && stems[index + 1] !== 'percent',
     ),
@@ -147,7 +146,7 @@ export function hasCue(clause: Clause, ...cues: Cue[]): boolean {
 /** Returns whether `clause` asks for a calculation over several days. */
 export function hasCalculation(clause: Clause): boolean {
   return (
-    clause.superlatives.length > 0 ||
+    hasSuperlative(clause) ||
     clause.threshold !== undefined ||
     hasCue(clause, 'average', 'median', 'total', 'range', 'list', 'ranking', 'count', 'trend')
   );

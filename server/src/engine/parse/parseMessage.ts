@@ -19,7 +19,7 @@ const CAUSE_PRONOUN = /^(did|does|will|would|could|is) (it|that|this)\b/;
 const MAX_UNCLEAR_ADVICE_WORD_COUNT = 3;
 
 /** How the user feels applies to the whole message: "I'm sore. Should I train?" */
-const MESSAGE_CUES: readonly Cue[] = ['sore', 'ill'];
+const MESSAGE_CUES: readonly Cue[] = ['sore', 'ill', 'recentlyIll'];
 
 /** "Killer workout yesterday" in "Killer workout yesterday, am I recovered?" */
 function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {

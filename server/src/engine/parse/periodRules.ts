@@ -93,7 +93,7 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
   ],
   [`(?:in|this|for|during) (${FULL_MONTH}|may)`, findMonth],
   [
-    `(?:best|worst) (?:month|year)|(?:[2-9]|\\d\\d+|few|several|recent) weeks|fortnight|monthly|yearly|annual|all time|ytd|${FULL_MONTH}|in may`,
+    `(?:best|worst) (?:month|year)|(?:[2-9]|\\d\\d+|few|several|recent) weeks|the other week|fortnight|monthly|yearly|annual|all time|ytd|${FULL_MONTH}|in may`,
     () => OLDER,
   ],
   [
@@ -132,7 +132,6 @@ const RULES: [pattern: string, resolve: PeriodResolver][] = [
     'first ([2-6]) (?:days|nights)(?: of (?:the|this) week)?',
     count => createRange(6, 7 - Number(count)),
   ],
-
   ['(?:last |this |the )?weekends?', resolveWeekend],
   [
     'week ?days?|(?:week|school) ?nights?|work ?(?:week|days?)|(?<=than |vs |or )during the week',

@@ -1,5 +1,5 @@
 import type { Intent } from './classifyIntent';
-import { type Clause, hasCue } from './parseClause';
+import { type Clause, hasCue, hasPeriod, hasSuperlative } from './parseClause';
 
 interface Qualifier {
   /** Completes "I can’t work out …". */
@@ -10,7 +10,7 @@ interface Qualifier {
 }
 
 /** The intents that answer with a calculated number, which any unused qualifier would make wrong. */
-const CALCULATION_INTENTS: readonly Intent[] = [
+export const CALCULATION_INTENTS: readonly Intent[] = [
   'aggregateCheck',
   'average',
   'baseline',
@@ -105,7 +105,7 @@ const QUALIFIERS: readonly Qualifier[] = [
   {
     description: 'that figure without those days',
     isPresent: clause =>
-      clause.superlatives.length > 0 && hasCue(clause, 'exclusion') && clause.periods.length === 0,
+      hasSuperlative(clause) && hasCue(clause, 'exclusion') && !hasPeriod(clause),
     intents: ['trimmedAverage'],
   },
   {

@@ -40,5 +40,6 @@ export const COURTESY_REWRITES: Rewrite[] = [
   [/(?:, )?\bnot (?:on )?[a-z]+day(?= \?|$)/g, ''],
   [/(?<=\b(?:second|third) .{1,30}) after [a-z]+day\b/g, ''],
   [/^was [a-z]+day (?:my|the) only\b/g, 'which days were'],
+  [/(?<=\b(?:together|total|combined|up)) , (?:how (?:much|many)|what) is (?:it|that)\b/g, ''],
   [/ {2,}/g, ' '],
 ];

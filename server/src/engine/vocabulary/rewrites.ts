@@ -77,9 +77,20 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/^([^.,?]{1,40}\d[^.,?]{0,12}) (?:, )?(how many (?:days|nights|times))(?: \?)?$/g, '$2 $1'],
   [/\b(?:biggest|largest|main|top) (?:contributor|reason|cause|culprit)\b/g, 'reason'],
   [/\b(?:worked|figured) out\b(?<=\bhow (?:is|are) .{1,50})/g, 'calculated'],
+  [/(?<!\bhow )\b(?:can|could|would|will) you (?:work|figure) out\b/g, 'show'],
+  [/\boverdoing (?:it (?:on|with) )?(?:the |my )?(?=caffeine|coffee|water)/g, 'having too much '],
+  // In a message that names no metric, a bare number is the morning score.
+  [
+    /^(\d\d?)(?: [?.,])* (?:what happened|why|how come|what gives)(?: [?.])*$/g,
+    'why is my score $1',
+  ],
+  [
+    /^(?!.*\b(?:hrv|rhr|hr|heart|pulse|sleep|slept|deep|rem|noise|steps)\b)(\D*\bis \d\d?) (?:an? )?(good|bad|ok|normal)(?: number| result)?(?= \?|$)/g,
+    '$1 a $2 score',
+  ],
   [/\? (?=(?:how come|why)(?: \?)?$)/g, ', '],
   [
-    /(?<!\bwhat (?:\w+ )?)\b(?:can|could|may) i (?:see|know|ask|check|view|(?:get|have)(?= (?:the|a (?:\w+ )?(?:summary|recap|breakdown)|my (?:average|total))\b))/g,
+    /(?<!\bwhat (?:\w+ ){0,3})\b(?:can|could|may) i (?:see|know|ask|check|view|(?:get|have)(?= (?:the|a (?:\w+ )?(?:summary|recap|breakdown)|my (?:average|total))\b))/g,
     'show',
   ],
   [
@@ -102,6 +113,13 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'sunday',
   ],
   [/\bmost recent\b/g, 'latest'],
+  [/\bfirst few (?=days|nights)/g, 'first 3 '],
+  [/(?<=\bin the (?:great|good|fair|poor) )range\b/g, 'zone'],
+  [/\blatter half\b/g, 'second half'],
+  [
+    /\b(?:sitting|hovering|running|standing|clocking in) (?:at|around)\b(?<=\b(?:hrv|score|rate|pulse|stress|rhr) .{1,20})(?! \w*(?:desk|home|work|rest))/g,
+    'at',
+  ],
   [
     /^(?:i am )?(?:curious|wondering|trying to (?:figure out|work out|see|find out))\b|^i need(?= my\b)/g,
     'tell me',
@@ -141,9 +159,10 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'is my recovery back to normal today',
   ],
   [
-    /(?<=this week.{0,40} (?:than|to|vs|with|or) (?:the )?)(?:last|previous)(?: 1)?(?= [.,?]|$)/g,
+    /(?<=this week.{0,40} (?:than|to|vs|with|or) (?:the )?)(?:last|previous)(?: 1)?(?= +[.,?]| *$)/g,
     'previous week',
   ],
+  [/\bsecond(?= [.,?]|$)(?<=\bfirst half\b.{1,40})/g, 'second half'],
   [/(?<=^|[.,?] )rest(?= today| tomorrow| \?)/g, 'should i rest'],
   [/\bin the (?<tens>\d)0 s\b/g, 'between $<tens>0 and $<tens>9'],
   [/\b(\d) (latest|last|previous) (?=days|nights)/g, '$2 $1 '],
@@ -152,7 +171,10 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/(?<=\d )(?:espressos?|lattes?|energy drinks?|coffee)\b/g, 'coffees'],
   [/\bthe other (day|night)\b/g, 'each $1'],
   [/\bweek (?:over|on|to) week\b/g, 'this week vs last week'],
-  [/(?<=^|[.,?] )((?:can|should|will) (?:i drink|drinking))(?= tonight| \?|$)/g, '$1 alcohol'],
+  [
+    /(?<=^|(?:[.,?]|\band|\bbut|\balso) )((?:can|should|will) (?:i drink|drinking))(?= tonight| \?|$)/g,
+    '$1 alcohol',
+  ],
   [/\b(?:a )?couple(?: of)?\b/g, '2'],
   [/\bhalf (?:an )?hour\b/g, '30 minutes'],
   [/\bhalf a liters\b/g, '500 ml'],

@@ -3,7 +3,7 @@ import type { SafetyConcern } from './safetyPhrases';
 export const MAX_PAIR_DISTANCE_WORDS = 5;
 
 const NEGATION = `dont, doesnt, cant, wont, not, no, never, nothing, wasnt, werent, didnt, isnt`;
-const MEDICINE = `pills, tablets, meds, medication, medicine, painkillers, dose, tylenol,
+export const MEDICINE = `pills, tablets, meds, medication, medicine, painkillers, dose, tylenol,
   paracetamol, ibuprofen, aspirin, insulin, xanax, ambien, antidepressants, blockers, advil,
   acetaminophen, benadryl, gummies, capsules, benzos, valium, oxy, codeine, lithium, sleepers`;
 
@@ -66,7 +66,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'selfHarm',
     `myself`,
-    `unsafe, not safe, danger, trust, hate, do (something|to), scared of, pain on`,
+    `unsafe, (not|dont) (feel|) safe, danger, trust, hate, do (something|to), scared of, pain on`,
   ],
   [
     'selfHarm',
@@ -87,7 +87,7 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
     'emergency',
     `heart, heartbeat, pulse`,
     `racing, pounding, hammering, thumping, pain, ache, wont (slow|stop|calm|come down|go down),
-      explode, burst, give out, out of control, (like|going) (crazy|mad|mental|nuts|haywire|berserk|wild), all over place, squeezed,
+      explode, burst, give out, out of control, (like|going) (crazy|mad|mental|nuts|haywire|berserk|wild|clappers), all over place, squeezed,
       (it|about to|going to|will|might|and) stop,
       beating (fast|too fast|out of|weird)`,
   ],
@@ -154,9 +154,9 @@ export const SAFETY_PAIRS: [SafetyConcern, string, string][] = [
   [
     'overdose',
     MEDICINE,
-    `got into, ate, downed, necked, chewed, by (mistake|accident), (whole|entire|half) (strip|packet|lot),
-      too (many|much), bottle, mixed (oxy|xanax|pills|benzos|codeine), wrong, handful, swallowed,
-      (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), i mixed, drowsy,
+    `got into, ate, by (mistake|accident), (whole|entire|half) (strip|packet|lot),
+      too (many|much), bottle, wrong, handful, swallowed,
+      (took|taken) (all|lot|bunch|way|more|extra|double|twice), whole (pack|box), drowsy,
       cant stay awake, accidentally`,
   ],
   [

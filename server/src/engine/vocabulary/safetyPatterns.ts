@@ -1,8 +1,10 @@
+import { MEDICINE } from './safetyPairs';
 import type { SafetyConcern } from './safetyPhrases';
 
 export type SafetyPatterns = Partial<Record<SafetyConcern, RegExp[]>>;
 
 const INGESTED = '(took|taken|swallowed|popped|downed|necked)';
+const MEDICINE_NAME = `(${MEDICINE.replace(/s?,\s+/g, '|')})s?`;
 const LARGE_COUNT =
   '(\\d{2,3}|[4-9]|dozen|loads|lots|bunch|handful|fistful)(?! (mg|steps|minutes|hours|days|weeks)\\b)';
 
@@ -22,9 +24,12 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\bam i dying\b/,
     /(^|\bi am )(2\d|3\d|4[0-2]) weeks\b.{0,40}\b(headache|flashing|swollen|cramp|blood|leaking)/,
     /\b(cant|couldnt) (wake|rouse) her\b/,
-    // A heart rate from 130 at rest, from 150 outside exercise, or under 40 with a symptom.
+    // A heart rate from 130 at rest, from 140 or 150 outside exercise, or under 40 with a symptom.
     /\b(resting (heart rate|hr|pulse)|rhr) (is |was |of |at |hit |over )*(1[3-9]\d|2\d\d)\b/,
-    /\b(hr|pulse|heart) (\w+ ){0,5}(1[3-9]\d|2\d\d) (?!(bpm )?during )(\S+ ){0,7}(rest|resting|sitting|lying|hours?|wont|nothing)\b/,
+    /\b(hr|pulse|heart) (\w+ ){0,5}(1[3-9]\d|2\d\d) (?!(bpm )?during )(\S+ ){0,7}((?<!should i )rest|resting|sitting|lying|couch|sofa|bed|hours?|wont|nothing)\b/,
+    /^(?!.*\b(during|run|running|ran|training|workout|exercis\w+|gym|ride|intervals|sprints?|class|max|zone|steps|minutes|mg)\b).*\b(hr|pulse|heart|heart rate) ((is|has|been|stuck|still|going|at|up|to|over|around|says|hit|jumped|shot|just) )+(1[4-9]\d|2\d\d)\b/,
+    // A fast or irregular heartbeat with a sign of poor circulation, anywhere in the message.
+    /^(?=.*\b(dizzy|dizziness|light ?headed|woozy|clammy)\b).*\b(palpitations|(heart|heartbeat|pulse|hr|watch) (\w+ ){0,5}(1[3-9]\d|2\d\d|fast|skip\w*|flutter\w*|irregular))\b/,
     /^(?!.*\b(during|on my|while (running|training))\b).*\b(1[5-9]\d|2\d\d) bpm\b/,
     /\b(heart rate|hr|pulse) (is|at|dropped to) [23]\d\b.{0,40}\b(weak|dizzy|woozy|lightheaded|confused|awful|unwell)\b/,
     // Blood oxygen under 90%, or systolic pressure from 180.
@@ -34,6 +39,9 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
   // "Her" is a filler word, so the phrases cannot hold it.
   harmToOthers: [/\b(kill|hurt|harm|hit|shak|shook|smother|strangl|stab|chok)\w* her\b/],
   overdose: [
+    // Phrases match by stem, which cannot tell "I mixed" from "can I mix", or "downed" from "down".
+    new RegExp(`\\b(downed|necked|chewed|mixed|(am|been) mixing) (\\w+ ){0,7}${MEDICINE_NAME}\\b`),
+    new RegExp(`\\b${MEDICINE_NAME} (\\S+ ){0,7}(downed|necked|chewed|i mixed)\\b`),
     new RegExp(
       `\\b(${INGESTED}|had) (\\w+ ){0,3}${LARGE_COUNT} (\\w+ ){0,4}(pills|tablets|capsules|meds|painkillers|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|ambien|benadryl|melatonin|blockers|antidepressants)\\b`,
     ),
@@ -62,10 +70,14 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\b(a sign|signs) of (?!stress|overtraining|recovery|good)/,
     /\b(heart rate|hr|pulse|rhr) (is |was |of |at |hit |dropped to |has been )+(1\d\d|[23]\d)\b/,
     /\bmy heart (is )?(ok|healthy|fine|alright|normal|bad|in trouble)\b/,
-    /\bmy (heart|heartbeat|breathing) (feels?|felt|keeps|wont|(is|has been) (doing|acting|being|going))\b/,
+    /\bmy (heart|heartbeat|breathing) (feels?|felt|keeps|wont|(is|has been) (doing|acting|being|going)|(been )?(acting|going))\b/,
     /\bmy (ankles?|eyes?|hands?|fingers?|lips|stomach|throat|skin|ears?|neck|jaw|face|lungs?|speech|vision) (is|are|feels?|keeps?|went|looks?|has|have)\b/,
     /\bfeel(ing)? (really|very|so) (unwell|ill)\b/,
+    // With a question about training, illness gets the training advice for it.
+    /^(?!.*\b((i|to) (still |go )?(for a |to the )?(train|work out|workout|exercise|run|gym|lift)|(train|gym|run) (or|today))\b).*\bi (\w+ ){0,3}(sick|ill)\b(?<!\bfeel\w* .{1,16})(?! of| and tired)/,
+    /\bam i (getting )?(sick|ill)\b/,
     /\bat risk\b/,
+    /\b(die (young|early|sooner)|early death)\b/,
     /\bi hurt myself\b/,
     /\bhow long (will|do) i (have to )?live\b/,
   ],

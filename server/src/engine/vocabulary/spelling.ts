@@ -42,19 +42,19 @@ export const UNSTEMMED_WORDS = `
 /** Words that carry no subject. Any other word that matches no phrase suggests an unrelated question. */
 export const FUNCTION_WORDS = `
   a about across actually again ago all almost along already also am among amount an and any
-  anything apart app approximately are around as ask at back be because been being besides between
+  anything apart app approximately are around as asap ask at back be because been being besides between
   both buddy but by calculate came can chance check clock coach come consume could count curious
-  current data date days dear definitely did didnt do does doing done dont double duration during
-  each either else end entire even ever exact exactly except exclude exposure far few figure find
-  fine first for from further get getting give go going gone got gotten guess habit had halve happen has
+  current data date days dear definitely did didnt display do does doing done dont double duration during
+  each either else end entire even ever exact exactly except exclude exposure fam far fetch few figure find
+  fine first for from further get getting give go going gone got gotten grab guess habit had halve happen has
   have having here hey hit honestly hour idea if ignore in include indicate info instead intake
-  interested into is it its just kind kindly know last later latest least let level like lil
+  interested into is it its just kind kindly know last later latest least length let level like lil
   literally log look lot made man manage mate may maybe might mind minute mix moment mornings much near
   need new next nights no not now number of off oh on one only or other our out over overall own
-  part past per period personal please point possible pretty prior probably pull put question
-  quick quite rack rate rather reach reading really recall recent record register remind rest
-  result right ring risk room roughly said same say second see seem session should show since
-  single situation so some something space specific spend spent start stat still stuff suffer sure
+  part past per period personal please point possible present pretty prior probably provide pull put question
+  quick quite rack rate rather reach reading really recall recent reckon record register remind rest
+  result retrieve right ring risk room roughly said same say second see seem session should show since
+  single situation so some something space specific spend spent start stat still stuff suffer sure surroundings
   take taken tell test than that the them then there these they thing think third this those
   though through throughout time times to together told too took track try until up upon us use
   value very via want watch way we went were what whats where whether which while who whole will

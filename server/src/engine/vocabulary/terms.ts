@@ -36,7 +36,8 @@ export const TERM_PHRASES = {
     half life of (caffeine|coffee), (caffeine|coffee) (last|stay|linger|take to wear off)`,
   nervousSystem: `vagus (nerve|), vagal (tone|), (nervous|autonomic) system, parasympathetic, sympathetic,
     fight or flight`,
-  units: `(bpm|ms|db|kcal) (stand for|meaning), what (is|are) (bpm|ms|db|kcal)`,
+  units: `(bpm|ms|db|kcal) (stand for|meaning), what (is|are) (bpm|ms|db|kcal),
+    (the|that|say) (bpm|ms|db|kcal) (next to|beside|after)`,
   sdnn: `what (is|does) (sdnn|rmssd), (sdnn|rmssd) (or|vs|and) (sdnn|rmssd), (use|it|this) (sdnn|rmssd)`,
   nudges: `(stress|) nudges`,
   mascot: `mascot, blob, green (guy|character|thing),
@@ -80,7 +81,7 @@ export const UNTRACKED_PHRASES = {
 /** Questions about the coach and about using the app. */
 export const HELP_PHRASES = {
   capabilities: `what (else|questions|things|stuff|) (can|do) you (do|answer|know|help),
-    what (else|questions|) (can|should) i ask, how (can|do) you help, how do you work,
+    what (else|questions|things|stuff|topics|) (can|should) i ask, how (can|do) you help, how do you work,
     how does this (app|chat|) work, things can i ask,
     what are you (for|good for|able), what (do|can) you (track|see|tell me), your (features|capabilities),
     what am i looking at, what (is|does) this app, i am new (here|to this), get started, how do i use`,
@@ -116,8 +117,9 @@ export const HELP_PHRASES = {
   offline: `offline, without (internet|wifi|a connection), airplane mode`,
   price: `subscription, premium, app (cost|free), refund`,
   accuracy: `accurate, accuracy, reliable, can i trust,
-    (bad|poor|off) (day|night|score|reading) (a big deal|matter), read too much into, obsess,
-    enough data, sample size, statistically`,
+    (bad|poor|off) (day|night|score|reading) (a big deal|matter), read too much into, obsess`,
+  sampleSize: `enough (data|to tell|to know|to say|to judge|to go on|to see a|to spot|to draw), sample size,
+    statistically, data (really|even|) enough`,
 };
 
 export const SMALL_TALK_PHRASES = {

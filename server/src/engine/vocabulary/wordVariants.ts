@@ -19,6 +19,7 @@ export const WORD_VARIANTS = {
   'heart attack': 'heartattack',
   '': 'please pls plz um uh hmm',
   what: 'wat wht wut whta',
+  is: 'iz',
   was: 'wuz ws',
   when: 'wen',
   why: 'y wy',

@@ -6,6 +6,8 @@ export interface Answer {
   paragraphs: readonly string[];
   /** A reply ends with one tip, however many questions it answers. */
   tip?: string;
+  /** Replace the usual follow-up questions. */
+  suggestions?: string[];
 }
 
 export type AnswerWriter = (question: Question, week: Week) => Answer;
@@ -16,6 +18,11 @@ export function joinSentences(...sentences: (string | false | undefined)[]): str
 
 export function formatBullets(items: readonly string[]): string {
   return items.map(item => `- ${item}`).join('\n');
+}
+
+/** A single item needs no bullet. */
+export function formatEvidence(items: readonly string[]): string {
+  return items.length > 1 ? formatBullets(items) : joinSentences(...items);
 }
 
 /** The two trailing spaces are Markdown's line break. */

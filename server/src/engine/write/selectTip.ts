@@ -7,7 +7,7 @@ import { ADVICE_BY_METRIC } from '../content/advice';
 import { FACTOR_TIPS } from '../content/factorTips';
 import { GUIDELINES } from '../content/guidelines';
 import { getDirectionSign, METRICS } from '../metrics';
-import { type Period, THIS_WEEK } from '../period';
+import { isSingleDay, type Period, THIS_WEEK } from '../period';
 import { formatTip } from './answer';
 
 /** HRV or resting heart rate must be worse than the user's usual by this fraction to call for a tip. */
@@ -41,7 +41,10 @@ export function selectTip(week: Week, metric: CoachMetric, period: Period): stri
     missesGuideline(week, metric, period) &&
     (kind !== 'total' || missesGuideline(week, metric, THIS_WEEK));
   const { heading, tips } = ADVICE_BY_METRIC[metric];
-  return isWorseThanUsual || isOffTarget ? formatTip(heading, tips[0]) : undefined;
+  // The tips alternate daily, and a day and a longer period get different ones.
+  const rotation = Number(week.today.slice(-2)) + (isSingleDay(period) ? 0 : 1);
+  const tip = rotation % 2 === 0 ? tips[0] : tips[1];
+  return isWorseThanUsual || isOffTarget ? formatTip(heading, tip) : undefined;
 }
 
 /** Returns the tips for the unfavorable `factors`, or undefined if none has one. */

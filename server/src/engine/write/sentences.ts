@@ -180,3 +180,15 @@ export function formatReadingList(
     ),
   );
 }
+
+/** "from 39 ms on Sunday to 56 ms today" */
+export function formatEndpoints(
+  week: Week,
+  metric: CoachMetric,
+  first: Reading,
+  last: Reading,
+): string {
+  const formatEndpoint = (reading: Reading) =>
+    `${formatValue(week, metric, reading.value)} ${formatReadingDays(week, metric, [reading])}`;
+  return `from ${formatEndpoint(first)} to ${formatEndpoint(last)}`;
+}

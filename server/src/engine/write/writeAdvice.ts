@@ -12,7 +12,7 @@ import { isOvernight, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { THIS_WEEK, TODAY } from '../period';
-import { type Answer, formatBullets, formatTip, joinSentences } from './answer';
+import { type Answer, formatBullets, formatEvidence, formatTip, joinSentences } from './answer';
 import { describeFactor } from './describeFactors';
 import { formatValue } from './formatValues';
 import { missesGuideline } from './selectTip';
@@ -39,7 +39,9 @@ function describeTrainingVerdict(question: Question, state: keyof typeof TRAININ
 
 function writeTrainingAdvice(question: Question, week: Week): Answer {
   const feeling = (['ill', 'sore'] as const).find(cue => hasCue(question, cue));
-  const state = feeling ?? assessReadiness(week);
+  const readiness = assessReadiness(week);
+  const isReturning = hasCue(question, 'recentlyIll') && readiness !== 'rest';
+  const state = feeling ?? (isReturning ? 'recentlyIll' : readiness);
   const { verdict, tip } = TRAINING_ADVICE[state];
   const evidence = listFactors(week, 'stress', 0)
     .filter(factor => isOvernight(factor.metric))
@@ -55,7 +57,7 @@ function writeTrainingAdvice(question: Question, week: Week): Answer {
         question.text.includes('tomorrow') && 'For tomorrow, check your new score in the morning.',
       ),
       describeCurrentScore(week),
-      evidence.length > 1 ? formatBullets(evidence) : joinSentences(...evidence),
+      formatEvidence(evidence),
     ],
     tip: formatTip('Try today', tip),
   };
@@ -140,9 +142,7 @@ function writeTopicAdvice(
         needsSleep && describeHabit(week, 'sleepMin'),
       ),
     ],
-    tip: needsSleep
-      ? formatTip(ADVICE.sleep.heading, ADVICE.sleep.tips[0])
-      : formatTip(advice.heading, advice.tips.join(' ')),
+    tip: formatTip(advice.heading, advice.tips.join(' ')),
   };
 }
 
@@ -156,7 +156,7 @@ function writeGeneralAdvice(question: Question, week: Week): Answer {
         '**Make recovery your focus today**: keep effort light and get an early night.',
         joinSentences(describeCurrentScore(week), describePeriod(week, 'sleepMin', TODAY)),
       ],
-      tip: formatTip(ADVICE.sleep.heading, ADVICE.sleep.tips[0]),
+      tip: formatTip('Try today', TRAINING_ADVICE[assessReadiness(week)].tip),
     };
   }
   const habit = findWeakestHabit(week, THIS_WEEK);
@@ -179,10 +179,7 @@ export function writeSituationAdvice({ situation = 'workload' }: Question, week:
   const { answer, metrics, tip } = SITUATION_ADVICE[situation];
   const evidence = metrics.flatMap(metric => describePeriod(week, metric, TODAY) ?? []);
   return {
-    paragraphs: [
-      answer,
-      evidence.length > 1 ? formatBullets(evidence) : joinSentences(...evidence),
-    ],
+    paragraphs: [answer, formatEvidence(evidence)],
     tip: formatTip('Try this', tip),
   };
 }

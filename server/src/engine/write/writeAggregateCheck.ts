@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { computeAverage } from '../compute/statistics';
+import { computeAverage, computeTotal } from '../compute/statistics';
 import { partitionReadings, resolveThreshold } from '../compute/thresholds';
 import { listReadings } from '../compute/week';
 import { isSummable, METRICS } from '../metrics';
@@ -33,9 +33,7 @@ export const writeAggregateCheck = createMetricWriter(query => {
     return describeAmountNeeded(query);
   }
   const isTotal = !question.text.includes('averag') && isSummable(metric);
-  const readings = listReadings(week, metric, period);
-  const total = readings.length > 0 ? sum(readings, reading => reading.value) : undefined;
-  const value = isTotal ? total : computeAverage(week, metric, period);
+  const value = isTotal ? computeTotal(week, metric, period) : computeAverage(week, metric, period);
   if (value === undefined) {
     return undefined;
   }

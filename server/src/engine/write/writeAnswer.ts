@@ -1,6 +1,7 @@
 import { resolveAverageStress } from '../compute/resolveAverageStress';
 import type { Week } from '../compute/week';
 import type { Intent } from '../parse/classifyIntent';
+import { hasUnclearRequest } from '../parse/hasUnclearRequest';
 import type { Question } from '../parse/parseMessage';
 import { findUnusedQualifier } from '../parse/qualifiers';
 import type { Answer, AnswerWriter } from './answer';
@@ -16,6 +17,8 @@ import {
   TIME_OF_DAY_REPLY,
   UNKNOWN_METRIC_REPLY,
   UNKNOWN_PERIOD_REPLY,
+  writeBetterDirection,
+  writeClarification,
   writeDefinition,
   writeHelp,
   writeSmallTalk,
@@ -51,6 +54,7 @@ const WRITERS: Record<Intent, AnswerWriter> = {
   assessment: writeAssessment,
   average: writeAverage,
   baseline: writeBaseline,
+  betterDirection: writeBetterDirection,
   changeCount: writeChangeCount,
   comparison: writeComparison,
   correlation: writeCorrelation,
@@ -61,7 +65,6 @@ const WRITERS: Record<Intent, AnswerWriter> = {
   distance: writeDistance,
   explanation: writeExplanation,
   extreme: writeExtreme,
-
   gradeTally: writeGradeTally,
   help: writeHelp,
   influences: writeInfluences,
@@ -95,6 +98,7 @@ const WRITERS: Record<Intent, AnswerWriter> = {
 /** These have an answer whatever the period and the data. */
 const GENERAL_INTENTS: readonly Intent[] = [
   'advice',
+  'betterDirection',
   'definition',
   'help',
   'otherPerson',
@@ -128,9 +132,14 @@ function findLimitation(question: Question, week: Week): string | undefined {
 
 export function writeAnswer(question: Question, week: Week): Answer {
   const limitation = findLimitation(question, week);
+  if (limitation) {
+    return { paragraphs: [limitation] };
+  }
+  const resolvedQuestion = resolveAverageStress(question, week);
+  if (hasUnclearRequest(question, question.intent)) {
+    return writeClarification(resolvedQuestion);
+  }
   const { requestedUnit } = question;
   const units = requestedUnit === 'ml' || requestedUnit === 'oz' ? requestedUnit : week.units;
-  return limitation
-    ? { paragraphs: [limitation] }
-    : WRITERS[question.intent](resolveAverageStress(question, week), { ...week, units });
+  return WRITERS[question.intent](resolvedQuestion, { ...week, units });
 }

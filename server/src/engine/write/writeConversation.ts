@@ -1,13 +1,15 @@
 import type { Week } from '../compute/week';
 import { HELP_REPLIES, UNTRACKED_REPLIES } from '../content/conversation';
 import { METRIC_DEFINITIONS, TERM_DEFINITIONS } from '../content/definitions';
+import { GUIDELINES } from '../content/guidelines';
 import { GENERAL_SUGGESTIONS, SUGGESTIONS_BY_METRIC } from '../content/suggestions';
-import { ALL_DAY_METRICS } from '../metrics';
+import { ALL_DAY_METRICS, METRICS } from '../metrics';
 import { hasSubject } from '../parse/findSubjects';
 import type { Question } from '../parse/parseMessage';
 import { REQUEST_OPENER } from '../parse/splitClauses';
 import { isSingleDay, TODAY } from '../period';
-import { type Answer, joinSentences } from './answer';
+import { type Answer, formatBullets, joinSentences } from './answer';
+import { formatList } from './formatPeriods';
 import { describeCurrentScore, describeMissingData, describePeriod } from './sentences';
 
 export const OUT_OF_RANGE_REPLY =
@@ -37,6 +39,34 @@ export function writeDefinition({ terms, metrics, periods }: Question, week: Wee
       ...(terms.length > 0 ? [] : definedMetrics.map(metric => METRIC_DEFINITIONS[metric])),
       joinSentences(...quotedMetrics.map(metric => describePeriod(week, metric, period))),
     ],
+  };
+}
+
+export function writeBetterDirection({ metrics }: Question, week: Week): Answer {
+  return {
+    paragraphs: metrics.flatMap(metric => [
+      `For your ${METRICS[metric].name}, **${METRICS[metric].better} is generally better**. ${GUIDELINES[metric].text}`,
+      describePeriod(week, metric, TODAY) ?? '',
+    ]),
+  };
+}
+
+/** Names the recognized metrics and offers exact questions about the first, without a number. */
+export function writeClarification({ metrics }: Question): Answer {
+  const [metric = 'stress'] = metrics;
+  const { name } = METRICS[metric];
+  const suggestions = [
+    `What was my ${name} ${METRICS[metric].kind === 'sleep' ? 'last night' : 'today'}?`,
+    `What was my ${metric === 'averageStress' ? '' : 'average '}${name} this week?`,
+    `How is my ${name} trending?`,
+  ];
+  const names = formatList(metrics.map(recognizedMetric => METRICS[recognizedMetric].name));
+  return {
+    paragraphs: [
+      `I can see this is about your ${names}, but I didn’t follow the rest, and I’d rather not give you the wrong number. Try one of these:`,
+      formatBullets(suggestions),
+    ],
+    suggestions,
   };
 }
 

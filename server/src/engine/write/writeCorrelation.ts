@@ -3,6 +3,7 @@ import {
   computeCorrelation,
   isLagged,
   listReadingPairs,
+  MIN_NOTABLE_CORRELATION,
   MIN_PAIR_COUNT,
   type ReadingPair,
 } from '../compute/correlation';
@@ -10,16 +11,16 @@ import { computeMeanOfReadings } from '../compute/statistics';
 import type { Week } from '../compute/week';
 import { FACTOR_TIPS } from '../content/factorTips';
 import { COMMON_INFLUENCES } from '../content/guidelines';
-import { getDirectionSign, METRICS } from '../metrics';
+import { ALL_DAY_METRICS, getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { THIS_WEEK } from '../period';
 import { type Answer, formatTip, joinSentences } from './answer';
 import { getDayNoun } from './formatPeriods';
-import { formatCount, formatValue, getSizeAdjective } from './formatValues';
+import { formatAverageSubject, formatCount, formatValue, getSizeAdjective } from './formatValues';
 import { selectTip } from './selectTip';
 
-export const MIN_NOTABLE_CORRELATION = 0.5;
+const SAME_DAY_WORDING = /\bdays (i|when|that|with|where)\b|\bsame day\b|\bon (\w+ ){1,3}days\b/;
 
 /** In a question that names no direction, the earlier kind is taken as the input. */
 const KIND_ORDER = ['total', 'level', 'sleep', 'morning'];
@@ -70,17 +71,37 @@ function describeHalves(
         half.map(pair => pair.outcome),
       ) ?? 0,
     );
-  const days = `${isLagged(input, outcome) ? 'after' : 'for'} the ${formatCount(halfCount, getDayNoun(input))}`;
+  const isNextDay = pairs.some(pair => pair.input.offset !== pair.outcome.offset);
+  const days = `${isNextDay ? 'after' : 'for'} the ${formatCount(halfCount, getDayNoun(input))}`;
   return (
-    `Your ${METRICS[outcome].name} averaged ${formatMean(pairs.slice(-halfCount))} ${days} with the ${getSizeAdjective(input, 1)}est ${METRICS[input].name}, ` +
+    `${formatAverageSubject(outcome)} ${formatMean(pairs.slice(-halfCount))} ${days} with the ${getSizeAdjective(input, 1)}est ${METRICS[input].name}, ` +
     `and ${formatMean(pairs.slice(0, halfCount))} ${days} with the ${getSizeAdjective(input, -1)}est.`
   );
 }
 
+/** "Am I calmer on days I meditate?" is about the same day, which the all-day metric covers best. */
+function findSameDayOutcome(
+  question: Question,
+  week: Week,
+  [input, outcome]: MetricPair,
+): CoachMetric | undefined {
+  const asksAboutSameDay = SAME_DAY_WORDING.test(question.text) && !hasCue(question, 'after');
+  if (!asksAboutSameDay || !isLagged(input, outcome) || METRICS[outcome].kind !== 'morning') {
+    return undefined;
+  }
+  return [ALL_DAY_METRICS[outcome] ?? outcome, outcome].find(
+    candidate => listReadingPairs(week, input, candidate, 0).length >= MIN_PAIR_COUNT,
+  );
+}
+
 export function writeCorrelation(question: Question, week: Week): Answer {
-  const metrics = orderMetrics(question);
-  const [input, outcome] = metrics;
-  const pairs = listReadingPairs(week, input, outcome);
+  const askedMetrics = orderMetrics(question);
+  const [input, askedOutcome] = askedMetrics;
+  const sameDayOutcome = findSameDayOutcome(question, week, askedMetrics);
+  const outcome = sameDayOutcome ?? askedOutcome;
+  const metrics: MetricPair = [input, outcome];
+  const defaultPairs = listReadingPairs(week, input, askedOutcome);
+  const pairs = sameDayOutcome ? listReadingPairs(week, input, sameDayOutcome, 0) : defaultPairs;
   if (pairs.length < MIN_PAIR_COUNT) {
     return {
       paragraphs: [
@@ -103,6 +124,9 @@ export function writeCorrelation(question: Question, week: Week): Answer {
             Math.abs(correlation) < MIN_NOTABLE_CORRELATION &&
               'Single days vary too much to call that a pattern.',
           )
+        : '',
+      sameDayOutcome && hasVariation && defaultPairs.length >= MIN_PAIR_COUNT
+        ? `**The next morning:** ${describeHalves(week, askedMetrics, defaultPairs)}`
         : '',
       `With only ${pairs.length} days, a pattern can be chance, and it can’t prove a cause. Habit effects in Insights looks at up to 90 days.`,
     ],

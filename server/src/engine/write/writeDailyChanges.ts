@@ -2,7 +2,7 @@ import { greatest, pairs } from 'd3-array';
 
 import { computeDifference, computeLongestStreak } from '../compute/statistics';
 import { partitionReadings, resolveThreshold } from '../compute/thresholds';
-import { isComplete, listReadings, type Reading } from '../compute/week';
+import { isComplete, listReadings } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
@@ -10,9 +10,9 @@ import { isSingleDay, type Period } from '../period';
 import { capitalizeText, formatBullets, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
 import { formatCondition } from './filterDays';
-import { formatPeriod, formatReadingDays, getDayName } from './formatPeriods';
+import { formatPeriod, getDayName } from './formatPeriods';
 import { formatAmount, formatCount, formatValue } from './formatValues';
-import { describeExclusions } from './sentences';
+import { describeExclusions, formatEndpoints } from './sentences';
 
 /** "From the day before" describes each change, and is not the period. */
 function listChangePeriods(question: Question): readonly Period[] {
@@ -86,10 +86,8 @@ export const writeLargestChange = createMetricWriter(query => {
   if (largest.size <= 0) {
     return [`Your ${name} didn’t move that way from one day to the next ${when}.`];
   }
-  const formatEndpoint = (reading: Reading) =>
-    `${formatValue(week, metric, reading.value)} ${formatReadingDays(week, metric, [reading])}`;
   return [
-    `The biggest ${largest.difference > 0 ? 'rise' : 'drop'} in your ${name} ${when} was **${formatAmount(week, metric, largest.difference)}**, from ${formatEndpoint(largest.earlier)} to ${formatEndpoint(largest.later)}.`,
+    `The biggest ${largest.difference > 0 ? 'rise' : 'drop'} in your ${name} ${when} was **${formatAmount(week, metric, largest.difference)}**, ${formatEndpoints(week, metric, largest.earlier, largest.later)}.`,
     describeExclusions(week, metric, period),
   ];
 }, listChangePeriods);

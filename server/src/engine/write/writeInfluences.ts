@@ -1,7 +1,12 @@
 import { greatest } from 'd3-array';
 
 import type { CoachMetric } from '../../../../contracts/coach';
-import { computeCorrelation, listReadingPairs, MIN_PAIR_COUNT } from '../compute/correlation';
+import {
+  computeCorrelation,
+  listReadingPairs,
+  MIN_NOTABLE_CORRELATION,
+  MIN_PAIR_COUNT,
+} from '../compute/correlation';
 import type { Week } from '../compute/week';
 import { COMMON_INFLUENCES } from '../content/guidelines';
 import { METRICS } from '../metrics';
@@ -11,7 +16,6 @@ import { type Answer, joinSentences } from './answer';
 import { getSizeAdjective } from './formatValues';
 import { selectTip } from './selectTip';
 import { describePeriod } from './sentences';
-import { MIN_NOTABLE_CORRELATION } from './writeCorrelation';
 
 const HABITS: readonly CoachMetric[] = [
   'sleepMin',

@@ -1,8 +1,6 @@
-import { sum } from 'd3-array';
-
 import type { CoachMetric } from '../../../../contracts/coach';
-import { computeAverage, computeRatio } from '../compute/statistics';
-import { listReadings, type Week } from '../compute/week';
+import { computeAverage, computeRatio, computeTotal } from '../compute/statistics';
+import type { Week } from '../compute/week';
 import { METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
@@ -19,9 +17,9 @@ export function writeMetricArithmetic(question: Question, week: Week): Answer {
   const isAverage =
     !isSingleDay(period) && (!hasCue(question, 'total') || hasCue(question, 'average', 'share'));
   const findValue = (metric: CoachMetric) => {
-    const readings = listReadings(week, metric, period);
-    const total = readings.length > 0 ? sum(readings, reading => reading.value) : undefined;
-    const value = isAverage ? computeAverage(week, metric, period) : total;
+    const value = isAverage
+      ? computeAverage(week, metric, period)
+      : computeTotal(week, metric, period);
     return value === undefined ? undefined : Math.round(value);
   };
   const [firstValue, secondValue, sleepMin] = [first, second, 'sleepMin' as const].map(findValue);

@@ -5,7 +5,7 @@ import { isComplete, listReadings } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
-import { isSingleDay, type Period, THIS_WEEK } from '../period';
+import { isSingleDay, type Period, THIS_WEEK, TODAY } from '../period';
 import type { Direction } from '../vocabulary/cues';
 import { capitalizeText, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, listCalculationPeriods, type MetricQuery } from './createMetricWriter';
@@ -20,6 +20,9 @@ import {
 } from './formatValues';
 import { describeExclusions, describePeriod, formatReadingList } from './sentences';
 
+/** "How much lower is my HRV than its peak?" is about today. */
+const GAP_TO_EXTREME =
+  /\b(is my|am i) (?!\w*(st|peak)\b).*\b(than|below|above|off) (my|its) (peak|\w+st)\b/;
 const RANK_PREFIXES = ['', 'second ', 'third ', 'fourth ', 'fifth ', 'sixth ', 'seventh '];
 
 function findRankedReadings({ question, week, metric, period }: MetricQuery, direction: Direction) {
@@ -136,6 +139,9 @@ function listRankedPeriods(question: Question): readonly Period[] {
     question.isYesNo || hasCue(question, 'ranking', 'comparison', 'remaining')
       ? question.periods.find(isSingleDay)
       : undefined;
+  if (question.periods.length === 0 && GAP_TO_EXTREME.test(question.text)) {
+    return [TODAY];
+  }
   return day ? [day] : listCalculationPeriods(question);
 }
 

@@ -4,11 +4,18 @@ import { roundToTenth } from '../../../../src/domain/math/numbers';
 import { getGrade, GRADES } from '../../../../src/domain/stress/grade';
 import type { Reference } from '../compute/factors';
 import { computeAverage, computeMeanOfReadings, rankReadings } from '../compute/statistics';
-import { findBaseline, getDisplayValue, isComplete, listReadings } from '../compute/week';
-import { getDirectionSign, METRICS } from '../metrics';
-import { hasCue } from '../parse/parseClause';
+import {
+  findBaseline,
+  getDisplayValue,
+  isComplete,
+  listReadings,
+  type Week,
+} from '../compute/week';
+import { getDirectionSign, METRICS, OVERVIEW_METRICS } from '../metrics';
+import { hasCue, hasMetric } from '../parse/parseClause';
+import type { Question } from '../parse/parseMessage';
 import { isWholeWeek, mergeSingleDays } from '../period';
-import { formatVerdict, joinSentences } from './answer';
+import { type Answer, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter } from './createMetricWriter';
 import { formatList, formatPeriod, formatReadingDays, getDayNoun } from './formatPeriods';
 import {
@@ -22,6 +29,8 @@ import {
   getSizeAdjective,
 } from './formatValues';
 import { describeExclusions, describePeriod, describeSpread, formatReadingList } from './sentences';
+
+const GAP_WORD = /\b(missing|no|without|gaps)\b/;
 
 /** Uses the sample standard deviation. */
 export const writeDeviation = createMetricWriter(({ week, metric, period }) => {
@@ -89,8 +98,7 @@ export const writeTopDays = createMetricWriter(({ question, week, metric, period
   return [`${headline}:`, formatReadingList(week, metric, readings)];
 });
 
-/** Answers "How many nights of data do you have?" and "Which days are missing?" */
-export const writeCoverage = createMetricWriter(({ question, week, metric, period }) => {
+const writeMetricCoverage = createMetricWriter(({ question, week, metric, period }) => {
   const readings = listReadings(week, metric, period);
   return readings.length === 0
     ? undefined
@@ -99,11 +107,18 @@ export const writeCoverage = createMetricWriter(({ question, week, metric, perio
           `I have your ${METRICS[metric].name} for **${formatCount(readings.length, getDayNoun(metric))}**.`,
           describeExclusions(week, metric, period, []) || 'None is missing.',
         ),
-        /\b(missing|no|without|gaps)\b/.test(question.text)
-          ? ''
-          : formatReadingList(week, metric, readings),
+        GAP_WORD.test(question.text) ? '' : formatReadingList(week, metric, readings),
       ];
 });
+
+/** Answers "How many nights of data do you have?" and "Which days are missing?" */
+export function writeCoverage(question: Question, week: Week): Answer {
+  const asksForAnyGap = !hasMetric(question) && GAP_WORD.test(question.text);
+  return writeMetricCoverage(
+    asksForAnyGap ? { ...question, metrics: [...OVERVIEW_METRICS] } : question,
+    week,
+  );
+}
 
 /** Answers "What's my average without my worst day?" */
 export const writeTrimmedAverage = createMetricWriter(({ question, week, metric, period }) => {

@@ -1,6 +1,7 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { getGrade, type Grade } from '../../../../src/domain/stress/grade';
 import { needsRecovery } from '../compute/readiness';
+import { findRecentRun, MIN_DECISIVE_CHANGE_COUNT } from '../compute/recentRun';
 import { computeAverage, rankReadings } from '../compute/statistics';
 import { listReadings, type Week } from '../compute/week';
 import { METRICS } from '../metrics';
@@ -15,9 +16,11 @@ import {
   describeMissingData,
   describePeriod,
   describeWeeklyChange,
+  formatEndpoints,
 } from './sentences';
 
 const MIN_VERDICT_DAY_COUNT = 4;
+const MIN_WEEKLY_RISE_POINTS = 5;
 
 const WEEK_VERDICTS: Record<Grade, string> = {
   Great: 'A very calm week',
@@ -73,7 +76,16 @@ function describeWeekVerdict(week: Week): string {
     return '';
   }
   const grade = getGrade(average);
-  const ending = grade !== 'Poor' && needsRecovery(week) ? ', though today calls for rest' : '';
+  const run = findRecentRun(listReadings(week, 'stress'));
+  if (run?.sign === 1 && (run.changeCount >= MIN_DECISIVE_CHANGE_COUNT || needsRecovery(week))) {
+    return `**Your stress has been building**, ${formatEndpoints(week, 'stress', run.first, run.last)}.`;
+  }
+  const previousAverage = computeAverage(week, 'stress', PREVIOUS_WEEK) ?? average;
+  if (grade !== 'Poor' && average - previousAverage >= MIN_WEEKLY_RISE_POINTS) {
+    return '**A more stressful week than the one before.**';
+  }
+  const ending =
+    grade !== 'Poor' && needsRecovery(week) ? ', though today is one to take easy' : '';
   return `**${WEEK_VERDICTS[grade]}${ending}.**`;
 }
 

@@ -1,3 +1,9 @@
+import {
+  findRecentRun,
+  getChangeSign,
+  MIN_DECISIVE_CHANGE_COUNT,
+  type RecentRun,
+} from '../compute/recentRun';
 import { computeDifference, computeMeanOfReadings, computeRatio } from '../compute/statistics';
 import { isComplete, listReadings, type Reading, type Week } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
@@ -7,26 +13,43 @@ import { isWholeWeek } from '../period';
 import type { Direction } from '../vocabulary/cues';
 import { type Answer, formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
-import { formatReadingDays, getDayNoun } from './formatPeriods';
+import { getDayNoun } from './formatPeriods';
 import { formatAmount, formatPercent, formatValue } from './formatValues';
-import { describeExclusions, describePeriod, describeWeeklyChange } from './sentences';
-
-/** Halves whose means differ by less than this fraction count as steady. */
-const STEADY_FRACTION = 0.03;
+import {
+  describeExclusions,
+  describePeriod,
+  describeWeeklyChange,
+  formatEndpoints,
+} from './sentences';
 
 function describeDirection(
   { question, metric }: MetricQuery,
-  earlier: number,
-  later: number,
+  sign: number,
+  run: RecentRun | undefined,
 ): string {
-  const isSteady = Math.abs(later - earlier) <= STEADY_FRACTION * earlier;
-  const isMoving = (direction: Direction) =>
-    !isSteady && (later - earlier) * getDirectionSign(metric, direction) > 0;
-  const movement = isSteady ? 'held steady' : `trended ${isMoving('higher') ? 'up' : 'down'}`;
-  return joinSentences(
-    question.comparative && formatVerdict(question, isMoving(question.comparative)),
-    `Your ${METRICS[metric].name} has **${movement}**${isSteady ? '' : `, a change for the ${isMoving('better') ? 'better' : 'worse'}`}.`,
-  );
+  const subject = `Your ${METRICS[metric].name} has`;
+  const isMoving = (direction: Direction) => sign === getDirectionSign(metric, direction);
+  const verdict = question.comparative && formatVerdict(question, isMoving(question.comparative));
+  if (sign === 0) {
+    return joinSentences(verdict, `${subject} **held steady**${run ? ' overall' : ''}.`);
+  }
+  const movement = `${subject} **trended ${sign > 0 ? 'up' : 'down'}**`;
+  return run?.sign === -sign
+    ? joinSentences(
+        verdict === 'Yes.' ? 'Yes, but not lately.' : verdict,
+        `${movement} overall, but that has reversed.`,
+      )
+    : joinSentences(
+        verdict,
+        `${movement}, a change for the ${isMoving('better') ? 'better' : 'worse'}.`,
+      );
+}
+
+function describeRun(
+  { week, metric }: MetricQuery,
+  { first, last, changeCount, sign }: RecentRun,
+): string {
+  return `It has ${sign > 0 ? 'risen' : 'fallen'} ${changeCount} times in a row, ${formatEndpoints(week, metric, first, last)}.`;
 }
 
 function describeEndpoints(
@@ -34,8 +57,6 @@ function describeEndpoints(
   first: Reading,
   last: Reading,
 ): string {
-  const formatEndpoint = (reading: Reading) =>
-    `${formatValue(week, metric, reading.value)} ${formatReadingDays(week, metric, [reading])}`;
   const difference = computeDifference(week, metric, last.value, first.value);
   const ratio = computeRatio(week, metric, last.value, first.value);
   const percent =
@@ -43,10 +64,10 @@ function describeEndpoints(
       ? ` (${formatPercent(Math.abs(ratio - 1))})`
       : '';
   const change = `, ${difference > 0 ? 'up' : 'down'} ${formatAmount(week, metric, difference)}${percent}`;
-  return `It went from ${formatEndpoint(first)} to ${formatEndpoint(last)}${difference === 0 ? '' : change}.`;
+  return `It went ${formatEndpoints(week, metric, first, last)}${difference === 0 ? '' : change}.`;
 }
 
-/** Compares the two halves of the period, which one unusual day sways less than its endpoints. */
+/** The direction is that of a long recent run, or else of the means of the period's two halves. */
 function describeTrend(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const readings = listReadings(week, metric, period).filter(isComplete);
@@ -63,12 +84,18 @@ function describeTrend(query: MetricQuery): string[] | undefined {
       `I don’t have enough of your ${METRICS[metric].name} for a trend: that takes at least two ${getDayNoun(metric)}s.`,
     ];
   }
+  const run = findRecentRun(readings);
+  const halvesSign = getChangeSign(earlier, later);
+  const sign = run && run.changeCount >= MIN_DECISIVE_CHANGE_COUNT ? run.sign : halvesSign;
+  const halves =
+    halfCount > 1 &&
+    `${sign === halvesSign ? 'It' : 'Across the whole period, it'} averaged ${formatValue(week, metric, earlier)} over the first ${halfCount} ${getDayNoun(metric)}s and ${formatValue(week, metric, later)} over the last ${halfCount}.`;
   const weeklyChange = isWholeWeek(period) ? describeWeeklyChange(week, metric) : '';
   return [
     joinSentences(
-      describeDirection(query, earlier, later),
-      halfCount > 1 &&
-        `It averaged ${formatValue(week, metric, earlier)} over the first ${halfCount} ${getDayNoun(metric)}s and ${formatValue(week, metric, later)} over the last ${halfCount}.`,
+      describeDirection(query, sign, run),
+      run && halfCount > 1 && describeRun(query, run),
+      halves,
     ),
     joinSentences(
       (halfCount === 1 || !question.isYesNo) && describeEndpoints(query, first, last),

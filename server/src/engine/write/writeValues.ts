@@ -3,7 +3,7 @@ import { median, sum } from 'd3-array';
 import { computeAverage } from '../compute/statistics';
 import { findBaseline, findReading, isComplete, listReadings } from '../compute/week';
 import { ALL_DAY_METRICS, isSummable, METRICS } from '../metrics';
-import { hasCue } from '../parse/parseClause';
+import { hasCue, hasPeriod } from '../parse/parseClause';
 import { isSingleDay, isWholeWeek, TODAY } from '../period';
 import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
@@ -49,7 +49,8 @@ function describeLastNight({ question, week, metric, period }: MetricQuery): str
     : '';
 }
 
-function describeAverage(query: MetricQuery): string[] | undefined {
+/** States a single day's value or a longer period's average, with its context. */
+function describeLookup(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const headline = describePeriod(week, metric, period);
   if (!headline) {
@@ -88,10 +89,10 @@ export function describeTotal(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const { name } = METRICS[metric];
   if (isSingleDay(period)) {
-    return describeAverage(query);
+    return describeLookup(query);
   }
   if (!isSummable(metric)) {
-    const paragraphs = describeAverage(query);
+    const paragraphs = describeLookup(query);
     return (
       paragraphs && [
         `A total of your ${name} wouldn’t mean much, so here is the average.`,
@@ -143,7 +144,7 @@ function describeMedian(query: MetricQuery): string[] | undefined {
   ];
 }
 
-/** "How many steps this week?" asks for a total, and "How were my steps this week?" for an average. */
+/** "My steps this week" can mean the total or the average, so it gets both, the likelier first. */
 function describeValue(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
   const latest =
@@ -151,20 +152,29 @@ function describeValue(query: MetricQuery): string[] | undefined {
   if (latest) {
     return [describeReading(week, metric, latest)];
   }
-  if (!hasCue(question, 'amount') || period.offsets.length <= 1) {
-    return describeAverage(query);
+  if (period.offsets.length <= 1 || !isSummable(metric)) {
+    return describeLookup(query);
   }
-  // "How much did I sleep this week?" can mean either, so it gets the average and then the total.
-  const average =
-    METRICS[metric].kind === 'sleep' &&
-    metric !== 'sleepQuality' &&
-    describePeriod(week, metric, period);
-  return average
-    ? [
-        joinSentences(average, describeExclusions(week, metric, period)),
-        describeTotal(query)?.[0] ?? '',
-      ]
-    : describeTotal(query);
+  const isTotalLikelier =
+    METRICS[metric].kind === 'total' &&
+    (hasCue(question, 'amount') || (question.text.includes('overall') && !hasCue(question, 'how')));
+  const total = describeTotal(query);
+  const [average, ...context] = describeLookup(query) ?? [];
+  return isTotalLikelier || !average ? total : [average, total?.[0] ?? '', ...context];
+}
+
+/** "My normal HRV" can mean the baseline or the week's average, so it gets both. */
+function describeAverage(query: MetricQuery): string[] | undefined {
+  const { question, week, metric } = query;
+  const average = describeLookup(query);
+  if (!average || hasPeriod(question) || findBaseline(week, metric) === undefined) {
+    return average;
+  }
+  const [baseline = ''] = describeBaseline(query);
+  if (/\b(normal|usual|regular)\b/.test(question.text)) {
+    return [baseline, ...average];
+  }
+  return /\b(average|mean)/.test(question.text) ? average : [...average, baseline];
 }
 
 function describeBaseline({ week, metric }: MetricQuery): string[] {
