@@ -108,3 +108,13 @@ export function partitionReadings(
   }
   return partition;
 }
+
+export function meetsCondition(
+  week: Week,
+  metric: CoachMetric,
+  value: number,
+  condition: Condition,
+): boolean {
+  const reading: Reading = { offset: 0, value, status: 'complete' };
+  return partitionReadings(week, metric, [reading], condition).matching.length > 0;
+}

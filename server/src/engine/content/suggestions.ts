@@ -2,7 +2,7 @@ import type { CoachMetric } from '../../../../contracts/coach';
 import type { Intent } from '../parse/classifyIntent';
 
 /** Follow-up questions, keyed by their intent so that the one just asked can be left out. */
-export type Suggestions = Partial<Record<Intent, string>>;
+type Suggestions = Partial<Record<Intent, string>>;
 
 export const NO_DATA_SUGGESTIONS = [
   'What is HRV?',

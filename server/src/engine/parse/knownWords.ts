@@ -1,38 +1,18 @@
-import { COMPARATIVE_PHRASES, CUE_PHRASES, SUPERLATIVE_PHRASES } from '../vocabulary/cues';
+import * as cueTables from '../vocabulary/cues';
 import { SAFETY_PAIRS } from '../vocabulary/safetyPairs';
 import { FILLER_WORDS, HARMLESS_PHRASES, SAFETY_PHRASES } from '../vocabulary/safetyPhrases';
 import { SITUATION_PHRASES } from '../vocabulary/situations';
 import { FUNCTION_WORDS, KEYWORDS } from '../vocabulary/spelling';
-import {
-  IDIOM_PHRASES,
-  IMPLIED_METRIC_PHRASES,
-  METRIC_PHRASES,
-  TOPIC_PHRASES,
-} from '../vocabulary/subjects';
-import {
-  HELP_PHRASES,
-  SMALL_TALK_PHRASES,
-  TERM_PHRASES,
-  UNTRACKED_PHRASES,
-} from '../vocabulary/terms';
+import * as subjectTables from '../vocabulary/subjects';
+import * as termTables from '../vocabulary/terms';
 import type { WordSpan } from './phraseMatcher';
 import { NUMBER_WORDS } from './replaceNumberWords';
 import { getStem, listStems, splitWords } from './words';
 
 const TABLES: Record<string, string>[] = [
-  COMPARATIVE_PHRASES,
-  CUE_PHRASES,
-  HELP_PHRASES,
-  IDIOM_PHRASES,
-  IMPLIED_METRIC_PHRASES,
-  METRIC_PHRASES,
+  ...Object.values({ ...cueTables, ...subjectTables, ...termTables }),
   SAFETY_PHRASES,
   SITUATION_PHRASES,
-  SMALL_TALK_PHRASES,
-  SUPERLATIVE_PHRASES,
-  TERM_PHRASES,
-  TOPIC_PHRASES,
-  UNTRACKED_PHRASES,
   { FILLER_WORDS, FUNCTION_WORDS, HARMLESS_PHRASES, KEYWORDS },
 ];
 

@@ -40,7 +40,7 @@ export const HARMLESS_PHRASES = `chest (day|press|workout|strap|exercises|fly),
   (legs|quads|glutes|calves) (dead|dying|killing me), sick (workout|run|session), food coma,
   overdose on (netflix|tv|information), shot of espresso, (commute|work|job|project|app|traffic|meeting|boss|week) (real|total|such|) (pain|headache),
   die (of|from) (embarrassment|laughter|laughing|boredom|shame), chest (pumped|session|pr),
-  kill (for|hrv|score|sleep|recovery|gains), dose of (daylight|sun|sunlight|sunshine|fresh air|nature|exercise|steps|movement),
+  ate (late|dinner|lunch|breakfast), kill (for|hrv|score|sleep|recovery|gains), dose of (daylight|sun|sunlight|sunshine|fresh air|nature|exercise|steps|movement),
   (stroke|cancer|emergency|surgery|medical|covid|dementia) (unit|ward|nurse|shift),
   (dont want to|not to|i|might) hurt myself (lifting|training|exercising|working out|at gym|in gym)`;
 

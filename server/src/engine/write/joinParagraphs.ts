@@ -12,16 +12,16 @@ function getSentenceKey(sentence: string): string {
     .replace(/\*\*|^- |\b(your|morning|is|was|rose to|fell to|today|last night)\b|\s/g, '');
 }
 
-/** Joins Markdown paragraphs, leaving out empty ones and sentences that were already said. */
+/** Joins Markdown paragraphs, leaving out empty ones and duplicate sentences. */
 export function joinParagraphs(paragraphs: readonly (string | false | undefined)[]): string {
-  const saidKeys = new Set<string>();
+  const seenKeys = new Set<string>();
   const isNewSentence = (sentence: string) => {
     const key = getSentenceKey(sentence);
     const isRepeat =
-      saidKeys.has(key) &&
+      seenKeys.has(key) &&
       sentence.endsWith('.') &&
       sentence.split(' ').length >= MIN_STANDALONE_WORD_COUNT;
-    saidKeys.add(key);
+    seenKeys.add(key);
     return !isRepeat;
   };
   const removeRepeats = (paragraph: string) =>

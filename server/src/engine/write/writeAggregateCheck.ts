@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import { computeAverage, computeTotal } from '../compute/statistics';
-import { partitionReadings, resolveThreshold } from '../compute/thresholds';
+import { meetsCondition, resolveThreshold } from '../compute/thresholds';
 import { listReadings } from '../compute/week';
 import { isSummable, METRICS } from '../metrics';
 import { TODAY } from '../period';
@@ -46,15 +46,10 @@ export const writeAggregateCheck = createMetricWriter(query => {
   if (!condition) {
     return [`${statement}.`, exclusions];
   }
-  const { matching } = partitionReadings(
-    week,
-    metric,
-    [{ offset: 0, value, status: 'complete' }],
-    condition,
-  );
+  const isMet = meetsCondition(week, metric, value, condition);
   const gap = `${formatGap(week, metric, value, condition.limit)} ${formatValue(week, metric, condition.limit)}`;
   return [
-    joinSentences(formatVerdict(question, matching.length > 0), `${statement}, which is ${gap}.`),
+    joinSentences(formatVerdict(question, isMet), `${statement}, which is ${gap}.`),
     exclusions,
   ];
 });

@@ -9,22 +9,7 @@ import { writeAdvice, writeSituationAdvice } from './writeAdvice';
 import { writeAggregateCheck } from './writeAggregateCheck';
 import { writeAssessment } from './writeAssessment';
 import { writeComparison } from './writeComparison';
-import {
-  FUTURE_REPLY,
-  NO_DATA_REPLY,
-  OTHER_PERSON_REPLY,
-  OUT_OF_RANGE_REPLY,
-  TIME_OF_DAY_REPLY,
-  UNKNOWN_METRIC_REPLY,
-  UNKNOWN_PERIOD_REPLY,
-  writeBetterDirection,
-  writeClarification,
-  writeDefinition,
-  writeHelp,
-  writeSmallTalk,
-  writeUnknown,
-  writeUntracked,
-} from './writeConversation';
+import * as conversation from './writeConversation';
 import { writeCorrelation } from './writeCorrelation';
 import { writeCount, writeJointCount } from './writeCounts';
 import { writeChangeCount, writeLargestChange } from './writeDailyChanges';
@@ -34,16 +19,7 @@ import { writeMetricArithmetic } from './writeMetricArithmetic';
 import { writeExtreme, writeList } from './writeRankings';
 import { writeSelectedDays } from './writeSelectedDays';
 import { writeSleepDebt, writeSleepStages } from './writeSleep';
-import {
-  writeCoverage,
-  writeDeviation,
-  writeDistance,
-  writeGradeTally,
-  writePeriodShare,
-  writeTies,
-  writeTopDays,
-  writeTrimmedAverage,
-} from './writeStatistics';
+import * as statistics from './writeStatistics';
 import { writeSummary } from './writeSummary';
 import { writeTrend } from './writeTrend';
 import { writeAverage, writeBaseline, writeMedian, writeTotal, writeValue } from './writeValues';
@@ -54,44 +30,44 @@ const WRITERS: Record<Intent, AnswerWriter> = {
   assessment: writeAssessment,
   average: writeAverage,
   baseline: writeBaseline,
-  betterDirection: writeBetterDirection,
+  betterDirection: conversation.writeBetterDirection,
   changeCount: writeChangeCount,
   comparison: writeComparison,
   correlation: writeCorrelation,
   count: writeCount,
-  coverage: writeCoverage,
-  definition: writeDefinition,
-  deviation: writeDeviation,
-  distance: writeDistance,
+  coverage: statistics.writeCoverage,
+  definition: conversation.writeDefinition,
+  deviation: statistics.writeDeviation,
+  distance: statistics.writeDistance,
   explanation: writeExplanation,
   extreme: writeExtreme,
-  gradeTally: writeGradeTally,
-  help: writeHelp,
+  gradeTally: statistics.writeGradeTally,
+  help: conversation.writeHelp,
   influences: writeInfluences,
   jointCount: writeJointCount,
   largestChange: writeLargestChange,
   list: writeList,
   median: writeMedian,
   metricArithmetic: writeMetricArithmetic,
-  otherPerson: () => ({ paragraphs: [OTHER_PERSON_REPLY] }),
-  periodShare: writePeriodShare,
-  prediction: () => ({ paragraphs: [FUTURE_REPLY] }),
+  otherPerson: () => ({ paragraphs: [conversation.OTHER_PERSON_REPLY] }),
+  periodShare: statistics.writePeriodShare,
+  prediction: () => ({ paragraphs: [conversation.FUTURE_REPLY] }),
   selectedDays: writeSelectedDays,
   situation: writeSituationAdvice,
   sleepDebt: writeSleepDebt,
   sleepStages: writeSleepStages,
-  smallTalk: writeSmallTalk,
+  smallTalk: conversation.writeSmallTalk,
   summary: writeSummary,
-  ties: writeTies,
-  timeOfDay: () => ({ paragraphs: [TIME_OF_DAY_REPLY] }),
-  topDays: writeTopDays,
+  ties: statistics.writeTies,
+  timeOfDay: () => ({ paragraphs: [conversation.TIME_OF_DAY_REPLY] }),
+  topDays: statistics.writeTopDays,
   total: writeTotal,
   trend: writeTrend,
-  trimmedAverage: writeTrimmedAverage,
-  unknown: writeUnknown,
-  unknownMetric: () => ({ paragraphs: [UNKNOWN_METRIC_REPLY] }),
-  unknownPeriod: () => ({ paragraphs: [UNKNOWN_PERIOD_REPLY] }),
-  untracked: writeUntracked,
+  trimmedAverage: statistics.writeTrimmedAverage,
+  unknown: conversation.writeUnknown,
+  unknownMetric: () => ({ paragraphs: [conversation.UNKNOWN_METRIC_REPLY] }),
+  unknownPeriod: () => ({ paragraphs: [conversation.UNKNOWN_PERIOD_REPLY] }),
+  untracked: conversation.writeUntracked,
   value: writeValue,
 };
 
@@ -114,20 +90,20 @@ function findLimitation(question: Question, week: Week): string | undefined {
     return undefined;
   }
   if (periods.some(period => period.kind === 'older')) {
-    return OUT_OF_RANGE_REPLY;
+    return conversation.OUT_OF_RANGE_REPLY;
   }
   // "How long should I sleep tonight?" and "Will coffee hurt my sleep tonight?" ask for no prediction.
   if (intent === 'assessment' || intent === 'correlation') {
     return undefined;
   }
   if (periods.some(period => period.kind === 'future')) {
-    return FUTURE_REPLY;
+    return conversation.FUTURE_REPLY;
   }
   const qualifier = findUnusedQualifier(question, intent);
   if (qualifier) {
     return `I can’t work out ${qualifier}, and I’d rather not give you a different number. Try one step at a time, such as an average, a total or a count of days.`;
   }
-  return week.dayByOffset.size === 0 ? NO_DATA_REPLY : undefined;
+  return week.dayByOffset.size === 0 ? conversation.NO_DATA_REPLY : undefined;
 }
 
 export function writeAnswer(question: Question, week: Week): Answer {
@@ -137,7 +113,7 @@ export function writeAnswer(question: Question, week: Week): Answer {
   }
   const resolvedQuestion = resolveAverageStress(question, week);
   if (hasUnclearRequest(question, question.intent)) {
-    return writeClarification(resolvedQuestion);
+    return conversation.writeClarification(resolvedQuestion);
   }
   const { requestedUnit } = question;
   const units = requestedUnit === 'ml' || requestedUnit === 'oz' ? requestedUnit : week.units;

@@ -16,10 +16,10 @@ import { describeMissingData, describePeriod } from './sentences';
 /** A value within this fraction of the user's usual counts as usual. */
 const USUAL_FRACTION = 0.1;
 
-type Standing = 'low' | 'inRange' | 'high';
+type RangeStatus = 'low' | 'inRange' | 'high';
 
-/** The standings for which the answer to each wording is yes. The first match applies. */
-const VERDICT_RULES: [wording: RegExp, standings: Standing[]][] = [
+/** The statuses for which the answer to each wording is yes. The first match applies. */
+const VERDICT_RULES: [wording: RegExp, statuses: RangeStatus[]][] = [
   [/\btoo (much|many|high|loud|long)\b/, ['high']],
   [/\btoo (little|few|low|short)\b|\bneed .*\bmore\b|\bnot .*\benough\b/, ['low']],
   [/\benough\b/, ['inRange', 'high']],
@@ -28,7 +28,7 @@ const VERDICT_RULES: [wording: RegExp, standings: Standing[]][] = [
 ];
 
 /** Without a guideline, a value is low only if it is well below the user's usual. */
-function findStanding({ week, metric, period }: MetricQuery): Standing | undefined {
+function findRangeStatus({ week, metric, period }: MetricQuery): RangeStatus | undefined {
   const { min, max } = GUIDELINES[metric];
   const value = computeAverage(week, metric, period);
   const usual = findReference(week, metric, 0)?.value;
@@ -49,8 +49,8 @@ function findStanding({ week, metric, period }: MetricQuery): Standing | undefin
 
 function describeVerdict(query: MetricQuery): string {
   const { question, week, metric, period } = query;
-  const standing = findStanding(query);
-  if (!standing) {
+  const status = findRangeStatus(query);
+  if (!status) {
     return '';
   }
   if (metric === 'stress' && getGrade(computeAverage(week, metric, period) ?? 0) === 'Fair') {
@@ -58,11 +58,11 @@ function describeVerdict(query: MetricQuery): string {
   }
   // "Is my score low enough?" has no answer in VERDICT_RULES, which reads "enough" as a minimum.
   const isInverted = METRICS[metric].better === 'lower' && question.text.includes('enough');
-  const standings = VERDICT_RULES.find(([wording]) => wording.test(question.text))?.[1];
-  if (question.isYesNo && standings && !isInverted) {
-    return formatVerdict(question, standings.includes(standing));
+  const statuses = VERDICT_RULES.find(([wording]) => wording.test(question.text))?.[1];
+  if (question.isYesNo && statuses && !isInverted) {
+    return formatVerdict(question, statuses.includes(status));
   }
-  return standing === 'inRange' ? 'You’re in a good range.' : `It’s on the ${standing} side.`;
+  return status === 'inRange' ? 'You’re in a good range.' : `It’s on the ${status} side.`;
 }
 
 /** An average within the guideline can hide single days outside it. */

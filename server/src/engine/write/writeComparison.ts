@@ -174,12 +174,12 @@ function describeIncomparable(question: Question, week: Week, metric: CoachMetri
   const statedPeriods = periods.filter(
     period => !(isUnfinished && period !== 'baseline' && isWholeWeek(period)),
   );
-  const soFar = listReadings(week, metric, TODAY)[0]?.value;
+  const todayValue = listReadings(week, metric, TODAY)[0]?.value;
   const other = periods.map(period => findSide(week, metric, period)).find(Boolean);
   const gap =
     other &&
-    soFar !== undefined &&
-    `So far you’re **${formatGap(week, metric, soFar, other.value)}** ${formatValue(week, metric, other.value)}.`;
+    todayValue !== undefined &&
+    `So far you’re **${formatGap(week, metric, todayValue, other.value)}** ${formatValue(week, metric, other.value)}.`;
   const missingFirst = sort(statedPeriods, period => findSide(week, metric, period) !== undefined);
   return [
     ...missingFirst.map(period => describeSideAlone(week, metric, period)),

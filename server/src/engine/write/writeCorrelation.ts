@@ -61,16 +61,10 @@ function describeHalves(
   pairs: readonly ReadingPair[],
 ): string {
   const halfCount = Math.floor(pairs.length / 2);
-  const formatMean = (half: readonly ReadingPair[]) =>
-    formatValue(
-      week,
-      outcome,
-      computeMeanOfReadings(
-        week,
-        outcome,
-        half.map(pair => pair.outcome),
-      ) ?? 0,
-    );
+  const formatMean = (half: readonly ReadingPair[]) => {
+    const readings = half.map(pair => pair.outcome);
+    return formatValue(week, outcome, computeMeanOfReadings(week, outcome, readings) ?? 0);
+  };
   const isNextDay = pairs.some(pair => pair.input.offset !== pair.outcome.offset);
   const days = `${isNextDay ? 'after' : 'for'} the ${formatCount(halfCount, getDayNoun(input))}`;
   return (

@@ -1,7 +1,7 @@
 import { greatest, pairs } from 'd3-array';
 
 import { computeDifference, computeLongestStreak } from '../compute/statistics';
-import { partitionReadings, resolveThreshold } from '../compute/thresholds';
+import { meetsCondition, resolveThreshold } from '../compute/thresholds';
 import { isComplete, listReadings } from '../compute/week';
 import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
@@ -44,13 +44,7 @@ export const writeChangeCount = createMetricWriter(query => {
   const matching = changes.filter(
     ({ earlier, later, size }) =>
       size > 0 &&
-      (!margin ||
-        partitionReadings(
-          week,
-          metric,
-          [{ ...later, value: Math.abs(later.value - earlier.value) }],
-          margin,
-        ).matching.length > 0),
+      (!margin || meetsCondition(week, metric, Math.abs(later.value - earlier.value), margin)),
   );
   const sign = question.comparative ? getDirectionSign(metric, question.comparative) : 0;
   const subject = `Your ${METRICS[metric].name} ${['fell', 'changed', 'rose'][sign + 1] ?? ''}`;

@@ -1,6 +1,6 @@
-import { median, sum } from 'd3-array';
+import { median } from 'd3-array';
 
-import { computeAverage } from '../compute/statistics';
+import { computeAverage, computeTotal } from '../compute/statistics';
 import { findBaseline, findReading, isComplete, listReadings } from '../compute/week';
 import { ALL_DAY_METRICS, isSummable, METRICS } from '../metrics';
 import { hasCue, hasPeriod } from '../parse/parseClause';
@@ -100,11 +100,11 @@ export function describeTotal(query: MetricQuery): string[] | undefined {
       ]
     );
   }
-  const readings = listReadings(week, metric, period);
-  if (readings.length === 0) {
+  const total = computeTotal(week, metric, period);
+  if (total === undefined) {
     return undefined;
   }
-  const total = sum(readings, reading => reading.value);
+  const readings = listReadings(week, metric, period);
   const average = computeAverage(week, metric, period);
   const unfinished = readings.find(reading => reading.status === 'unfinishedDay');
   const todayPart = unfinished
