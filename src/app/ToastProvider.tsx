@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -13,15 +13,19 @@ import { CARD_RADIUS } from '../ui/theme/tokens';
 import { ThemeOverrideContext } from '../ui/theme/useTheme';
 
 const TOAST_DURATION_MS = 5000;
+/** Clears both the tab bar and a screen's footer button. */
+const FOOTER_CLEARANCE = 80;
 
 function ToastView({
-  toast: { message, action },
+  toast: { message, action, position },
   onDismiss,
 }: {
   toast: Toast;
   onDismiss: () => void;
 }) {
-  const top = useSafeAreaInsets().top + 6;
+  const insets = useSafeAreaInsets();
+  const offsetStyle =
+    position === 'top' ? { top: insets.top + 6 } : { bottom: insets.bottom + FOOTER_CLEARANCE };
 
   function handleAction() {
     onDismiss();
@@ -30,7 +34,7 @@ function ToastView({
 
   return (
     <ThemeOverrideContext value={DARK_THEME}>
-      <Animated.View entering={FadeInUp.duration(200)} style={[styles.toast, { top }]}>
+      <Animated.View entering={FadeIn.duration(200)} style={[styles.toast, offsetStyle]}>
         <Touchable
           label={message}
           accessibilityHint="Dismisses this message"
@@ -47,7 +51,7 @@ function ToastView({
   );
 }
 
-/** Shows the latest toast as a banner at the top, where Undo cannot cover a drink button. */
+/** Shows the latest toast until it is tapped or times out. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
@@ -63,7 +67,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={styles.anchor}>
+        <View style={[styles.anchor, toast.position === 'top' ? { top: 0 } : { bottom: 0 }]}>
           {/* Native modals cover the root view. The prop keeps VoiceOver from being trapped here. */}
           <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
             <ToastView toast={toast} onDismiss={() => setToast(null)} />
@@ -75,7 +79,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', top: 0, left: 0, right: 0 },
+  anchor: { position: 'absolute', left: 0, right: 0 },
   toast: {
     position: 'absolute',
     left: 10,

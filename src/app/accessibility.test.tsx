@@ -128,7 +128,7 @@ describe.each(['light', 'dark'])('roles, labels, targets and contrast in %s mode
       () => pressControl('Retry'),
       () => setOnline(false),
       () => enterText('Your question', 'a'.repeat(1001)),
-      () => pressControl(/^Only your question/),
+      () => pressControl('See what a question sends'),
     );
   });
 

@@ -3,10 +3,12 @@ import { deleteIntakeLog } from '../actions/intake/deleteIntakeLog';
 import { formatIntakeAmount, getIntakeUnit } from '../domain/intake/intakeUnits';
 import { useServices } from './useServices';
 import { useSettings } from './useSettings';
-import { useFailureToast, useToast } from './useToast';
+import { type Toast, useFailureToast, useToast } from './useToast';
 
 /** Returns a function that logs a drink with a haptic and offers undo. It rejects if saving fails. */
-export function useIntakeLogging(): (entry: IntakeEntry) => Promise<void> {
+export function useIntakeLogging(
+  toastPosition?: Toast['position'],
+): (entry: IntakeEntry) => Promise<void> {
   const services = useServices();
   const { units } = useSettings();
   const showToast = useToast();
@@ -17,6 +19,7 @@ export function useIntakeLogging(): (entry: IntakeEntry) => Promise<void> {
     services.haptics.playHaptic('success');
     showToast({
       message: `Added ${formatIntakeAmount(amount, getIntakeUnit(kind, units))} of ${kind}`,
+      position: toastPosition,
       action: {
         label: 'Undo',
         onPress: () =>

@@ -3,6 +3,8 @@ import { createContext, use } from 'react';
 
 export interface Toast {
   message: string;
+  /** The default, `bottom`, leaves Back uncovered. */
+  position?: 'top' | 'bottom';
   action?: { label: string; onPress: () => void };
 }
 

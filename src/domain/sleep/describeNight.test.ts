@@ -6,9 +6,15 @@ const PARTIAL_NIGHT = createNight(['inBed', '00:00', '07:30'], ['core', '00:00',
 
 describe('getNightLabel', () => {
   it('names the quality', () => {
-    expect(getNightLabel(COMPLETE_NIGHT, { score: 82, label: 'Solid', parts: [] })).toBe(
-      'Quality 82 · Solid',
-    );
+    const quality = { score: 82, label: 'Solid', parts: [{ name: 'interruptions' }] };
+
+    expect(getNightLabel(COMPLETE_NIGHT, quality)).toBe('Quality 82 · Solid');
+  });
+
+  it('calls the quality estimated when waking was not recorded', () => {
+    const quality = { score: 100, label: 'Restful', parts: [{ name: 'duration' }] };
+
+    expect(getNightLabel(COMPLETE_NIGHT, quality)).toBe('Quality 100 · Estimated');
   });
 
   it.each([

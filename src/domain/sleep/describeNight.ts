@@ -5,7 +5,8 @@ import type { SleepQuality } from './sleepQuality';
 /** Returns the quality, or the reason for none. `night` has a main sleep or a time in bed. */
 export function getNightLabel(night: SleepNight, quality: SleepQuality | null): string {
   if (quality) {
-    return `Quality ${quality.score} · ${quality.label}`;
+    const isWakingRecorded = quality.parts.some(part => part.name === 'interruptions');
+    return `Quality ${quality.score} · ${isWakingRecorded ? quality.label : 'Estimated'}`;
   }
   return night.mainSleep ? 'Partly recorded' : 'Time in bed';
 }

@@ -12,7 +12,7 @@ import { Caption } from '../../ui/text/Caption';
 import { Paragraph } from '../../ui/text/Paragraph';
 
 const SENT_DATA_SUMMARY =
-  'Your words, 7 days of daily totals, your usual levels and a random ID. Never your age or single readings.';
+  'Your words, 7 days of daily totals, your averages and a random ID. Never your age or single readings.';
 
 export function CoachIntroduction() {
   const navigation = useAppNavigation();

@@ -13,7 +13,7 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { useCoachConversation } from './useCoachConversation';
 
-const PRIVACY_NOTE = 'Only your question and daily totals are sent';
+const PRIVACY_NOTE = 'See what a question sends';
 
 export function CoachScreen() {
   const theme = useTheme();

@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Card } from '../../ui/layout/Card';
 import { Column } from '../../ui/layout/Column';
+import { getFooterFadeStyle } from '../../ui/layout/footerFade';
 import { Row } from '../../ui/layout/Row';
 import { Badge } from '../../ui/text/Badge';
 import { Caption } from '../../ui/text/Caption';
@@ -52,7 +53,7 @@ export function Composer({
   }
 
   return (
-    <Column gap={6} style={styles.composer}>
+    <Column gap={6} style={[styles.composer, getFooterFadeStyle(theme)]}>
       {!isOnline && (
         <Row role="alert" justify="center">
           <Badge label={OFFLINE_NOTICE} tone="Fair" icon={WifiOff} />

@@ -106,6 +106,11 @@ export function MessageList({ conversation }: { conversation: CoachConversation 
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  content: {
+    flexGrow: 1,
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: CARD_GAP,
+  },
   followUps: { marginLeft: AVATAR_COLUMN_WIDTH },
 });

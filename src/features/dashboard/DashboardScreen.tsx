@@ -6,6 +6,7 @@ import { syncHealthData } from '../../actions/sync/syncHealthData';
 import { getScoreDate } from '../../domain/stress/dailyScore';
 import { useClock, useToday } from '../../hooks/useClock';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useHasSyncFailed } from '../../hooks/useHasSyncFailed';
 import { useServices } from '../../hooks/useServices';
 import { Screen } from '../../ui/layout/Screen';
 import { useTheme } from '../../ui/theme/useTheme';
@@ -27,6 +28,7 @@ export function DashboardScreen() {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const services = useServices();
+  const hasSyncFailed = useHasSyncFailed();
   const today = useToday();
   const scoreDate = useClock(getScoreDate);
   const dashboard = useDatabaseQuery(
@@ -71,9 +73,13 @@ export function DashboardScreen() {
           <VitalsAlertCard dashboard={dashboard} />
           <DebriefCard dashboard={dashboard} />
           <QuickLogButtons />
-          <SleepCard dashboard={dashboard} />
-          <LatestReadingCard dashboard={dashboard} />
-          <MetricSections dashboard={dashboard} />
+          {(!dashboard.isAwaitingData || hasSyncFailed) && (
+            <>
+              <SleepCard dashboard={dashboard} />
+              <LatestReadingCard dashboard={dashboard} />
+              <MetricSections dashboard={dashboard} />
+            </>
+          )}
         </>
       )}
     </Screen>

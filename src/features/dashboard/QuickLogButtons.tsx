@@ -24,7 +24,8 @@ function QuickLogButton({ kind }: { kind: IntakeKind }) {
   const navigation = useAppNavigation();
   const { haptics } = useServices();
   const { units } = useSettings();
-  const logIntake = useIntakeLogging();
+  // At the bottom, Undo would cover the caffeine button.
+  const logIntake = useIntakeLogging('top');
   const reportFailure = useFailureToast();
   const { icon, tone, name } = METRIC_STYLES[INTAKE_METRICS[kind]];
   const amount = QUICK_LOG_AMOUNT[kind];

@@ -73,6 +73,7 @@ export async function loadDashboard(database: AppDatabase, today: LocalDate, sco
     recentStress: recentSamples.slice(-RECENT_SAMPLE_COUNT).map(sample => sample.stress),
     unsavedKinds: failedLogs.filter(log => log.date === today).map(log => log.kind),
     alertVitals: findAlertVitals(vitals),
+    isAwaitingData: healthAccessRequested && syncState.lastSyncAtMs === null,
     isHealthReadable: syncState.isHealthReadable,
     /** Null when no import is under way. */
     importProgress: healthAccessRequested && importProgress < 1 ? importProgress : null,

@@ -26,7 +26,7 @@ export function WeekMetricTile({ metric, week, today }: WeekMetricTileProps) {
   const { name, shortName, icon, tone, chartKind } = METRIC_STYLES[metric];
   const average = computeMetricAverage(week, metric, today);
   const values = week.map(day => day[metric]);
-  const Chart = chartKind === 'area' && average !== null ? Sparkline : MiniBars;
+  const Chart = chartKind === 'area' ? Sparkline : MiniBars;
   return (
     <TouchableCard
       label={`${name}, ${average === null ? 'no 7-day average' : `7-day average ${formatMetric(metric, average, units)}`}`}
@@ -35,8 +35,8 @@ export function WeekMetricTile({ metric, week, today }: WeekMetricTileProps) {
     >
       <CardHeader icon={icon} tone={tone} title={shortName} hasChevron />
       <QuantityText
-        quantities={getMetricQuantities(metric, average, units)}
-        suffix={average === null ? '' : 'avg'}
+        quantities={getMetricQuantities(metric, average ?? values.at(-1) ?? null, units)}
+        suffix={average === null ? 'today' : 'avg'}
       />
       {values.some(value => value !== null) ? (
         <Column gap={5} style={{ marginTop: 4 }}>

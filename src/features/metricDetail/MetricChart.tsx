@@ -9,6 +9,7 @@ import { ChartHeadline } from '../../ui/charts/ChartHeadline';
 import { getSelectedItem } from '../../ui/charts/getSelectedItem';
 import { SeriesChart } from '../../ui/charts/SeriesChart';
 import { Badge } from '../../ui/text/Badge';
+import { Caption } from '../../ui/text/Caption';
 import { METRIC_STYLES } from '../../ui/theme/metricStyles';
 import { createChartLayout } from './chartLayout';
 
@@ -83,6 +84,7 @@ export function MetricChart({ trend }: { trend: MetricTrend }) {
         points={points.map(({ value, isComplete }, x) => ({ x, value, isIncomplete: !isComplete }))}
         band={usualRange}
       />
+      {period === 'year' && <Caption align="center">Each point is a week’s average</Caption>}
     </>
   );
 }

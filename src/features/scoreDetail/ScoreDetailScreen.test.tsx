@@ -35,7 +35,7 @@ describe('the breakdown', () => {
         'Starting point, Same for everyone, 50',
         'HRV, 30 ms, usually 40, +10',
         'Resting HR, 57 bpm, usually 60, −6',
-        'Your score, Lower is calmer, 54',
+        'Your score, Usually 51 · lower is calmer, 54',
       ]),
     );
     expect(screen.queryByText('End of the scale')).not.toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('the breakdown', () => {
         'HRV, 110 ms, usually 40, −70',
         'Resting HR, No recent reading, 0',
         'End of the scale, Readings stop at 0 and 100, +20',
-        'Your score, Lower is calmer, 0',
+        'Your score, Usually 52 · lower is calmer, 0',
       ]),
     );
   });

@@ -5,6 +5,7 @@ import { getStressSamples } from '../../database/stressQueries';
 import { dailyScoresTable } from '../../database/tables';
 import { getVitalAssessments } from '../../database/vitalQueries';
 import { getRangeEndingOn, type LocalDate } from '../../domain/dates/localDate';
+import { computeBaselineStress } from '../../domain/stress/dailyScore';
 import { getGrade } from '../../domain/stress/grade';
 import { RANK_DATE_COUNT } from '../../domain/stress/scoreBreakdown';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -47,7 +48,11 @@ export function ScoreDetailScreen({ route }: ScreenProps<'ScoreDetail'>) {
       {score ? (
         <>
           <ScoreSummary score={score} scores={scores} />
-          <BreakdownCard score={score} samples={samples} />
+          <BreakdownCard
+            baselineStress={computeBaselineStress(scores, date)}
+            score={score}
+            samples={samples}
+          />
         </>
       ) : (
         <Card>

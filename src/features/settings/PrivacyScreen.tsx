@@ -30,7 +30,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
         icon={MessageCircle}
         tone="noise"
         title="Only the coach goes online"
-        message="A question is sent with a week of daily totals and a random ID for the daily limit. Our server answers and keeps neither your question nor your numbers."
+        message="A question is sent with a week of daily totals, your averages and a random ID for the daily limit. Our server answers and keeps neither your question nor your numbers."
       >
         <Button
           variant="secondary"

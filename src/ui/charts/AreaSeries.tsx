@@ -14,6 +14,7 @@ interface AreaSeriesProps {
   colorStops?: readonly ColorStop[];
   /** Marks every point. A point with no neighbor is always marked, because it has no line. */
   hasDots?: boolean;
+  hasArea?: boolean;
 }
 
 /** A monotone curve, which cannot overshoot its points, above a fading area. */
@@ -23,6 +24,7 @@ export function AreaSeries({
   color,
   colorStops,
   hasDots,
+  hasArea = true,
 }: AreaSeriesProps) {
   const areaId = useId();
   const lineId = useId();
@@ -58,7 +60,7 @@ export function AreaSeries({
           </LinearGradient>
         )}
       </Defs>
-      <Path d={createArea(points) ?? ''} fill={areaPaint} />
+      {hasArea && <Path d={createArea(points) ?? ''} fill={areaPaint} />}
       <Path
         d={createArea.lineY1()(points) ?? ''}
         stroke={linePaint}
@@ -74,7 +76,7 @@ export function AreaSeries({
         }
         return (
           <G key={x}>
-            {isIsolated && (
+            {isIsolated && hasArea && (
               <Rect
                 x={getX(x) - DOT_RADIUS}
                 y={getY(value)}

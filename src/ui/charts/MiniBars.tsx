@@ -14,7 +14,8 @@ interface MiniBarsProps {
 
 /** A small bar chart without axes. It fills its parent's width, and the parent describes it. */
 export function MiniBars({ values, tone, height }: MiniBarsProps) {
-  const { tones, separator } = useTheme();
+  const { tones, separator, isDark } = useTheme();
+  const earlierOpacity = isDark ? 0.58 : 0.34;
   const maxValue = Math.max(1, ...values.map(value => value ?? 0));
 
   function getBarStyle(value: number | null, index: number) {
@@ -24,7 +25,7 @@ export function MiniBars({ values, tone, height }: MiniBarsProps) {
     return {
       height: Math.max(MIN_BAR_HEIGHT, (height * value) / maxValue),
       backgroundColor: tones[tone].fill,
-      opacity: index === values.length - 1 ? 1 : 0.34,
+      opacity: index === values.length - 1 ? 1 : earlierOpacity,
     };
   }
 

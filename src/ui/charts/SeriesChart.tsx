@@ -94,7 +94,7 @@ export function SeriesChart({
             height={getY(band.min) - getY(band.max)}
             rx={6}
             fill={color}
-            opacity={0.1}
+            opacity={0.13}
           />
         )}
         {yTicks.map(tick => (
@@ -130,6 +130,7 @@ export function SeriesChart({
             scales={scales}
             color={color}
             colorStops={colorStops}
+            hasArea={!band}
             hasDots={kind === 'dottedArea'}
           />
         )}
@@ -144,9 +145,6 @@ export function SeriesChart({
             strokeDasharray="3 5"
           />
         )}
-        {markers.map(marker => (
-          <LabelledMarker key={marker.label} marker={marker} scales={scales} />
-        ))}
         {selectedPosition && (
           <>
             <Line
@@ -159,6 +157,9 @@ export function SeriesChart({
             <PointMarker {...selectedPosition} color={color} />
           </>
         )}
+        {markers.map(marker => (
+          <LabelledMarker key={marker.label} marker={marker} scales={scales} />
+        ))}
       </>
     );
   }

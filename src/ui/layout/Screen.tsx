@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { CARD_GAP, SCREEN_MARGIN } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { getFooterFadeStyle } from './footerFade';
 import { GradientFill } from './GradientFill';
 
 const BACKDROP_HEIGHT = 440;
@@ -95,7 +96,8 @@ export function Screen({
         <View
           style={[
             styles.footer,
-            { paddingBottom: bottomInset, boxShadow: `0 0 8px 6px ${background}` },
+            { paddingBottom: bottomInset },
+            getFooterFadeStyle({ background }),
           ]}
         >
           {footer}
