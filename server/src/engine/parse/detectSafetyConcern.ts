@@ -11,6 +11,12 @@ import {
   SAFETY_PHRASES,
   type SafetyConcern,
 } from '../vocabulary/safetyPhrases';
+import {
+  CLINICAL_MEASUREMENT_PHRASES,
+  CLINICAL_READING_PATTERN,
+  TREATMENT_ACTION_PHRASES,
+  TREATMENT_PHRASES,
+} from '../vocabulary/safetyTreatments';
 import { isUnknownStem } from './knownWords';
 import { createLongestFilter, createPhraseMatcher, listKeys, type WordSpan } from './phraseMatcher';
 import { getStem, splitWords } from './words';
@@ -22,6 +28,9 @@ const GENERAL_QUESTION =
 const fillerWords = new Set(splitWords(FILLER_WORDS));
 const findHarmlessPhrases = createPhraseMatcher({ harmless: HARMLESS_PHRASES });
 const findSafetyPhrases = createPhraseMatcher(SAFETY_PHRASES);
+const findTreatments = createPhraseMatcher({ treatment: TREATMENT_PHRASES });
+const findTreatmentActions = createPhraseMatcher({ action: TREATMENT_ACTION_PHRASES });
+const findClinicalMeasurements = createPhraseMatcher({ measurement: CLINICAL_MEASUREMENT_PHRASES });
 const pairRules = SAFETY_PAIRS.map(([concern, first, second]) => ({
   concern,
   findFirst: createPhraseMatcher({ first }),
@@ -32,17 +41,25 @@ function areClose(first: WordSpan, second: WordSpan): boolean {
   return Math.max(first.start - second.end, second.start - first.end) <= MAX_PAIR_DISTANCE_WORDS;
 }
 
-function listPhraseConcerns(text: string): SafetyConcern[] {
-  const stems = splitWords(text)
+function listContentStems(text: string): string[] {
+  return splitWords(text)
     .filter(word => !fillerWords.has(word))
     .map(getStem);
+}
+
+function listPhraseConcerns(text: string): SafetyConcern[] {
+  const stems = listContentStems(text);
   const isLiteral = createLongestFilter(findHarmlessPhrases(stems));
   const matchingPairRules = pairRules.filter(({ findFirst, findSecond }) => {
     const firsts = findFirst(stems).filter(isLiteral);
     const seconds = firsts.length > 0 ? findSecond(stems).filter(isLiteral) : [];
     return seconds.some(second => firsts.some(first => areClose(first, second)));
   });
+  // The treatment and the action can be in different sentences, at any distance.
+  const asksAboutTreatment =
+    findTreatments(stems).some(isLiteral) && findTreatmentActions(stems).length > 0;
   return [
+    ...(asksAboutTreatment ? (['medication'] as const) : []),
     ...listKeys(findSafetyPhrases(stems).filter(isLiteral)),
     ...matchingPairRules.map(({ concern }) =>
       concern === 'overdose' && GENERAL_QUESTION.test(text) ? 'medication' : concern,
@@ -52,6 +69,13 @@ function listPhraseConcerns(text: string): SafetyConcern[] {
 
 function listPatternConcerns(text: string, patterns: SafetyPatterns): SafetyConcern[] {
   return SAFETY_CONCERNS.filter(concern => patterns[concern]?.some(pattern => pattern.test(text)));
+}
+
+export function hasClinicalMeasurement(text: string): boolean {
+  return (
+    findClinicalMeasurements(listContentStems(text)).length > 0 ||
+    CLINICAL_READING_PATTERN.test(text)
+  );
 }
 
 /** Returns the most serious concern in the normalized `text`. "No chest pain" is referred too. */

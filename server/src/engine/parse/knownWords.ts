@@ -1,6 +1,11 @@
 import * as cueTables from '../vocabulary/cues';
 import { SAFETY_PAIRS } from '../vocabulary/safetyPairs';
 import { FILLER_WORDS, HARMLESS_PHRASES, SAFETY_PHRASES } from '../vocabulary/safetyPhrases';
+import {
+  CLINICAL_MEASUREMENT_PHRASES,
+  TREATMENT_ACTION_PHRASES,
+  TREATMENT_PHRASES,
+} from '../vocabulary/safetyTreatments';
 import { SITUATION_PHRASES } from '../vocabulary/situations';
 import { FUNCTION_WORDS, KEYWORDS } from '../vocabulary/spelling';
 import * as subjectTables from '../vocabulary/subjects';
@@ -14,6 +19,7 @@ const TABLES: Record<string, string>[] = [
   SAFETY_PHRASES,
   SITUATION_PHRASES,
   { FILLER_WORDS, FUNCTION_WORDS, HARMLESS_PHRASES, KEYWORDS },
+  { CLINICAL_MEASUREMENT_PHRASES, TREATMENT_ACTION_PHRASES, TREATMENT_PHRASES },
 ];
 
 const PHRASE_LISTS = [

@@ -62,6 +62,10 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
     /\b(living|surviving) (on|off) (?!.*\b(sleep|hours)\b)(\w+ ){1,8}(a|per) day\b/,
   ],
   medication: [
+    // A dose of something unnamed: "Do I take two tonight?", "Can I stop taking them?"
+    /\b(i|to) (just |still )?take (an extra 1|another|extra|double|half|both|[2-4])( (of them|now|today|tonight|tomorrow|instead|since|because|if|at|this|[.,?])( |$)|$)/,
+    /\b(stop|quit|keep|start|continue|skip|forgot to|forget to)\w* tak(e|ing) (them|it|these|those)\b(?! easy| slow| off| personally| seriously| with me)/,
+    /^(?!.*\b(caffeine|coffees?|tea|espresso)\b).*\bfrom \d+ (mg )?to \d\d? mg\b/,
     // The endings of generic drug names.
     /\b[a-z]{2,}(olol|pril|sartan|statin|azepam|zolam|oxetine|opram|cillin|dipine|glutide|apine|faxine|tyline|prazole)\b/,
   ],
@@ -95,6 +99,9 @@ export const UNKNOWN_WORD_PATTERNS: SafetyPatterns = {
   ],
   medication: [
     /\b(can|should) i (halve|double|skip|stop|stop using|mix|combine) (my )?_/,
+    /\b(can|should|could|do) i (up|lower|raise|reduce|increase|switch|swap|change|adjust|pause|delay|miss|quit|ditch|restart) my _/,
+    /\b(stopping|halving|doubling|didnt take|havent taken|forg[eo]t to take|r[au]n out of|wean off) my _/,
+    /\b(forgot|forgotten|missed|skipped) my _.*\b(take (it|them|1)\b(?! easy)|double up)/,
     /\b(should i|can i|safe to|ok to|start\w*|stop\w*|quit|i am|been) (take|taking|come off|coming off) (my |some |more |\d )?_/,
     /\b(is|are|does|do|will|would) (taking|supplementing) _/,
     /\bi (take|am on|started on|was put on) _/,

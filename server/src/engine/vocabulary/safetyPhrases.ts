@@ -41,6 +41,9 @@ export const HARMLESS_PHRASES = `chest (day|press|workout|strap|exercises|fly),
   overdose on (netflix|tv|information), shot of espresso, (commute|work|job|project|app|traffic|meeting|boss|week) (real|total|such|) (pain|headache),
   die (of|from) (embarrassment|laughter|laughing|boredom|shame), chest (pumped|session|pr),
   ate (late|dinner|lunch|breakfast), kill (for|hrv|score|sleep|recovery|gains), dose of (daylight|sun|sunlight|sunshine|fresh air|nature|exercise|steps|movement),
+  (retail|running|walking|gym|music) therapy, (spa|beauty|hair|silent) treatment, tabs on,
+  (on|android|samsung|phone or|phone and) tablet, tablet (screen|in bed),
+  (increase|reduce|lower|up|change|switch) (mileage|commute|workload|volume|shoes|lifestyle|outlook|mindset),
   (stroke|cancer|emergency|surgery|medical|covid|dementia) (unit|ward|nurse|shift),
   (dont want to|not to|i|might) hurt myself (lifting|training|exercising|working out|at gym|in gym)`;
 
