@@ -57,6 +57,11 @@ export function isWholeWeek(period: Period): boolean {
   return period.offsets.length === MAX_SUMMARY_DAYS;
 }
 
+/** "This week", "since Monday" and "the last 3 days" run up to today. */
+export function isOngoing(period: Period): boolean {
+  return period.offsets.length > 1 && period.offsets.at(-1) === 0;
+}
+
 /** Joins "Monday and Tuesday" into one period. Other lists of periods are returned unchanged. */
 export function mergeSingleDays(periods: readonly Period[]): readonly Period[] {
   const isNight = periods[0]?.isNight;

@@ -1,15 +1,15 @@
 import type { CoachResponse, CoachSummary } from '../../../contracts/coach';
 import type { CoachEngine } from '../CoachEngine';
 import { createWeek, type Week } from './compute/week';
-import { REFERRALS, SAFETY_NOTE } from './content/referrals';
-import { detectSafetyConcern } from './parse/detectSafetyConcern';
+import { CLINICAL_MEASUREMENT_NOTE, REFERRALS, SAFETY_NOTE } from './content/referrals';
+import { detectSafetyConcern, hasClinicalMeasurement } from './parse/detectSafetyConcern';
 import { hasPersonalStatement } from './parse/hasPersonalStatement';
 import { normalizeText } from './parse/normalizeText';
 import { parseClause } from './parse/parseClause';
 import { parseMessage, type Question } from './parse/parseMessage';
 import { joinParagraphs } from './write/joinParagraphs';
 import { listSuggestions } from './write/listSuggestions';
-import { writeAnswer } from './write/writeAnswer';
+import { writeAnswers } from './write/writeAnswer';
 
 const MAX_ANSWER_COUNT = 3;
 
@@ -27,11 +27,12 @@ function writeResponse(text: string, week: Week): CoachResponse {
     requests.length > 0
       ? requests.slice(0, MAX_ANSWER_COUNT)
       : [smallTalk ?? { ...parseClause(text, week.today), intent: 'unknown' }];
-  const answers = answered.map(question => writeAnswer(question, week));
+  const answers = writeAnswers(answered, week);
 
   return {
     reply: joinParagraphs([
       ...answers.flatMap(answer => answer.paragraphs),
+      hasClinicalMeasurement(text) && CLINICAL_MEASUREMENT_NOTE,
       requests.length > MAX_ANSWER_COUNT &&
         `I answer ${MAX_ANSWER_COUNT} questions at a time, so please send the rest again.`,
       requests.length > 0 &&

@@ -2,6 +2,7 @@ import { deviation, mean, sort, sum } from 'd3-array';
 
 import type { CoachMetric } from '../../../../contracts/coach';
 import { isOvernight } from '../metrics';
+import { THIS_WEEK } from '../period';
 import { findReading, isComplete, listReadings, type Reading, type Week } from './week';
 
 export const MIN_PAIR_COUNT = 4;
@@ -22,9 +23,10 @@ export function listReadingPairs(
   week: Week,
   inputMetric: CoachMetric,
   outcomeMetric: CoachMetric,
+  inputPeriod = THIS_WEEK,
   lagDays = isLagged(inputMetric, outcomeMetric) ? 1 : 0,
 ): ReadingPair[] {
-  const pairs = listReadings(week, inputMetric).flatMap(input => {
+  const pairs = listReadings(week, inputMetric, inputPeriod).flatMap(input => {
     const outcome = findReading(week, outcomeMetric, input.offset - lagDays);
     return outcome && isComplete(input) && isComplete(outcome) ? { input, outcome } : [];
   });

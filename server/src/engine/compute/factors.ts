@@ -1,5 +1,6 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { getDirectionSign, METRICS } from '../metrics';
+import { isSingleDay, type Period } from '../period';
 import { isLagged } from './correlation';
 import { computeAverage } from './statistics';
 import { findBaseline, findCompleteValue, isComplete, listReadings, type Week } from './week';
@@ -61,6 +62,29 @@ function listCandidates(metric: CoachMetric): FactorMetric[] {
     total: ['sleepMin', 'hrvMs'],
   };
   return candidatesByKind[METRICS[metric].kind]?.filter(candidate => candidate !== metric) ?? [];
+}
+
+/** Returns the metrics that bear on `explainedMetric` and whose averages differ notably between two periods. */
+export function listDifferingFactors(
+  week: Week,
+  explainedMetric: CoachMetric,
+  subject: Period,
+  reference: Period,
+): CoachMetric[] {
+  const periods = [subject, reference];
+  return listCandidates(explainedMetric).filter(metric => {
+    const [value, referenceValue] = periods.map(period => computeAverage(week, metric, period));
+    // A single day's caffeine or exercise comes after that morning's values.
+    const isMeasuredLater =
+      isLagged(metric, explainedMetric) &&
+      periods.some(period => isSingleDay(period) && !period.isNight);
+    return (
+      !isMeasuredLater &&
+      value !== undefined &&
+      referenceValue !== undefined &&
+      Math.abs(value - referenceValue) >= NOTABLE_DIFFERENCES[metric]
+    );
+  });
 }
 
 /** Returns how the metrics that bear on `explainedMetric` stood when it was measured. */

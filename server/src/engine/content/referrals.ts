@@ -54,6 +54,9 @@ export const REFERRALS: Record<SafetyConcern, readonly string[]> = {
   ],
 };
 
+export const CLINICAL_MEASUREMENT_NOTE =
+  'For a medical reading like that, **please ask a doctor or nurse**. I can’t interpret it, and the app’s numbers can’t stand in for it.';
+
 /** The safety vocabulary cannot be complete, so this follows a personal statement with unrecognized words. */
 export const SAFETY_NOTE =
   'If you ever feel unwell or unsafe, please talk to a doctor, or call your emergency number or a crisis line right away.';

@@ -12,7 +12,7 @@ import { DAYS_PER_WEEK } from './calendar';
 
 // Each pattern is tested on the text between a mention and the one before it.
 const REFERENCE_PREFIX =
-  /\b(than|vs|against|from|since|to|with|as|beat|match)( (i|it|did|was|do|had|got|on|in|the|my|over|rest|of))* $/;
+  /\b(than|vs|against|from|since|to|with|as|beat|match)( (i|it|did|was|do|had|got|on|in|at|the|my|over|rest|of))* $/;
 const EXCLUSION_PREFIX =
   /\b(exclud\w+|except( for)?|without|(apart|aside) from|other than|besides|(not|dont) (count|includ)\w*|ignor\w+|(leav|tak)\w+ out|minus)( on| the)* $/;
 const RANGE_INFIX = /^ (to|through|until|up to)( the)? $/;
@@ -38,7 +38,7 @@ function joinEndpoints(first: Period, last: Period): Period {
 }
 
 /** Returns the days of the summary on one side of `period`. */
-function applyBound(preposition: string, period: Period): Period {
+export function applyBound(preposition: string, period: Period): Period {
   const [firstOffset] = period.offsets;
   const lastOffset = period.offsets.at(-1);
   if (firstOffset === undefined || lastOffset === undefined) {

@@ -1,8 +1,8 @@
 import { isOvernight, METRICS } from '../metrics';
-import { createDay, createNight, isSingleDay, isWholeWeek } from '../period';
+import { createDay, createNight, isOngoing, isSingleDay, THIS_WEEK } from '../period';
 import { classifyIntent } from './classifyIntent';
 import { hasSubject } from './findSubjects';
-import { type Clause, hasCalculation, hasCue, hasPeriod } from './parseClause';
+import { type Clause, hasCalculation, hasCue, hasPeriod, hasSuperlative } from './parseClause';
 import { REQUEST_OPENER } from './splitClauses';
 
 const NARRATIVE_WORD =
@@ -29,6 +29,35 @@ export function isStatement(clause: Clause): boolean {
   return (
     !isRequest(clause) && (NARRATIVE_WORD.test(clause.text) || classifyIntent(clause) === 'unknown')
   );
+}
+
+/** "Is that good?" and "How does it compare to Saturday?" name no subject and no period to look up. */
+export function isFollowUp(clause: Clause): boolean {
+  return (
+    !hasSubject(clause) &&
+    !hasCue(clause, 'howTo', 'summary') &&
+    clause.periods.every(period => period.isReference)
+  );
+}
+
+/** In "How many steps yesterday, and is that more than Saturday?", `previous` holds one side. */
+function inheritComparedPeriod(clause: Clause, previous: Clause | undefined): Clause {
+  const [reference, ...otherPeriods] = clause.periods;
+  const hasOneSide = reference?.isReference && otherPeriods.length === 0;
+  const refersBack = PRONOUN.test(clause.text) || hasCue(clause, 'past') || !hasSubject(clause);
+  if (!previous || !hasOneSide || !refersBack) {
+    return clause;
+  }
+  // The parser does not know which day "my best night" is.
+  if (hasSuperlative(previous) && isRequest(previous) && PRONOUN.test(clause.text)) {
+    return { ...clause, hasUnknownPeriod: true };
+  }
+  const subject =
+    previous.periods.find(period => !period.isReference) ??
+    (hasCue(previous, 'average') ? THIS_WEEK : undefined);
+  return subject && subject.kind !== 'future'
+    ? { ...clause, periods: [subject, reference] }
+    : clause;
 }
 
 /** Completes "and on Monday?", "what about steps?" and "why?" from the clause before. */
@@ -59,7 +88,7 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     clause.metrics.some(metric => METRICS[metric].kind === 'morning') &&
     !hasCue(clause, 'past', 'sameDay', 'why') &&
     !NEXT_DAY.test(clause.text) &&
-    !periods.some(isWholeWeek);
+    !periods.some(isOngoing);
   if (asksForEffect && isStatement(previous)) {
     return clause;
   }
@@ -72,12 +101,13 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
   }
   if (hasOwnSubject) {
     const isSamePeriod = hasCalculation(clause)
-      ? (isFragment || (isStatement(previous) && hasCue(clause, 'past'))) &&
+      ? (isFragment ||
+          (isStatement(previous) && (hasCue(clause, 'past') || periods.some(isOngoing)))) &&
         !periods.some(isSingleDay)
       : isFragment ||
         !PRESENT_TENSE.test(clause.text) ||
         hasCue(clause, 'past', 'sameDay') ||
-        (isStatement(previous) && periods.some(isWholeWeek));
+        (isStatement(previous) && periods.some(isOngoing));
     return isSamePeriod ? completed : clause;
   }
   const refersBack = (hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary');
@@ -135,7 +165,7 @@ export function completeClause(
   next: Clause | undefined,
 ): Clause {
   const completed = inheritLaterPeriod(
-    inheritContext(inheritSubject(clause, next), previous),
+    inheritContext(inheritComparedPeriod(inheritSubject(clause, next), previous), previous),
     next,
   );
   return applyRelativeDay(completed, hasPeriod(clause) ? undefined : (previous ?? next));

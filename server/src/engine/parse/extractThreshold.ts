@@ -95,7 +95,7 @@ const NEGATED_OPERATORS: Partial<Record<Operator, Operator>> = {
   atMost: 'above',
 };
 
-function parseAmounts(phrase: string): Amount[] {
+export function parseAmounts(phrase: string): Amount[] {
   const lastUnit = UNITS.find(unit => phrase.endsWith(` ${unit}`));
   return [...phrase.matchAll(AMOUNT_PATTERN)].map(([, value, unitName, minutes = 0]) => ({
     value: Number(value) + Number(minutes) / 60,

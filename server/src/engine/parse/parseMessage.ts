@@ -2,19 +2,29 @@ import type { LocalDate } from '../../../../src/domain/dates/localDate';
 import type { Cue } from '../vocabulary/cues';
 import type { Situation } from '../vocabulary/situations';
 import { classifyIntent, type Intent } from './classifyIntent';
-import { completeClause, isRequest, isStatement } from './completeClause';
+import { completeClause, isFollowUp, isRequest, isStatement } from './completeClause';
+import { type Amount, parseAmounts } from './extractThreshold';
 import { hasSubject } from './findSubjects';
 import { removeCourtesies } from './normalizeText';
-import { type Clause, hasCue, hasPeriod, parseClause } from './parseClause';
+import { type Clause, hasCue, hasPeriod, hasSuperlative, parseClause } from './parseClause';
+import { resolvePeriodReference } from './resolvePeriodReference';
 import { REQUEST_OPENER, splitClauses } from './splitClauses';
 
 export interface Question extends Clause {
   intent: Intent;
   /** The message has a statement with unrecognized words, which may report a symptom. */
   isUnclearStatement?: boolean;
+  /** It asks about the result of the question before: "Is that good?" */
+  isFollowUp?: boolean;
+  /** The 41 ms of "It says 41 ms. Is that good?" */
+  quotedAmount?: Amount;
 }
 
 const CAUSE_PRONOUN = /^(did|does|will|would|could|is) (it|that|this)\b/;
+
+const VALUE_PRONOUN = /\b(is|was|does|did) (it|that|this)\b/;
+const USES_STATED_LIMIT =
+  /\b(hit|reach\w*|meet|met|get|got|make|made|manage\w*|beat|do|than|over|under|above|below) (it|that|there)\b/;
 
 const MAX_UNCLEAR_ADVICE_WORD_COUNT = 3;
 
@@ -64,9 +74,31 @@ function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Cla
   if (CAUSE_PRONOUN.test(clause.text) && hasCue(clause, 'influence', 'why', 'effectiveness')) {
     return parseClause(`${statement.text} , ${clause.text}`, today);
   }
-  return hasSubject(clause) || hasCue(clause, 'summary')
+  // The 35 of "My HRV was 35 on Tuesday. What is it now?" is not a limit to check.
+  const restatesValue =
+    (statement.hasUnusedNumber || statement.threshold !== undefined) &&
+    !(statement.untrackedSubject ?? statement.helpTopic) &&
+    !USES_STATED_LIMIT.test(clause.text) &&
+    (hasPeriod(clause) ||
+      hasSuperlative(clause) ||
+      hasCue(clause, 'comparison', 'usual', 'change') ||
+      /\b(high|low)\b(?<!too \w+)/.test(clause.text));
+  return hasSubject(clause) || hasCue(clause, 'summary') || restatesValue
     ? undefined
     : parseClause(`${clause.text} ${statement.text}`, today);
+}
+
+function findQuotedAmount(clause: Clause, statement: Clause | undefined): Amount | undefined {
+  const asksAboutValue =
+    !hasSubject(clause) &&
+    VALUE_PRONOUN.test(clause.text) &&
+    !hasCue(clause, 'howTo', 'influence') &&
+    !hasSuperlative(clause);
+  const quotesOneDay =
+    statement?.metrics.length === 1 &&
+    !hasPeriod(statement) &&
+    !hasCue(statement, 'average', 'baseline', 'total');
+  return asksAboutValue && quotesOneDay ? parseAmounts(statement.text)[0] : undefined;
 }
 
 /** In "I work nights. How can I sleep better?", the statement decides which advice fits. */
@@ -116,8 +148,10 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
     const statement = [previous, next].find(
       other => other && statements.has(other) && hasSubject(other),
     );
-    const joined = statement && joinStatement(clause, statement, today);
-    const completed = joined ?? completeClause(clause, previous, next);
+    const resolved = resolvePeriodReference(clause, clauses.slice(0, index), today);
+    const joined =
+      statement && resolved === clause ? joinStatement(clause, statement, today) : undefined;
+    const completed = joined ?? completeClause(resolved, previous, next);
     const withCues = { ...completed, cues: new Set([...completed.cues, ...messageCues]) };
     questions.push(
       statements.has(clause)
@@ -125,6 +159,8 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
         : {
             ...withCues,
             intent: classifyIntent(withCues),
+            isFollowUp: isFollowUp(clause),
+            quotedAmount: findQuotedAmount(clause, statement),
             isUnclearStatement: hasUnclearRemark && withCues.topics.includes('training'),
           },
     );

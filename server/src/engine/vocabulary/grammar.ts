@@ -54,6 +54,8 @@ export const GRAMMAR_REWRITES: Rewrite[] = [
   [/\bsay me\b/g, 'tell me'],
   [/\bin (?:the|my) bed\b/g, 'in bed'],
   [/\b(?:in )?the last night\b/g, 'last night'],
+  [/\b(?:in )?the night of today\b/g, 'last night'],
+  [/\b(?:in )?(?:this|these) (?:last )?days\b/g, 'these days'],
   [/\b(?:this|today) night\b(?<=\b(?:did|was|slept|had)\b.{1,40})/g, 'last night'],
   [/\b(today|yesterday) in the (morning|night)\b/g, '$1 $2'],
 ];

@@ -11,6 +11,9 @@ const GRADE_LIMIT_REWRITES = GRADES.slice(0, -1).map((grade): Rewrite => [
   `score at most ${MAX_STRESS_BY_GRADE[grade]}`,
 ]);
 
+const QUOTATION_PREFIX =
+  '\\b(?:it|(?:(?:the|my|this) )?(?:app|watch|phone|screen)) (?:says|said|shows|showed|reads|gave me|is showing)';
+
 /** Applied in order to the lowercase question, before it is split into words. */
 export const SYMBOL_REWRITES: Rewrite[] = [
   [/[’‘`´]/g, "'"],
@@ -79,6 +82,14 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(?:worked|figured) out\b(?<=\bhow (?:is|are) .{1,50})/g, 'calculated'],
   [/(?<!\bhow )\b(?:can|could|would|will) you (?:work|figure) out\b/g, 'show'],
   [/\boverdoing (?:it (?:on|with) )?(?:the |my )?(?=caffeine|coffee|water)/g, 'having too much '],
+  // The unit of a quoted number names its metric: "It says 41 ms".
+  [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ ms\\b)`, 'g'), 'my hrv is'],
+  [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ bpm\\b)`, 'g'), 'my heart rate is'],
+  [new RegExp(`${QUOTATION_PREFIX}(?= [\\d.]+ (?:h|hours)\\b)`, 'g'), 'my sleep is'],
+  [
+    new RegExp(`${QUOTATION_PREFIX}(?= [\\d.]+ (?:steps|mg|ml|oz|db|kcal|min|minutes)\\b)`, 'g'),
+    'mine is',
+  ],
   // In a message that names no metric, a bare number is the morning score.
   [
     /^(\d\d?)(?: [?.,])* (?:what happened|why|how come|what gives)(?: [?.])*$/g,
@@ -107,11 +118,13 @@ export const PHRASE_REWRITES: Rewrite[] = [
   ],
   [/\bi mean\b|\bquick question\b|\b(?:sort|kind) of(?! workout| exercise| training)\b/g, ''],
   [/(?<!^ ?|\b(?:the|my|me|so|a|and|or|weekly|daily|is|was) |[,.?] )\bmean\b/g, 'meaning'],
-  [/(?<!\bi )\bsat\b/g, 'saturday'],
+  [/(?<!\b(?:i|we) )\bsat\b(?! (?:in|on|at|down|around|outside|through)\b)/g, 'saturday'],
+  [/(?<=\b(?:has|did) it )recover(?:ed)?\b/g, 'improved'],
   [
     /(?<!\b(?:much|more|the|enough|of|some|get|getting|got|morning|less|most|least|my|in|does|average|total) )\bsun\b(?! exposure| light| time)/g,
     'sunday',
   ],
+  [/(?<!why )\bwas it (?:that|this) (?:high|low|bad|good)(?= on| yesterday| last)/g, 'what was it'],
   [/\bmost recent\b/g, 'latest'],
   [/\bfirst few (?=days|nights)/g, 'first 3 '],
   [/(?<=\bin the (?:great|good|fair|poor) )range\b/g, 'zone'],

@@ -130,10 +130,10 @@ export const IDIOM_PHRASES = {
     (what|next|first) steps (can|should|do|to), next step, step by step, deep dive,
     in the long run, run (me|) through, running (low|on), outside (of|my|the range),
     (longest|best|worst) run of,
-    heart of,
+    heart of, it show (up|) (in|on) my,
     (nearly|almost) had a heart attack when i saw`,
   // These show that the whole question is about something else.
-  unrelated: `coffee (shop|table|machine|beans), (my|the|a|next) train (leave|arrive|station|ticket),
+  unrelated: `recipe, recipe for (breakfast|lunch|dinner), coffee (shop|table|machine|beans), (my|the|a|next) train (leave|arrive|station|ticket),
     water (bill|heater|my plants), (game|match|credit|test|exam|football|final) score,
     score (of|in) the (game|match)`,
 };

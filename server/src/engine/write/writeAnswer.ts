@@ -1,9 +1,11 @@
 import { resolveAverageStress } from '../compute/resolveAverageStress';
+import { resolveQuotedValue } from '../compute/resolveQuotedValue';
 import type { Week } from '../compute/week';
 import type { Intent } from '../parse/classifyIntent';
 import { hasUnclearRequest } from '../parse/hasUnclearRequest';
 import type { Question } from '../parse/parseMessage';
 import { findUnusedQualifier } from '../parse/qualifiers';
+import { hasUnresolvedReference } from '../parse/resolvePeriodReference';
 import type { Answer, AnswerWriter } from './answer';
 import { writeAdvice, writeSituationAdvice } from './writeAdvice';
 import { writeAggregateCheck } from './writeAggregateCheck';
@@ -84,10 +86,23 @@ const GENERAL_INTENTS: readonly Intent[] = [
   'untracked',
 ];
 
+/** Their writers say that the number is unavailable. */
+const DECLINING_INTENTS: readonly Intent[] = [
+  'otherPerson',
+  'prediction',
+  'timeOfDay',
+  'unknownMetric',
+  'unknownPeriod',
+  'untracked',
+];
+
 function findLimitation(question: Question, week: Week): string | undefined {
   const { intent, periods } = question;
   if (GENERAL_INTENTS.includes(intent)) {
     return undefined;
+  }
+  if (hasUnresolvedReference(question)) {
+    return conversation.UNKNOWN_PERIOD_REPLY;
   }
   if (periods.some(period => period.kind === 'older')) {
     return conversation.OUT_OF_RANGE_REPLY;
@@ -106,16 +121,40 @@ function findLimitation(question: Question, week: Week): string | undefined {
   return week.dayByOffset.size === 0 ? conversation.NO_DATA_REPLY : undefined;
 }
 
-export function writeAnswer(question: Question, week: Week): Answer {
+function writeAnswer(question: Question, week: Week): Answer {
   const limitation = findLimitation(question, week);
   if (limitation) {
     return { paragraphs: [limitation] };
   }
-  const resolvedQuestion = resolveAverageStress(question, week);
+  const datedQuestion = resolveQuotedValue(question, week);
+  if (!datedQuestion) {
+    return conversation.writeUnmatchedValue(question);
+  }
+  const resolvedQuestion = resolveAverageStress(datedQuestion, week);
   if (hasUnclearRequest(question, question.intent)) {
     return conversation.writeClarification(resolvedQuestion);
   }
   const { requestedUnit } = question;
   const units = requestedUnit === 'ml' || requestedUnit === 'oz' ? requestedUnit : week.units;
   return WRITERS[question.intent](resolvedQuestion, { ...week, units });
+}
+
+function isDeclined(question: Question, week: Week): boolean {
+  return (
+    DECLINING_INTENTS.includes(question.intent) ||
+    findLimitation(question, week) !== undefined ||
+    hasUnclearRequest(question, question.intent)
+  );
+}
+
+/** Skips a follow-up to a declined question, since it could only be answered with a different number. */
+export function writeAnswers(questions: readonly Question[], week: Week): Answer[] {
+  const answered: Question[] = [];
+  for (const question of questions) {
+    const previous = answered.at(-1);
+    if (!(question.isFollowUp && previous && isDeclined(previous, week))) {
+      answered.push(question);
+    }
+  }
+  return answered.map(question => writeAnswer(question, week));
 }

@@ -112,7 +112,7 @@ function describeDifference(
 }
 
 /** Returns the comparison and its caveats, or undefined if a side has no complete value. */
-function compareMetric(
+export function compareMetric(
   question: Question,
   week: Week,
   metric: CoachMetric,

@@ -1,3 +1,4 @@
+import { getGrade } from '../../../../src/domain/stress/grade';
 import type { Week } from '../compute/week';
 import { HELP_REPLIES, UNTRACKED_REPLIES } from '../content/conversation';
 import { METRIC_DEFINITIONS, TERM_DEFINITIONS } from '../content/definitions';
@@ -67,6 +68,21 @@ export function writeClarification({ metrics }: Question): Answer {
       formatBullets(suggestions),
     ],
     suggestions,
+  };
+}
+
+/** Answers a question about a quoted value that no day has, without giving another day's. */
+export function writeUnmatchedValue({ metrics, quotedAmount }: Question): Answer {
+  const [metric = 'stress'] = metrics;
+  const score = metric === 'stress' ? quotedAmount?.value : undefined;
+  return {
+    paragraphs: [
+      joinSentences(
+        score !== undefined && score <= 100 && `A score of ${score} is **${getGrade(score)}**.`,
+        GUIDELINES[metric].text,
+      ),
+      `I don’t see that exact number in your ${METRICS[metric].name} for the last 7 days. Name a day and I’ll look it up.`,
+    ],
   };
 }
 

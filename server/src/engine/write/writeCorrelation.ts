@@ -14,11 +14,12 @@ import { COMMON_INFLUENCES } from '../content/guidelines';
 import { ALL_DAY_METRICS, getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
-import { THIS_WEEK } from '../period';
-import { type Answer, formatTip, joinSentences } from './answer';
-import { getDayNoun } from './formatPeriods';
+import { type Period, THIS_WEEK } from '../period';
+import { type Answer, capitalizeText, formatTip, joinSentences } from './answer';
+import { formatPeriod, getDayNoun } from './formatPeriods';
 import { formatAverageSubject, formatCount, formatValue, getSizeAdjective } from './formatValues';
 import { selectTip } from './selectTip';
+import { describeMissingData } from './sentences';
 
 const SAME_DAY_WORDING = /\bdays (i|when|that|with|where)\b|\bsame day\b|\bon (\w+ ){1,3}days\b/;
 
@@ -39,20 +40,25 @@ function orderMetrics(question: Question): MetricPair {
   return isInOrder && !isPassive ? [first, second] : [second, first];
 }
 
+/** "Will coffee hurt my sleep tonight?" is answered from this week. */
+function selectPeriod({ periods }: Question): Period {
+  return periods.find(({ kind }) => kind !== 'future') ?? THIS_WEEK;
+}
+
 /** Returns the sign of the correlation if a better input goes with a better outcome. */
 function getExpectedSign([input, outcome]: MetricPair): number {
   return getDirectionSign(input, 'better') * getDirectionSign(outcome, 'better');
 }
 
-function describeLink([input, outcome]: MetricPair, correlation: number): string {
+function describeLink([input, outcome]: MetricPair, correlation: number, when: string): string {
   const names = `your ${METRICS[input].name} and ${METRICS[outcome].name}`;
   if (Math.abs(correlation) < MIN_NOTABLE_CORRELATION) {
-    return `I see **no clear link** between ${names} this week.`;
+    return `I see **no clear link** between ${names} ${when}.`;
   }
   const finding = `${getSizeAdjective(input, 1)}er ${METRICS[input].name} went with ${outcome === 'stress' ? 'a ' : ''}${getSizeAdjective(outcome, correlation)}er ${METRICS[outcome].name}`;
   return correlation * getExpectedSign([input, outcome]) < 0 && !EXERTION_METRICS.includes(input)
-    ? `**It’s too early to say.** This week, ${finding}, but that link usually runs the other way.`
-    : `**There may be a link.** This week, ${finding}.`;
+    ? `**It’s too early to say.** ${capitalizeText(when)}, ${finding}, but that link usually runs the other way.`
+    : `**There may be a link.** ${capitalizeText(when)}, ${finding}.`;
 }
 
 function describeHalves(
@@ -84,22 +90,30 @@ function findSameDayOutcome(
     return undefined;
   }
   return [ALL_DAY_METRICS[outcome] ?? outcome, outcome].find(
-    candidate => listReadingPairs(week, input, candidate, 0).length >= MIN_PAIR_COUNT,
+    candidate =>
+      listReadingPairs(week, input, candidate, selectPeriod(question), 0).length >= MIN_PAIR_COUNT,
   );
 }
 
 export function writeCorrelation(question: Question, week: Week): Answer {
   const askedMetrics = orderMetrics(question);
   const [input, askedOutcome] = askedMetrics;
+  const period = selectPeriod(question);
+  if (period.kind === 'previousWeek') {
+    return { paragraphs: [describeMissingData(week, input, period)] };
+  }
+  const when = formatPeriod(week, input, period);
   const sameDayOutcome = findSameDayOutcome(question, week, askedMetrics);
   const outcome = sameDayOutcome ?? askedOutcome;
   const metrics: MetricPair = [input, outcome];
-  const defaultPairs = listReadingPairs(week, input, askedOutcome);
-  const pairs = sameDayOutcome ? listReadingPairs(week, input, sameDayOutcome, 0) : defaultPairs;
+  const defaultPairs = listReadingPairs(week, input, askedOutcome, period);
+  const pairs = sameDayOutcome
+    ? listReadingPairs(week, input, sameDayOutcome, period, 0)
+    : defaultPairs;
   if (pairs.length < MIN_PAIR_COUNT) {
     return {
       paragraphs: [
-        `I don’t have enough days with both your ${METRICS[input].name} and ${METRICS[outcome].name} to look for a link. It takes ${MIN_PAIR_COUNT}, and I have ${pairs.length}.`,
+        `I don’t have enough days with both your ${METRICS[input].name} and ${METRICS[outcome].name} to look for a link ${when}. It takes ${MIN_PAIR_COUNT}, and I have ${pairs.length}.`,
         `In general, your ${METRICS[outcome].name} responds to ${COMMON_INFLUENCES[METRICS[outcome].kind]}.`,
       ],
       tip: selectTip(week, input, THIS_WEEK),
@@ -111,7 +125,7 @@ export function writeCorrelation(question: Question, week: Week): Answer {
   const hasVariation = pairs[0]?.input.value !== pairs.at(-1)?.input.value;
   return {
     paragraphs: [
-      describeLink(metrics, correlation),
+      describeLink(metrics, correlation, when),
       hasVariation
         ? joinSentences(
             describeHalves(week, metrics, pairs),

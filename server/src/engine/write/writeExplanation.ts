@@ -5,6 +5,7 @@ import { findReference, listFactors } from '../compute/factors';
 import { isStrained } from '../compute/readiness';
 import { computeDifference, rankReadings } from '../compute/statistics';
 import { findReading, isComplete, listReadings, type Reading, type Week } from '../compute/week';
+import { ADVICE } from '../content/advice';
 import { COMMON_INFLUENCES } from '../content/guidelines';
 import { getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
@@ -16,6 +17,7 @@ import { formatReadingDays, getDayName } from './formatPeriods';
 import { formatGap, formatValue, getSizeAdjective } from './formatValues';
 import { selectFactorTip, selectTip } from './selectTip';
 import { describeMissingData, describePeriod, describeReading } from './sentences';
+import { asksForPeriodDifference, writePeriodDifference } from './writePeriodDifference';
 
 /** In "Did coffee hurt my sleep?", the metric to explain is the one measured last. */
 function selectOutcomeMetric(question: Question): CoachMetric {
@@ -116,6 +118,9 @@ function describeScoreContext(week: Week, { offset, value }: Reading): string {
 
 export function writeExplanation(question: Question, week: Week): Answer {
   const metric = selectOutcomeMetric(question);
+  if (asksForPeriodDifference(question, week)) {
+    return writePeriodDifference(question, week, metric);
+  }
   const period = selectPeriod(question, metric);
   const reading = selectReading(question, week, metric, period);
   if (!reading) {
@@ -133,6 +138,7 @@ export function writeExplanation(question: Question, week: Week): Answer {
   const isWorse = (reading.value - usual) * getDirectionSign(metric, 'worse') > 0;
   return {
     paragraphs: [
+      question.topics.includes('alcohol') ? ADVICE.alcohol.answer : '',
       isSingleDay(period) ? '' : (describePeriod(week, metric, period) ?? ''),
       joinSentences(headline, describePremise(question, week, metric, reading)),
       ...describeFactors(
