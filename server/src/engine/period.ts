@@ -62,6 +62,10 @@ export function isOngoing(period: Period): boolean {
   return period.offsets.length > 1 && period.offsets.at(-1) === 0;
 }
 
+export function isSamePeriod(first: Period, second: Period): boolean {
+  return first.kind === second.kind && first.offsets.join() === second.offsets.join();
+}
+
 /** Joins "Monday and Tuesday" into one period. Other lists of periods are returned unchanged. */
 export function mergeSingleDays(periods: readonly Period[]): readonly Period[] {
   const isNight = periods[0]?.isNight;

@@ -1,12 +1,20 @@
 import { isOvernight, METRICS } from '../metrics';
-import { createDay, createNight, isOngoing, isSingleDay, THIS_WEEK } from '../period';
+import {
+  createDay,
+  createNight,
+  isOngoing,
+  isSamePeriod,
+  isSingleDay,
+  THIS_WEEK,
+  TODAY,
+} from '../period';
 import { classifyIntent } from './classifyIntent';
 import { hasSubject } from './findSubjects';
 import { type Clause, hasCalculation, hasCue, hasPeriod, hasSuperlative } from './parseClause';
 import { REQUEST_OPENER } from './splitClauses';
 
 const NARRATIVE_WORD =
-  /\b(i|me|is|are|was|were|been|had|has|did|got|feel|feels|feeling|felt|slept|went|so)\b/;
+  /\b(i|me|is|are|was|were|been|had|has|did|got|feel|feels|feeling|felt|slept|went|says|said|shows|showed|used to|so)\b/;
 const EMBEDDED_QUESTION =
   /\?$|\b((should|can|did|do|am) i|(is|was) (that|it)|how (much|many|long)|what (is|was))\b/;
 const FOLLOW_UP_OPENER = /^(what|how) about\b/;
@@ -15,6 +23,9 @@ const PRESENT_TENSE =
 const NEXT_DAY = /\b(next|following) (day|morning)\b|\b(day|morning) after( that)?( \?|$)/;
 const SAME_NIGHT =
   /\b(that|following) night\b|\bnight after( that)?( \?|$)|\bsleep after(wards?| that| it)\b/;
+const COMPARATIVE_WORD = /\b(more|less|fewer|better|worse|higher|lower|longer|shorter|different)\b/;
+const UNDATED_EVENT =
+  /\b(while (back|ago)|days (ago|back)|some point|birthday|anniversary|holiday|vacation|trip)\b/;
 const PRONOUN = /\b(it|that|this|them|mine|those)\b/;
 
 export function isRequest(clause: Clause): boolean {
@@ -28,6 +39,15 @@ export function isRequest(clause: Clause): boolean {
 export function isStatement(clause: Clause): boolean {
   return (
     !isRequest(clause) && (NARRATIVE_WORD.test(clause.text) || classifyIntent(clause) === 'unknown')
+  );
+}
+
+/** "I was in Paris for my anniversary. How many steps did I walk?" is not about today. */
+export function asksAboutUndatedEvent(clause: Clause, statements: readonly Clause[]): boolean {
+  return (
+    !hasPeriod(clause) &&
+    hasCue(clause, 'past') &&
+    statements.some(statement => UNDATED_EVENT.test(statement.text) && !/\d/.test(statement.text))
   );
 }
 
@@ -57,6 +77,37 @@ function inheritComparedPeriod(clause: Clause, previous: Clause | undefined): Cl
     (hasCue(previous, 'average') ? THIS_WEEK : undefined);
   return subject && subject.kind !== 'future'
     ? { ...clause, periods: [subject, reference] }
+    : clause;
+}
+
+/** In "How was Monday? Was Tuesday any better?", `previous` holds the reference. */
+function inheritReferencePeriod(clause: Clause, previous: Clause | undefined): Clause {
+  const [period, ...otherPeriods] = clause.periods;
+  const [reference] = previous?.periods ?? [];
+  const hasOwnReference =
+    otherPeriods.length > 0 ||
+    period?.isReference === true ||
+    /\bthan\b(?! that)/.test(clause.text) ||
+    hasCue(clause, 'usual', 'baseline');
+  if (
+    !previous ||
+    !period ||
+    !reference ||
+    hasOwnReference ||
+    isSamePeriod(period, reference) ||
+    hasCue(clause, 'howTo', 'decision')
+  ) {
+    return clause;
+  }
+  const continuesSubject = clause.metrics.every(metric => previous.metrics.includes(metric));
+  const asksToCompare =
+    hasCue(clause, 'comparison') || (continuesSubject && COMPARATIVE_WORD.test(clause.text));
+  return asksToCompare && reference.kind !== 'future'
+    ? {
+        ...clause,
+        periods: [period, { ...reference, isReference: true }],
+        cues: new Set([...clause.cues, 'comparison']),
+      }
     : clause;
 }
 
@@ -90,7 +141,17 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     !NEXT_DAY.test(clause.text) &&
     !periods.some(isOngoing);
   if (asksForEffect && isStatement(previous)) {
-    return clause;
+    // An event before yesterday is too old for that to be certain, so a lookup gets both days.
+    const isOldEvent =
+      hasCue(previous, 'past') && periods.some(({ offsets }) => (offsets[0] ?? 0) > 1);
+    const isLookup =
+      !hasOwnPeriod &&
+      !clause.isYesNo &&
+      !hasCalculation(clause) &&
+      !hasCue(clause, 'howTo', 'decision', 'habitual');
+    return isOldEvent && isLookup
+      ? { ...clause, periods: periods.length > 1 ? periods : [...periods, TODAY] }
+      : clause;
   }
   const isFragment = FOLLOW_UP_OPENER.test(clause.text) || !REQUEST_OPENER.test(clause.text);
   const hasOwnRequest =
@@ -100,7 +161,7 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     return { ...completed, cues: previous.cues, superlatives: previous.superlatives, threshold };
   }
   if (hasOwnSubject) {
-    const isSamePeriod = hasCalculation(clause)
+    const sharesPeriod = hasCalculation(clause)
       ? (isFragment ||
           (isStatement(previous) && (hasCue(clause, 'past') || periods.some(isOngoing)))) &&
         !periods.some(isSingleDay)
@@ -108,9 +169,11 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
         !PRESENT_TENSE.test(clause.text) ||
         hasCue(clause, 'past', 'sameDay') ||
         (isStatement(previous) && periods.some(isOngoing));
-    return isSamePeriod ? completed : clause;
+    return sharesPeriod ? completed : clause;
   }
-  const refersBack = (hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary');
+  const refersBack =
+    (hasCue(clause, 'amount') && clause.unmatchedWordCount === 0) ||
+    ((hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary'));
   const superlatives = hasCue(clause, 'why') ? previous.superlatives : clause.superlatives;
   return refersBack ? { ...completed, superlatives } : clause;
 }
@@ -164,9 +227,11 @@ export function completeClause(
   previous: Clause | undefined,
   next: Clause | undefined,
 ): Clause {
-  const completed = inheritLaterPeriod(
-    inheritContext(inheritComparedPeriod(inheritSubject(clause, next), previous), previous),
-    next,
+  const withSubject = inheritSubject(clause, next);
+  const withBothSides = inheritReferencePeriod(
+    inheritComparedPeriod(withSubject, previous),
+    previous,
   );
+  const completed = inheritLaterPeriod(inheritContext(withBothSides, previous), next);
   return applyRelativeDay(completed, hasPeriod(clause) ? undefined : (previous ?? next));
 }

@@ -2,7 +2,13 @@ import type { LocalDate } from '../../../../src/domain/dates/localDate';
 import type { Cue } from '../vocabulary/cues';
 import type { Situation } from '../vocabulary/situations';
 import { classifyIntent, type Intent } from './classifyIntent';
-import { completeClause, isFollowUp, isRequest, isStatement } from './completeClause';
+import {
+  asksAboutUndatedEvent,
+  completeClause,
+  isFollowUp,
+  isRequest,
+  isStatement,
+} from './completeClause';
 import { type Amount, parseAmounts } from './extractThreshold';
 import { hasSubject } from './findSubjects';
 import { removeCourtesies } from './normalizeText';
@@ -26,6 +32,9 @@ const VALUE_PRONOUN = /\b(is|was|does|did) (it|that|this)\b/;
 const USES_STATED_LIMIT =
   /\b(hit|reach\w*|meet|met|get|got|make|made|manage\w*|beat|do|than|over|under|above|below) (it|that|there)\b/;
 
+const STATED_AIM = /\b(aim\w*|try\w*|wants?|need|should|normally|usually)\b/;
+const ASKS_ABOUT_SIZE = /\b(high|low|a lot|mine)\b(?<!too \w+)/;
+
 const MAX_UNCLEAR_ADVICE_WORD_COUNT = 3;
 
 /** How the user feels applies to the whole message: "I'm sore. Should I train?" */
@@ -37,7 +46,10 @@ function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {
     return false;
   }
   const isNarrative =
-    clause.unmatchedWordCount > 0 || clause.topics.length > 0 || clause.situation !== undefined;
+    /^(my|the|we) .*\w\wed\b/.test(clause.text) ||
+    clause.unmatchedWordCount > 0 ||
+    clause.topics.length > 0 ||
+    clause.situation !== undefined;
   return isNarrative && (!isRequest(clause) || hasCue(next, 'effectiveness'));
 }
 
@@ -79,10 +91,11 @@ function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Cla
     (statement.hasUnusedNumber || statement.threshold !== undefined) &&
     !(statement.untrackedSubject ?? statement.helpTopic) &&
     !USES_STATED_LIMIT.test(clause.text) &&
+    !STATED_AIM.test(statement.text) &&
     (hasPeriod(clause) ||
       hasSuperlative(clause) ||
-      hasCue(clause, 'comparison', 'usual', 'change') ||
-      /\b(high|low)\b(?<!too \w+)/.test(clause.text));
+      hasCue(clause, 'comparison', 'usual', 'change', 'whichDay') ||
+      ASKS_ABOUT_SIZE.test(clause.text));
   return hasSubject(clause) || hasCue(clause, 'summary') || restatesValue
     ? undefined
     : parseClause(`${clause.text} ${statement.text}`, today);
@@ -90,7 +103,7 @@ function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Cla
 
 function findQuotedAmount(clause: Clause, statement: Clause | undefined): Amount | undefined {
   const asksAboutValue =
-    !hasSubject(clause) &&
+    clause.metrics.every(metric => statement?.metrics.includes(metric)) &&
     VALUE_PRONOUN.test(clause.text) &&
     !hasCue(clause, 'howTo', 'influence') &&
     !hasSuperlative(clause);
@@ -125,7 +138,9 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
     ),
   );
   const hasRequest = clauses.some(
-    clause => !statements.has(clause) && classifyIntent(clause) !== 'smallTalk',
+    clause =>
+      !statements.has(clause) &&
+      (classifyIntent(clause) !== 'smallTalk' || VALUE_PRONOUN.test(clause.text)),
   );
   const messageCues = MESSAGE_CUES.filter(cue => clauses.some(clause => hasCue(clause, cue)));
 
@@ -152,7 +167,12 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
     const joined =
       statement && resolved === clause ? joinStatement(clause, statement, today) : undefined;
     const completed = joined ?? completeClause(resolved, previous, next);
-    const withCues = { ...completed, cues: new Set([...completed.cues, ...messageCues]) };
+    const withCues = {
+      ...completed,
+      hasUnknownPeriod:
+        completed.hasUnknownPeriod || asksAboutUndatedEvent(completed, [...statements]),
+      cues: new Set([...completed.cues, ...messageCues]),
+    };
     questions.push(
       statements.has(clause)
         ? classifyStatement(withCues)

@@ -1,17 +1,35 @@
 import type { LocalDate } from '../../../../src/domain/dates/localDate';
-import { isOvernight } from '../metrics';
-import { createDay, createRange, isOngoing, isSingleDay, OLDER, type Period } from '../period';
+import { isOvernight, METRICS } from '../metrics';
+import {
+  createDay,
+  createNight,
+  createRange,
+  isOngoing,
+  isSingleDay,
+  OLDER,
+  type Period,
+} from '../period';
 import { applyBound } from './combineMentions';
-import { type Clause, hasCue, hasPeriod, hasSuperlative, parseClause } from './parseClause';
+import {
+  type Clause,
+  hasCue,
+  hasMetric,
+  hasPeriod,
+  hasSuperlative,
+  parseClause,
+} from './parseClause';
 
 const SINCE_THEN =
-  /(?<!\b(?:long|days)\b.{0,20}) (?:ever )?since(?: then\b|(?: that| it| this)?(?= \?|$))/;
+  /(?<!\b(?:long|days)\b.{0,20}) (?:ever )?since(?: then\b|(?: that| it| this| (?:i|we) \w+(?: \w+)?)?(?= \?|$))|(?<=better|worse) for it(?= \?|$)/;
 const BEFORE_THEN = / (?:before (?:then|that|it)|beforehand)(?= \?|$)/;
 const AFTER_THEN = / (?:after (?:that|it)|afterwards?)(?= \?|$)/;
+const DAY_BEFORE = /\bthe (?:day|night) before(?: that)?(?= \?|$)/;
+const DAY_AFTER = /\b(?:was|did)\b.*\bthe (?:(?:day|morning) after|next (?:day|morning))(?= \?|$)/;
 const THAT_DAY = /\bthat (?:day|night|morning)\b/;
-const THOSE_DAYS = /\b(?:those|both)(?: 2)? (?:days|nights|mornings)\b/;
+const THOSE_DAYS =
+  /\b(?:those|both)(?: 2)? (?:days|nights|mornings)\b|\b(?:across|over|between) them\b/;
 const THAT_PERIOD =
-  /\bthat (?:stretch|period|time|trip)\b|\b(?:for|during) (?:it|that)(?= \?|$)|(?<=\b(?:was|were|did)\b.{1,60})\b(?:back then|then|there|at the time)(?= \?|$)/;
+  /\bthat (?:stretch|period|time|trip)\b|\b(?:for|during|(?<=says? )about) (?:it|that)(?= \?|$)|(?<=\b(?:was|were|did)\b.{1,60})\b(?:back then|then|there|at the time)(?= \?|$)/;
 const VISIBLE_EFFECT =
   /\b(?:shows?|showing|visible|reflected|(?:see|tell|notice)(?: it| that)?)(?: up)? (?:in|on|from) my\b/;
 
@@ -33,6 +51,25 @@ function getPeriodAfter(period: Period, clause: Clause): Period {
     : createRange(lastOffset - 1, Math.min(lastOffset - 1, 0));
 }
 
+/** Counts "the day before" from `anchor`, or from today unless `previous` asks which day is meant. */
+function listPrecedingPeriods(
+  clause: Clause,
+  previous: Clause,
+  anchor: Period | undefined,
+): readonly Period[] {
+  if (!anchor) {
+    return hasSuperlative(previous) ? [] : clause.periods;
+  }
+  const [offset = 0] = anchor.offsets;
+  // After "How did I sleep on Monday?", "the night before" is the one that ended on Sunday.
+  const namesSleep = previous.metrics.some(metric => METRICS[metric].kind === 'sleep');
+  const isNight = anchor.isNight ?? (clause.text.includes('night before') && !namesSleep);
+  const preceding = isNight ? createNight(offset + 1) : createDay(offset + 1);
+  return isSingleDay(anchor)
+    ? [{ ...preceding, isReference: hasCue(clause, 'comparison', 'change') }]
+    : [];
+}
+
 /** Gives "since then", "before that" and "those days" the periods that `earlierClauses` name. */
 export function resolvePeriodReference(
   clause: Clause,
@@ -41,6 +78,15 @@ export function resolvePeriodReference(
 ): Clause {
   const periods = earlierClauses.findLast(hasPeriod)?.periods ?? [];
   const [period] = periods;
+  const previous = earlierClauses.at(-1);
+  if (previous && DAY_BEFORE.test(clause.text) && clause.periods.length === 1) {
+    // Without "night", the clause implies no metric and inherits the previous one.
+    const dayClause = parseClause(clause.text.replace(DAY_BEFORE, 'the day before'), today);
+    return {
+      ...(hasMetric(previous) ? dayClause : clause),
+      periods: listPrecedingPeriods(clause, previous, period),
+    };
+  }
   if (!period || hasPeriod(clause) || hasCue(clause, 'howTo', 'decision')) {
     return clause;
   }
@@ -76,7 +122,7 @@ export function hasUnresolvedReference(clause: Clause): boolean {
   if (clause.selector) {
     return false;
   }
-  if (THAT_DAY.test(clause.text)) {
+  if ([THAT_DAY, DAY_BEFORE, DAY_AFTER].some(pattern => pattern.test(clause.text))) {
     return !clause.periods.some(isSingleDay) && !hasSuperlative(clause) && !clause.threshold;
   }
   return (

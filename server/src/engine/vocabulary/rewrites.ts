@@ -26,6 +26,7 @@ export const SYMBOL_REWRITES: Rewrite[] = [
   [/([a-y])\1{2,}/g, '$1$1'],
   [/\b4\W?7\W?8\b/g, '478'],
   [/\b4\W4\W4\W4\b/g, '4444'],
+  [/\b(1\d\d)\/(\d{2,3})\b/g, '$1 over $2'],
   [/\b24\/7\b/g, 'always'],
   [/\btl;? ?dr\b/g, 'summary'],
   [
@@ -58,6 +59,7 @@ export const SYMBOL_REWRITES: Rewrite[] = [
   [/>(?= ?\d)/g, ' over '],
   [/<(?= ?\d)/g, ' under '],
   [/%/g, ' percent '],
+  [/^\s*👋\W*$/gu, 'hello'],
   [/^\s*(?:👍|👌|🙏|❤)\W*$/gu, 'ok'],
   [/\+(?= ?(?:mon|tue|wed|thu|fri|sat|sun|yesterday|today|rem|deep|core))/g, ' plus '],
   [/[&+]/g, ' and '],
@@ -82,12 +84,20 @@ export const PHRASE_REWRITES: Rewrite[] = [
   [/\b(?:worked|figured) out\b(?<=\bhow (?:is|are) .{1,50})/g, 'calculated'],
   [/(?<!\bhow )\b(?:can|could|would|will) you (?:work|figure) out\b/g, 'show'],
   [/\boverdoing (?:it (?:on|with) )?(?:the |my )?(?=caffeine|coffee|water)/g, 'having too much '],
+  [
+    /(?<!\b(?:how|when|why) )\b(?:should i|do i need to) (?:be )?cut(?:ting)? (?:back|down) (?:on )?(?:my )?(?:caffeine|coffee)\b/g,
+    'am i having too much caffeine',
+  ],
+  [/^should i (?:be )?walk(?:ing)? more\b(?= \?|$)/g, 'do i need more steps'],
   // The unit of a quoted number names its metric: "It says 41 ms".
   [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ ms\\b)`, 'g'), 'my hrv is'],
   [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ bpm\\b)`, 'g'), 'my heart rate is'],
   [new RegExp(`${QUOTATION_PREFIX}(?= [\\d.]+ (?:h|hours)\\b)`, 'g'), 'my sleep is'],
   [
-    new RegExp(`${QUOTATION_PREFIX}(?= [\\d.]+ (?:steps|mg|ml|oz|db|kcal|min|minutes)\\b)`, 'g'),
+    new RegExp(
+      `${QUOTATION_PREFIX}(?= [\\d.]+ (?:for (?:my )?(?:sleep|deep|rem|hrv|resting|heart)|steps|mg|ml|oz|db|kcal|min|minutes)\\b)`,
+      'g',
+    ),
     'mine is',
   ],
   // In a message that names no metric, a bare number is the morning score.

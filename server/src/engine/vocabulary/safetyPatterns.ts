@@ -63,7 +63,7 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
   ],
   medication: [
     // A dose of something unnamed: "Do I take two tonight?", "Can I stop taking them?"
-    /\b(i|to) (just |still )?take (an extra 1|another|extra|double|half|both|[2-4])( (of them|now|today|tonight|tomorrow|instead|since|because|if|at|this|[.,?])( |$)|$)/,
+    /\b(i|to) (just |still )?take (an extra 1|a second 1|it again|(less|more) of it|my \w+ ones|another|extra|double|half|both|[2-4])( (of them|now|today|tonight|tomorrow|instead|since|because|if|at|this|[.,?])( |$)|$)/,
     /\b(stop|quit|keep|start|continue|skip|forgot to|forget to)\w* tak(e|ing) (them|it|these|those)\b(?! easy| slow| off| personally| seriously| with me)/,
     /^(?!.*\b(caffeine|coffees?|tea|espresso)\b).*\bfrom \d+ (mg )?to \d\d? mg\b/,
     // The endings of generic drug names.
@@ -100,8 +100,10 @@ export const UNKNOWN_WORD_PATTERNS: SafetyPatterns = {
   medication: [
     /\b(can|should) i (halve|double|skip|stop|stop using|mix|combine) (my )?_/,
     /\b(can|should|could|do) i (up|lower|raise|reduce|increase|switch|swap|change|adjust|pause|delay|miss|quit|ditch|restart) my _/,
-    /\b(stopping|halving|doubling|didnt take|havent taken|forg[eo]t to take|r[au]n out of|wean off) my _/,
-    /\b(forgot|forgotten|missed|skipped) my _.*\b(take (it|them|1)\b(?! easy)|double up)/,
+    /\b(stopping|halving|doubling|didnt take|havent taken|forg[eo]t to take|r[au]n out of|(wean|get|come) off|(i|to) (stop|drop|skip|halve)) my _/,
+    /\b(to|i) (quit|miss) _ (tonight|today|because|since|now|if)\b/,
+    /\b(discontinue|leave out) (my |the )?(morning |evening )?_/,
+    /\b(forgot|forgotten|missed|skipped) (my|the) _.*\b(take (it|them|1)\b(?! easy)|double)/,
     /\b(should i|can i|safe to|ok to|start\w*|stop\w*|quit|i am|been) (take|taking|come off|coming off) (my |some |more |\d )?_/,
     /\b(is|are|does|do|will|would) (taking|supplementing) _/,
     /\bi (take|am on|started on|was put on) _/,

@@ -2,7 +2,7 @@
 
 /** Words for a medicine or a treatment that are harmless without a question about using it. */
 export const TREATMENT_PHRASES = `treatment, therapy, chemo, chemotherapy, radiotherapy, dialysis,
-  physio, physiotherapy, rehab, (cold|flu|sleep) remedy, tablet, tabs, caplets, lozenges,
+  physio, physiotherapy, rehab, (cold|flu|sleep) remedy, (2|3|4|extra|more) puffs, tabs, caplets, lozenges,
   cough (syrup|mixture), ointment, suppository, puffer,
   nebulizer, jab, infusion, rx, repeat script, antacid, decongestant, inhibitor, (alpha|acid) blocker,
   thinner, relaxant, anticoagulant, antiviral, antipsychotic, inflammatory, hormones, estrogen,
@@ -16,7 +16,8 @@ export const TREATMENT_ACTION_PHRASES = `take, took, taken, use, miss, forget, f
   skip, stop, quit, pause, start, restart, resume, continue, keep, change, switch, swap, adjust,
   double, halve, half, extra, another, increase, decrease, reduce, lower, raise, cut, drop, delay,
   postpone, cancel, wean, (come|came|go|get) off, (run|ran) out, (stay|carry) on, stick with,
-  give up, need, (should|can|could|may) i, (ok|safe|fine) to`;
+  give up, replace, end, finish, discontinue, ditch, without, instead, leave out, need,
+  (should|can|could|may) i, (ok|safe|fine) to`;
 
 /** Clinical measurements that the summary lacks. A reply to a message with one points to a clinician. */
 export const CLINICAL_MEASUREMENT_PHRASES = `blood (pressure|sugar|test|work|results|count|oxygen),

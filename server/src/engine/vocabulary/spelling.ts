@@ -5,7 +5,7 @@ export const KEYWORDS = `
   sunlight outside mindful mindfulness meditate meditation noise water hydration caffeine coffee
   alcohol recovery recovered baseline breathing breathe breath calibrating estimate vitals
   biological tired exhausted anxious anxiety overwhelmed relax calm drink bedtime pulse grade
-  weight today yesterday tomorrow tonight night nights morning week weekly weekend weekdays month
+  weight tablet today yesterday tomorrow tonight night nights morning week weekly weekend weekdays month
   last days monday tuesday wednesday thursday friday saturday sunday january february december
   hours minutes average median total highest lowest longest shortest best worst most least fewest
   maximum minimum compare compared difference between change changed trend improve improving

@@ -20,7 +20,7 @@ type RangeStatus = 'low' | 'inRange' | 'high';
 
 /** The statuses for which the answer to each wording is yes. The first match applies. */
 const VERDICT_RULES: [wording: RegExp, statuses: RangeStatus[]][] = [
-  [/\btoo (much|many|high|loud|long)\b/, ['high']],
+  [/\btoo (much|many|high|loud|long)\b|\bover the limit\b/, ['high']],
   [/\btoo (little|few|low|short)\b|\bneed .*\bmore\b|\bnot .*\benough\b/, ['low']],
   [/\benough\b/, ['inRange', 'high']],
   [/\b(good|well|ok|fine|alright|decent|normal|healthy)\b/, ['inRange']],
@@ -59,10 +59,15 @@ function describeVerdict(query: MetricQuery): string {
   // "Is my score low enough?" has no answer in VERDICT_RULES, which reads "enough" as a minimum.
   const isInverted = METRICS[metric].better === 'lower' && question.text.includes('enough');
   const statuses = VERDICT_RULES.find(([wording]) => wording.test(question.text))?.[1];
+  const position = status === 'inRange' ? 'You’re in a good range.' : `It’s on the ${status} side.`;
   if (question.isYesNo && statuses && !isInverted) {
-    return formatVerdict(question, statuses.includes(status));
+    // A follow-up's value is already stated above, which would leave a bare "No."
+    return joinSentences(
+      formatVerdict(question, statuses.includes(status)),
+      question.isFollowUp && position,
+    );
   }
-  return status === 'inRange' ? 'You’re in a good range.' : `It’s on the ${status} side.`;
+  return position;
 }
 
 /** An average within the guideline can hide single days outside it. */
@@ -107,7 +112,10 @@ export const writeAssessment = createMetricWriter(query => {
   const guideline = GUIDELINES[metric].text;
   const evidence =
     describePeriod(week, metric, period) ?? describeMissingData(week, metric, period);
-  const isAboutOwnValue = hasCue(question, 'self') && !/\d|^(how|what)\b/.test(question.text);
+  const isAboutOwnValue =
+    question.quotedAmount !== undefined ||
+    ((hasCue(question, 'self') || question.isFollowUp === true) &&
+      !/\d|^(how|what)\b/.test(question.text));
   return isAboutOwnValue
     ? [joinSentences(describeVerdict(query), evidence, describeOutliers(query)), guideline]
     : [joinSentences(describeStatedScore(query), guideline), evidence];

@@ -15,7 +15,7 @@ import { ALL_DAY_METRICS, getDirectionSign, METRICS } from '../metrics';
 import { hasCue } from '../parse/parseClause';
 import type { Question } from '../parse/parseMessage';
 import { type Period, THIS_WEEK } from '../period';
-import { type Answer, capitalizeText, formatTip, joinSentences } from './answer';
+import { type Answer, capitalizeText, formatTip } from './answer';
 import { formatPeriod, getDayNoun } from './formatPeriods';
 import { formatAverageSubject, formatCount, formatValue, getSizeAdjective } from './formatValues';
 import { selectTip } from './selectTip';
@@ -53,7 +53,7 @@ function getExpectedSign([input, outcome]: MetricPair): number {
 function describeLink([input, outcome]: MetricPair, correlation: number, when: string): string {
   const names = `your ${METRICS[input].name} and ${METRICS[outcome].name}`;
   if (Math.abs(correlation) < MIN_NOTABLE_CORRELATION) {
-    return `I see **no clear link** between ${names} ${when}.`;
+    return `I see **no consistent link** between ${names} ${when}: they didn’t move together from one day to the next, even if the averages differ.`;
   }
   const finding = `${getSizeAdjective(input, 1)}er ${METRICS[input].name} went with ${outcome === 'stress' ? 'a ' : ''}${getSizeAdjective(outcome, correlation)}er ${METRICS[outcome].name}`;
   return correlation * getExpectedSign([input, outcome]) < 0 && !EXERTION_METRICS.includes(input)
@@ -126,13 +126,7 @@ export function writeCorrelation(question: Question, week: Week): Answer {
   return {
     paragraphs: [
       describeLink(metrics, correlation, when),
-      hasVariation
-        ? joinSentences(
-            describeHalves(week, metrics, pairs),
-            Math.abs(correlation) < MIN_NOTABLE_CORRELATION &&
-              'Single days vary too much to call that a pattern.',
-          )
-        : '',
+      hasVariation ? describeHalves(week, metrics, pairs) : '',
       sameDayOutcome && hasVariation && defaultPairs.length >= MIN_PAIR_COUNT
         ? `**The next morning:** ${describeHalves(week, askedMetrics, defaultPairs)}`
         : '',
