@@ -1,14 +1,7 @@
 import { isOvernight, METRICS } from '../metrics';
-import {
-  createDay,
-  createNight,
-  isOngoing,
-  isSamePeriod,
-  isSingleDay,
-  THIS_WEEK,
-  TODAY,
-} from '../period';
+import { createDay, createNight, isOngoing, isSingleDay, mergeSingleDays, TODAY } from '../period';
 import { classifyIntent } from './classifyIntent';
+import { completeComparison, PRONOUN } from './completeComparison';
 import { hasSubject } from './findSubjects';
 import { type Clause, hasCalculation, hasCue, hasPeriod, hasSuperlative } from './parseClause';
 import { REQUEST_OPENER } from './splitClauses';
@@ -23,10 +16,8 @@ const PRESENT_TENSE =
 const NEXT_DAY = /\b(next|following) (day|morning)\b|\b(day|morning) after( that)?( \?|$)/;
 const SAME_NIGHT =
   /\b(that|following) night\b|\bnight after( that)?( \?|$)|\bsleep after(wards?| that| it)\b/;
-const COMPARATIVE_WORD = /\b(more|less|fewer|better|worse|higher|lower|longer|shorter|different)\b/;
 const UNDATED_EVENT =
-  /\b(while (back|ago)|days (ago|back)|some point|birthday|anniversary|holiday|vacation|trip)\b/;
-const PRONOUN = /\b(it|that|this|them|mine|those)\b/;
+  /\b(while (back|ago)|days (ago|back)|some point|(went|had) .*each day|birthday|anniversary|holiday|vacation|trip)\b/;
 
 export function isRequest(clause: Clause): boolean {
   return (
@@ -60,57 +51,6 @@ export function isFollowUp(clause: Clause): boolean {
   );
 }
 
-/** In "How many steps yesterday, and is that more than Saturday?", `previous` holds one side. */
-function inheritComparedPeriod(clause: Clause, previous: Clause | undefined): Clause {
-  const [reference, ...otherPeriods] = clause.periods;
-  const hasOneSide = reference?.isReference && otherPeriods.length === 0;
-  const refersBack = PRONOUN.test(clause.text) || hasCue(clause, 'past') || !hasSubject(clause);
-  if (!previous || !hasOneSide || !refersBack) {
-    return clause;
-  }
-  // The parser does not know which day "my best night" is.
-  if (hasSuperlative(previous) && isRequest(previous) && PRONOUN.test(clause.text)) {
-    return { ...clause, hasUnknownPeriod: true };
-  }
-  const subject =
-    previous.periods.find(period => !period.isReference) ??
-    (hasCue(previous, 'average') ? THIS_WEEK : undefined);
-  return subject && subject.kind !== 'future'
-    ? { ...clause, periods: [subject, reference] }
-    : clause;
-}
-
-/** In "How was Monday? Was Tuesday any better?", `previous` holds the reference. */
-function inheritReferencePeriod(clause: Clause, previous: Clause | undefined): Clause {
-  const [period, ...otherPeriods] = clause.periods;
-  const [reference] = previous?.periods ?? [];
-  const hasOwnReference =
-    otherPeriods.length > 0 ||
-    period?.isReference === true ||
-    /\bthan\b(?! that)/.test(clause.text) ||
-    hasCue(clause, 'usual', 'baseline');
-  if (
-    !previous ||
-    !period ||
-    !reference ||
-    hasOwnReference ||
-    isSamePeriod(period, reference) ||
-    hasCue(clause, 'howTo', 'decision')
-  ) {
-    return clause;
-  }
-  const continuesSubject = clause.metrics.every(metric => previous.metrics.includes(metric));
-  const asksToCompare =
-    hasCue(clause, 'comparison') || (continuesSubject && COMPARATIVE_WORD.test(clause.text));
-  return asksToCompare && reference.kind !== 'future'
-    ? {
-        ...clause,
-        periods: [period, { ...reference, isReference: true }],
-        cues: new Set([...clause.cues, 'comparison']),
-      }
-    : clause;
-}
-
 /** Completes "and on Monday?", "what about steps?" and "why?" from the clause before. */
 function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
   if (!previous) {
@@ -126,11 +66,20 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
   const { terms } = hasOwnSubject || hasCue(clause, 'howTo') ? clause : previous;
   const completed = { ...clause, metrics, topics, terms, untrackedSubject, periods };
 
-  if (hasOwnSubject && hasCue(clause, 'sameDay') && previous.superlatives.length > 0) {
+  // "What was my worst day? How many steps did I do?" implies "that day".
+  const impliesSameDay =
+    !hasOwnPeriod &&
+    hasCue(clause, 'past') &&
+    !hasCalculation(clause) &&
+    !hasCue(clause, 'why') &&
+    !/\b(before|after|next|following)/.test(clause.text) &&
+    (hasCue(previous, 'day') || /\b(in it|then)\b/.test(clause.text));
+  if (hasOwnSubject && (hasCue(clause, 'sameDay') || impliesSameDay) && hasSuperlative(previous)) {
+    const [selector = 'stress', ...otherMetrics] = previous.metrics;
     return {
       ...previous,
-      metrics: [...metrics, ...previous.metrics],
-      selector: previous.metrics[0],
+      metrics: [...metrics, selector, ...otherMetrics],
+      selector,
       cues: new Set(['condition', 'sameDay', 'self']),
     };
   }
@@ -164,15 +113,19 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     const sharesPeriod = hasCalculation(clause)
       ? (isFragment ||
           (isStatement(previous) && (hasCue(clause, 'past') || periods.some(isOngoing)))) &&
-        !periods.some(isSingleDay)
+        !mergeSingleDays(periods).some(isSingleDay)
       : isFragment ||
         !PRESENT_TENSE.test(clause.text) ||
         hasCue(clause, 'past', 'sameDay') ||
         (isStatement(previous) && periods.some(isOngoing));
     return sharesPeriod ? completed : clause;
   }
+  if (hasCue(clause, 'summary') && hasCue(clause, 'past') && isStatement(previous)) {
+    return { ...clause, periods };
+  }
   const refersBack =
-    (hasCue(clause, 'amount') && clause.unmatchedWordCount === 0) ||
+    ((hasCue(clause, 'amount') || clause.text.startsWith('how far')) &&
+      clause.unmatchedWordCount === 0) ||
     ((hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary'));
   const superlatives = hasCue(clause, 'why') ? previous.superlatives : clause.superlatives;
   return refersBack ? { ...completed, superlatives } : clause;
@@ -213,6 +166,7 @@ function applyRelativeDay(clause: Clause, source: Clause | undefined): Clause {
   const asksAboutSleepAfterEvent =
     source &&
     isStatement(source) &&
+    !source.text.includes('lie in') &&
     clause.metrics.some(metric => METRICS[metric].kind === 'sleep');
   // After "How did I sleep on Monday?", "that night" is the one that ended on Monday.
   const isFollowingNight =
@@ -227,11 +181,7 @@ export function completeClause(
   previous: Clause | undefined,
   next: Clause | undefined,
 ): Clause {
-  const withSubject = inheritSubject(clause, next);
-  const withBothSides = inheritReferencePeriod(
-    inheritComparedPeriod(withSubject, previous),
-    previous,
-  );
+  const withBothSides = completeComparison(inheritSubject(clause, next), previous);
   const completed = inheritLaterPeriod(inheritContext(withBothSides, previous), next);
   return applyRelativeDay(completed, hasPeriod(clause) ? undefined : (previous ?? next));
 }

@@ -32,6 +32,9 @@ const VALUE_PRONOUN = /\b(is|was|does|did) (it|that|this)\b/;
 const USES_STATED_LIMIT =
   /\b(hit|reach\w*|meet|met|get|got|make|made|manage\w*|beat|do|than|over|under|above|below) (it|that|there)\b/;
 
+const NARRATIVE_OPENER = /^(my|the|we) .*(\w\wed|does|gets|walks|sleeps|averages)\b/;
+const OPEN_COMPARISON = /\bcompare( \?|$)|\b(to|with|than|above|below) that( \?|$)/;
+const PERSONAL_COMPARISON = /\b(beat|than) (her|hers|him|his)\b|\bmine (\w+er|worse)( \?|$)/;
 const STATED_AIM = /\b(aim\w*|try\w*|wants?|need|should|normally|usually)\b/;
 const ASKS_ABOUT_SIZE = /\b(high|low|a lot|mine)\b(?<!too \w+)/;
 
@@ -46,7 +49,7 @@ function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {
     return false;
   }
   const isNarrative =
-    /^(my|the|we) .*\w\wed\b/.test(clause.text) ||
+    NARRATIVE_OPENER.test(clause.text) ||
     clause.unmatchedWordCount > 0 ||
     clause.topics.length > 0 ||
     clause.situation !== undefined;
@@ -101,10 +104,24 @@ function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Cla
     : parseClause(`${clause.text} ${statement.text}`, today);
 }
 
+/** "How does today compare to that?" makes the quoted value the reference. */
+export function comparesWithQuotedValue(clause: Clause): boolean {
+  return clause.periods.length === 1 && OPEN_COMPARISON.test(clause.text);
+}
+
+/** "My brother's HRV is 70. Is mine higher?" */
+function comparesWithOtherPerson(clause: Clause, previous: Clause | undefined): boolean {
+  return (
+    previous !== undefined &&
+    hasCue(previous, 'otherPerson') &&
+    PERSONAL_COMPARISON.test(clause.text)
+  );
+}
+
 function findQuotedAmount(clause: Clause, statement: Clause | undefined): Amount | undefined {
   const asksAboutValue =
     clause.metrics.every(metric => statement?.metrics.includes(metric)) &&
-    VALUE_PRONOUN.test(clause.text) &&
+    (VALUE_PRONOUN.test(clause.text) || comparesWithQuotedValue(clause)) &&
     !hasCue(clause, 'howTo', 'influence') &&
     !hasSuperlative(clause);
   const quotesOneDay =
@@ -178,7 +195,9 @@ export function parseMessage(text: string, today: LocalDate): Question[] {
         ? classifyStatement(withCues)
         : {
             ...withCues,
-            intent: classifyIntent(withCues),
+            intent: comparesWithOtherPerson(clause, clauses[index - 1])
+              ? 'otherPerson'
+              : classifyIntent(withCues),
             isFollowUp: isFollowUp(clause),
             quotedAmount: findQuotedAmount(clause, statement),
             isUnclearStatement: hasUnclearRemark && withCues.topics.includes('training'),

@@ -6,6 +6,7 @@ import {
   createRange,
   isOngoing,
   isSingleDay,
+  mergeSingleDays,
   OLDER,
   type Period,
 } from '../period';
@@ -22,16 +23,16 @@ import {
 const SINCE_THEN =
   /(?<!\b(?:long|days)\b.{0,20}) (?:ever )?since(?: then\b|(?: that| it| this| (?:i|we) \w+(?: \w+)?)?(?= \?|$))|(?<=better|worse) for it(?= \?|$)/;
 const BEFORE_THEN = / (?:before (?:then|that|it)|beforehand)(?= \?|$)/;
-const AFTER_THEN = / (?:after (?:that|it)|afterwards?)(?= \?|$)/;
+const AFTER_THEN = / (?:after(?: that| it)?|afterwards?)(?= \?|$)/;
 const DAY_BEFORE = /\bthe (?:day|night) before(?: that)?(?= \?|$)/;
 const DAY_AFTER = /\b(?:was|did)\b.*\bthe (?:(?:day|morning) after|next (?:day|morning))(?= \?|$)/;
 const THAT_DAY = /\bthat (?:day|night|morning)\b/;
 const THOSE_DAYS =
-  /\b(?:those|both)(?: 2)? (?:days|nights|mornings)\b|\b(?:across|over|between) them\b/;
+  /\b(?:those|both)(?: 2)? (?:days|nights|mornings)\b|\b(?:across|over|between) them\b|\bon (?:each|both)(?= \?|$)/;
 const THAT_PERIOD =
   /\bthat (?:stretch|period|time|trip)\b|\b(?:for|during|(?<=says? )about) (?:it|that)(?= \?|$)|(?<=\b(?:was|were|did)\b.{1,60})\b(?:back then|then|there|at the time)(?= \?|$)/;
 const VISIBLE_EFFECT =
-  /\b(?:shows?|showing|visible|reflected|(?:see|tell|notice)(?: it| that)?)(?: up)? (?:in|on|from) my\b/;
+  /\b(?:shows?|showing|visible|reflected|(?:see|tell|notice)(?: it| that)?) (?:in|on|from) my\b/;
 
 function getPeriodSince(period: Period): Period {
   if (period.kind === 'previousWeek') {
@@ -90,11 +91,13 @@ export function resolvePeriodReference(
   if (!period || hasPeriod(clause) || hasCue(clause, 'howTo', 'decision')) {
     return clause;
   }
+  const allPeriods = earlierClauses.flatMap(earlierClause => earlierClause.periods);
   const rules: [RegExp, readonly Period[]][] = [
     [SINCE_THEN, [getPeriodSince(period)]],
     [BEFORE_THEN, [period.kind === 'days' ? applyBound('before', period) : OLDER]],
     [AFTER_THEN, [getPeriodAfter(period, clause)]],
-    [THOSE_DAYS, earlierClauses.flatMap(earlierClause => earlierClause.periods)],
+    // "Higher on those days" compares them with the other days, not with each other.
+    [THOSE_DAYS, clause.comparative ? mergeSingleDays(allPeriods) : allPeriods],
     [THAT_PERIOD, periods],
   ];
   const [pattern, referencedPeriods] = rules.find(([rule]) => rule.test(clause.text)) ?? [];

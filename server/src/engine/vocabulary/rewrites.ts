@@ -89,6 +89,7 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'am i having too much caffeine',
   ],
   [/^should i (?:be )?walk(?:ing)? more\b(?= \?|$)/g, 'do i need more steps'],
+  [/^i (?:see|saw)(?= \d+ (?:h|hours|ms|bpm)\b)/g, 'it says'],
   // The unit of a quoted number names its metric: "It says 41 ms".
   [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ ms\\b)`, 'g'), 'my hrv is'],
   [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ bpm\\b)`, 'g'), 'my heart rate is'],
@@ -135,6 +136,14 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'sunday',
   ],
   [/(?<!why )\bwas it (?:that|this) (?:high|low|bad|good)(?= on| yesterday| last)/g, 'what was it'],
+  [/\b(show|shows|showing) up (?=(?:in|on) my\b)/g, '$1 '],
+  [
+    /\b(the (?:morning after|day after|next morning|next day)) , ([^.,?]{1,60}?)(?= \?|$)/g,
+    '$2 $1',
+  ],
+  // The reply to the question before it names the day.
+  [/(?<=\?) (?:and )?how (?:many days|long) ago was (?:that|it)(?: \?)?$/g, ''],
+  [/\blast weekend\b(?<=\bthis weekend\b.{1,60})/g, 'the weekend before last'],
   [/\bmost recent\b/g, 'latest'],
   [/\bfirst few (?=days|nights)/g, 'first 3 '],
   [/(?<=\bin the (?:great|good|fair|poor) )range\b/g, 'zone'],

@@ -130,7 +130,7 @@ export const IDIOM_PHRASES = {
     (what|next|first) steps (can|should|do|to), next step, step by step, deep dive,
     in the long run, run (me|) through, running (low|on), outside (of|my|the range),
     (longest|best|worst) run of,
-    heart of, it show (up|) (in|on) my,
+    heart of, it show (in|on) my,
     (nearly|almost) had a heart attack when i saw`,
   // These show that the whole question is about something else.
   unrelated: `recipe, recipe for (breakfast|lunch|dinner), coffee (shop|table|machine|beans), (my|the|a|next) train (leave|arrive|station|ticket),
