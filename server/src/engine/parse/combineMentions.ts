@@ -61,7 +61,7 @@ function applyNightPrefix(prefix: string, period: Period): Period {
   return isSingleDay(period) && prefix.endsWith('night of ') ? createNight(offset) : period;
 }
 
-function excludeDays(period: Period, excluded: Period): Period {
+export function excludeDays(period: Period, excluded: Period): Period {
   // The days of a range are those on which its nights end.
   const excludedOffsets = excluded.offsets.map(offset => (excluded.isNight ? offset - 1 : offset));
   const offsets = period.offsets.filter(offset => !excludedOffsets.includes(offset));

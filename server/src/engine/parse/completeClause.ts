@@ -110,20 +110,23 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     return { ...completed, cues: previous.cues, superlatives: previous.superlatives, threshold };
   }
   if (hasOwnSubject) {
-    const sharesPeriod = hasCalculation(clause)
-      ? (isFragment ||
-          (isStatement(previous) && (hasCue(clause, 'past') || periods.some(isOngoing)))) &&
-        !mergeSingleDays(periods).some(isSingleDay)
-      : isFragment ||
-        !PRESENT_TENSE.test(clause.text) ||
-        hasCue(clause, 'past', 'sameDay') ||
-        (isStatement(previous) && periods.some(isOngoing));
+    const sharesPeriod =
+      hasCalculation(clause) && !hasCue(clause, 'usual')
+        ? (isFragment ||
+            (isStatement(previous) && (hasCue(clause, 'past') || periods.some(isOngoing)))) &&
+          !mergeSingleDays(periods).some(isSingleDay)
+        : isFragment ||
+          !PRESENT_TENSE.test(clause.text) ||
+          hasCue(clause, 'past', 'sameDay') ||
+          (isStatement(previous) && periods.some(isOngoing));
     return sharesPeriod ? completed : clause;
   }
-  if (hasCue(clause, 'summary') && hasCue(clause, 'past') && isStatement(previous)) {
+  const isRecap = hasCue(clause, 'past') || /\b(summary|recap)\b/.test(clause.text);
+  if (hasCue(clause, 'summary') && isRecap && isStatement(previous)) {
     return { ...clause, periods };
   }
   const refersBack =
+    NEXT_DAY.test(clause.text) ||
     ((hasCue(clause, 'amount') || clause.text.startsWith('how far')) &&
       clause.unmatchedWordCount === 0) ||
     ((hasOwnRequest || PRONOUN.test(clause.text)) && !hasCue(clause, 'summary'));
@@ -166,7 +169,7 @@ function applyRelativeDay(clause: Clause, source: Clause | undefined): Clause {
   const asksAboutSleepAfterEvent =
     source &&
     isStatement(source) &&
-    !source.text.includes('lie in') &&
+    !/\b(lie in|woke up)\b/.test(source.text) &&
     clause.metrics.some(metric => METRICS[metric].kind === 'sleep');
   // After "How did I sleep on Monday?", "that night" is the one that ended on Monday.
   const isFollowingNight =

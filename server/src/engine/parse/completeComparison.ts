@@ -1,10 +1,12 @@
-import { isSamePeriod, THIS_WEEK } from '../period';
+import { isOvernight } from '../metrics';
+import { createNight, isSamePeriod, isSingleDay, THIS_WEEK } from '../period';
 import { hasSubject } from './findSubjects';
 import { type Clause, hasCue, hasSuperlative } from './parseClause';
 import { REQUEST_OPENER } from './splitClauses';
 
 export const PRONOUN = /\b(it|that|this|them|mine|those)\b/;
-const COMPARATIVE_WORD = /\b(more|less|fewer|better|worse|higher|lower|longer|shorter|different)\b/;
+const COMPARATIVE_WORD =
+  /\b(more|less|fewer|better|worse|higher|lower|longer|shorter|quieter|louder|noisier|calmer|different)\b/;
 
 /** In "How many steps yesterday, and is that more than Saturday?", `previous` holds one side. */
 function inheritComparedPeriod(clause: Clause, previous: Clause | undefined): Clause {
@@ -21,6 +23,15 @@ function inheritComparedPeriod(clause: Clause, previous: Clause | undefined): Cl
   const subject =
     previous.periods.find(period => !period.isReference) ??
     (hasCue(previous, 'average') ? THIS_WEEK : undefined);
+  const [offset = 0] = subject?.offsets ?? [];
+  if (
+    subject &&
+    isSingleDay(subject) &&
+    clause.text.includes('that night') &&
+    !previous.metrics.some(isOvernight)
+  ) {
+    return { ...clause, periods: [createNight(offset), reference] };
+  }
   return subject && subject.kind !== 'future'
     ? { ...clause, periods: [subject, reference] }
     : clause;
@@ -47,7 +58,9 @@ function inheritReferencePeriod(clause: Clause, previous: Clause | undefined): C
   }
   const continuesSubject = clause.metrics.every(metric => previous.metrics.includes(metric));
   const asksToCompare =
-    hasCue(clause, 'comparison') || (continuesSubject && COMPARATIVE_WORD.test(clause.text));
+    hasCue(clause, 'comparison') ||
+    ((continuesSubject || /^how much \w+er\b(?<!water)/.test(clause.text)) &&
+      COMPARATIVE_WORD.test(clause.text));
   return asksToCompare && reference.kind !== 'future'
     ? {
         ...clause,

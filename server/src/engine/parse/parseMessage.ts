@@ -99,7 +99,12 @@ function joinStatement(clause: Clause, statement: Clause, today: LocalDate): Cla
       hasSuperlative(clause) ||
       hasCue(clause, 'comparison', 'usual', 'change', 'whichDay') ||
       ASKS_ABOUT_SIZE.test(clause.text));
-  return hasSubject(clause) || hasCue(clause, 'summary') || restatesValue
+  const comparesPeriods =
+    hasPeriod(clause) &&
+    hasPeriod(statement) &&
+    clause.comparative !== undefined &&
+    !hasCue(clause, 'howTo', 'decision');
+  return hasSubject(clause) || hasCue(clause, 'summary') || restatesValue || comparesPeriods
     ? undefined
     : parseClause(`${clause.text} ${statement.text}`, today);
 }

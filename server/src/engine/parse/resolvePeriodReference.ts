@@ -9,8 +9,9 @@ import {
   mergeSingleDays,
   OLDER,
   type Period,
+  THIS_WEEK,
 } from '../period';
-import { applyBound } from './combineMentions';
+import { applyBound, excludeDays } from './combineMentions';
 import {
   type Clause,
   hasCue,
@@ -22,10 +23,12 @@ import {
 
 const SINCE_THEN =
   /(?<!\b(?:long|days)\b.{0,20}) (?:ever )?since(?: then\b|(?: that| it| this| (?:i|we) \w+(?: \w+)?)?(?= \?|$))|(?<=better|worse) for it(?= \?|$)/;
-const BEFORE_THEN = / (?:before (?:then|that|it)|beforehand)(?= \?|$)/;
-const AFTER_THEN = / (?:after(?: that| it)?|afterwards?)(?= \?|$)/;
+const BEFORE_THEN = / (?:before (?:then|that|it)|beforehand|(?<=was it |it like )before)(?= \?|$)/;
+const AFTER_THEN = / (?:(?<!day |morning |night )after(?: that| it)?|afterwards?)(?= \?|$)/;
 const DAY_BEFORE = /\bthe (?:day|night) before(?: that)?(?= \?|$)/;
 const DAY_AFTER = /\b(?:was|did)\b.*\bthe (?:(?:day|morning) after|next (?:day|morning))(?= \?|$)/;
+const WITHOUT_THAT =
+  / (?:excluding|without|apart from|not counting) (?:that|it)(?: day| night)?(?= \?|$)/;
 const THAT_DAY = /\bthat (?:day|night|morning)\b/;
 const THOSE_DAYS =
   /\b(?:those|both)(?: 2)? (?:days|nights|mornings)\b|\b(?:across|over|between) them\b|\bon (?:each|both)(?= \?|$)/;
@@ -38,7 +41,7 @@ function getPeriodSince(period: Period): Period {
   if (period.kind === 'previousWeek') {
     return OLDER;
   }
-  return isOngoing(period) ? period : applyBound('since', period);
+  return isOngoing(period) ? period : applyBound(isSingleDay(period) ? 'since' : 'after', period);
 }
 
 /** Returns the day after `period`, or all the later days for a question in the present tense. */
@@ -98,6 +101,7 @@ export function resolvePeriodReference(
     [AFTER_THEN, [getPeriodAfter(period, clause)]],
     // "Higher on those days" compares them with the other days, not with each other.
     [THOSE_DAYS, clause.comparative ? mergeSingleDays(allPeriods) : allPeriods],
+    [WITHOUT_THAT, [periods.reduce(excludeDays, THIS_WEEK)]],
     [THAT_PERIOD, periods],
   ];
   const [pattern, referencedPeriods] = rules.find(([rule]) => rule.test(clause.text)) ?? [];
