@@ -24,6 +24,13 @@ describe('weekly summary', () => {
   });
 });
 
+describe('recovery verdict', () => {
+  it('reports less recovery for a Fair score well above the baseline', () => {
+    const summary = createSummary([{ stress: 62 }], { baselines: { stress: 48 } });
+    expect(getHeadline('Am I recovered?', summary)).toMatch(/^Less than usual\./);
+  });
+});
+
 describe('tip', () => {
   it('differs on consecutive days with the same values', () => {
     const getTip = (today: string) =>

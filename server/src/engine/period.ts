@@ -78,3 +78,10 @@ export function mergeSingleDays(periods: readonly Period[]): readonly Period[] {
   const offsets = sort(periods.flatMap(period => period.offsets)).reverse();
   return [{ kind: 'days', offsets, isNight }];
 }
+
+export function excludeDays(period: Period, excluded: Period): Period {
+  // The days of a range are those on which its nights end.
+  const excludedOffsets = excluded.offsets.map(offset => (excluded.isNight ? offset - 1 : offset));
+  const offsets = period.offsets.filter(offset => !excludedOffsets.includes(offset));
+  return offsets.length > 0 ? { kind: 'days', offsets } : period;
+}

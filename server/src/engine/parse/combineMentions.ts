@@ -1,6 +1,7 @@
 import {
   createNight,
   createRange,
+  excludeDays,
   isSingleDay,
   isWholeWeek,
   OLDER,
@@ -59,13 +60,6 @@ export function applyBound(preposition: string, period: Period): Period {
 function applyNightPrefix(prefix: string, period: Period): Period {
   const [offset = 0] = period.offsets;
   return isSingleDay(period) && prefix.endsWith('night of ') ? createNight(offset) : period;
-}
-
-export function excludeDays(period: Period, excluded: Period): Period {
-  // The days of a range are those on which its nights end.
-  const excludedOffsets = excluded.offsets.map(offset => (excluded.isNight ? offset - 1 : offset));
-  const offsets = period.offsets.filter(offset => !excludedOffsets.includes(offset));
-  return offsets.length > 0 ? { kind: 'days', offsets } : period;
 }
 
 /** Applies the words before each mention: "since A", "A to B", "except A", "than A". */

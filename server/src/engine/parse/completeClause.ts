@@ -7,7 +7,7 @@ import { type Clause, hasCalculation, hasCue, hasPeriod, hasSuperlative } from '
 import { REQUEST_OPENER } from './splitClauses';
 
 const NARRATIVE_WORD =
-  /\b(i|me|is|are|was|were|been|had|has|did|got|feel|feels|feeling|felt|slept|went|says|said|shows|showed|used to|so)\b/;
+  /\b(i|me|is|are|was|were|been|had|has|did|got|feel|feels|feeling|felt|sore|slept|went|says|said|shows|showed|used to|so)\b/;
 const EMBEDDED_QUESTION =
   /\?$|\b((should|can|did|do|am) i|(is|was) (that|it)|how (much|many|long)|what (is|was))\b/;
 const FOLLOW_UP_OPENER = /^(what|how) about\b/;

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../../../src/domain/dates/localDate';
+import { isSingleDay } from '../period';
 import type { Cue } from '../vocabulary/cues';
 import type { Situation } from '../vocabulary/situations';
 import { classifyIntent, type Intent } from './classifyIntent';
@@ -12,7 +13,14 @@ import {
 import { type Amount, parseAmounts } from './extractThreshold';
 import { hasSubject } from './findSubjects';
 import { removeCourtesies } from './normalizeText';
-import { type Clause, hasCue, hasPeriod, hasSuperlative, parseClause } from './parseClause';
+import {
+  type Clause,
+  hasCalculation,
+  hasCue,
+  hasPeriod,
+  hasSuperlative,
+  parseClause,
+} from './parseClause';
 import { resolvePeriodReference } from './resolvePeriodReference';
 import { REQUEST_OPENER, splitClauses } from './splitClauses';
 
@@ -48,10 +56,11 @@ function isOpeningRemark(clause: Clause, next: Clause | undefined): boolean {
   if (!next || !REQUEST_OPENER.test(next.text)) {
     return false;
   }
+  const asksForAggregate = hasCalculation(clause) && !clause.periods.some(isSingleDay);
   const isNarrative =
     NARRATIVE_OPENER.test(clause.text) ||
     clause.unmatchedWordCount > 0 ||
-    clause.topics.length > 0 ||
+    (clause.topics.length > 0 && !asksForAggregate) ||
     clause.situation !== undefined;
   return isNarrative && (!isRequest(clause) || hasCue(next, 'effectiveness'));
 }

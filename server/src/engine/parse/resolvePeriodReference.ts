@@ -4,6 +4,7 @@ import {
   createDay,
   createNight,
   createRange,
+  excludeDays,
   isOngoing,
   isSingleDay,
   mergeSingleDays,
@@ -11,7 +12,7 @@ import {
   type Period,
   THIS_WEEK,
 } from '../period';
-import { applyBound, excludeDays } from './combineMentions';
+import { applyBound } from './combineMentions';
 import {
   type Clause,
   hasCue,

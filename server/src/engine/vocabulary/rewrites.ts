@@ -89,6 +89,15 @@ export const PHRASE_REWRITES: Rewrite[] = [
     'am i having too much caffeine',
   ],
   [/^should i (?:be )?walk(?:ing)? more\b(?= \?|$)/g, 'do i need more steps'],
+  [
+    /(?<=\bhow )(?:frazzled|tense|overwhelmed|on edge|(?:wound|worked) up)(?= (?:was|have) i\b)/g,
+    'stressed',
+  ],
+  // "I'm sore after Monday. How many steps was that?" asks about Monday, not the days after it.
+  [
+    /(?<=\w )after (?=(?:\w+day|last night|the weekend) (?:[,.] )?(?:how|what) (?:\w+ ){0,4}(?:was|were|did)\b)/g,
+    '',
+  ],
   [/^i (?:see|saw)(?= \d+ (?:h|hours|ms|bpm)\b)/g, 'it says'],
   // The unit of a quoted number names its metric: "It says 41 ms".
   [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ ms\\b)`, 'g'), 'my hrv is'],

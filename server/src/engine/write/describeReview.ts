@@ -1,7 +1,8 @@
 import type { CoachMetric } from '../../../../contracts/coach';
 import { getGrade, type Grade } from '../../../../src/domain/stress/grade';
-import { SHORT_NIGHT_MIN } from '../compute/readiness';
+import { isStrained, SHORT_NIGHT_MIN } from '../compute/readiness';
 import { computeAverage } from '../compute/statistics';
+import { listOffsets } from '../compute/week';
 import { METRICS } from '../metrics';
 import { capitalizeText, formatBullets, formatVerdict, joinSentences } from './answer';
 import type { MetricQuery } from './createMetricWriter';
@@ -57,6 +58,11 @@ export function describeReview(query: MetricQuery, headline: string): string[] |
     return undefined;
   }
   const grade = getGrade(value);
+  if (grade === 'Fair' && listOffsets(metric, period).some(offset => isStrained(week, offset))) {
+    return [
+      joinSentences(state === 'stressed' ? 'More than usual.' : 'Less than usual.', headline),
+    ];
+  }
   const typicalVerdict = state === 'stressed' ? 'Not especially.' : 'Mostly.';
   const verdict =
     grade === 'Fair'

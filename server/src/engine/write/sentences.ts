@@ -5,7 +5,15 @@ import { findReference } from '../compute/factors';
 import { computeAverage } from '../compute/statistics';
 import { isComplete, listOffsets, listReadings, type Reading, type Week } from '../compute/week';
 import { METRICS } from '../metrics';
-import { createDay, isSingleDay, type Period, PREVIOUS_WEEK, TODAY } from '../period';
+import {
+  createDay,
+  excludeDays,
+  isSingleDay,
+  isWholeWeek,
+  type Period,
+  PREVIOUS_WEEK,
+  TODAY,
+} from '../period';
 import { capitalizeText, formatBullets, joinSentences } from './answer';
 import {
   formatDays,
@@ -96,10 +104,14 @@ function describeAverage(week: Week, metric: CoachMetric, period: Period): strin
   const average = computeAverage(week, metric, period);
   const rate =
     (kind === 'sleep' || kind === 'total') && unit !== 'points' ? ` a ${getDayNoun(metric)}` : '';
+  // An average that omits today is not one "over the last 3 days", so it names the days it covers.
+  const omitsToday =
+    !isWholeWeek(period) &&
+    listReadings(week, metric, period).some(({ status }) => status === 'unfinishedDay');
   const when =
     period.kind === 'previousWeek'
       ? 'last week (7 to 13 days ago)'
-      : formatPeriod(week, metric, period);
+      : formatPeriod(week, metric, omitsToday ? excludeDays(period, TODAY) : period);
   return average === undefined
     ? undefined
     : `${formatAverageSubject(metric)} ${formatKeyValue(week, metric, average)}${rate} ${when}.`;

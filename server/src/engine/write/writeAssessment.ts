@@ -11,7 +11,7 @@ import { formatVerdict, joinSentences } from './answer';
 import { createMetricWriter, type MetricQuery } from './createMetricWriter';
 import { formatReadingDays } from './formatPeriods';
 import { formatValue } from './formatValues';
-import { describeMissingData, describePeriod } from './sentences';
+import { describeExclusions, describeMissingData, describePeriod } from './sentences';
 
 /** A value within this fraction of the user's usual counts as usual. */
 const USUAL_FRACTION = 0.1;
@@ -70,6 +70,13 @@ function describeVerdict(query: MetricQuery): string {
   return position;
 }
 
+function describeEvidence({ week, metric, period }: MetricQuery): string {
+  const value = describePeriod(week, metric, period);
+  return value === undefined
+    ? describeMissingData(week, metric, period)
+    : joinSentences(value, !isSingleDay(period) && describeExclusions(week, metric, period));
+}
+
 /** An average within the guideline can hide single days outside it. */
 function describeOutliers({ week, metric, period }: MetricQuery): string {
   const { min = 0, max = Infinity } = GUIDELINES[metric];
@@ -108,10 +115,9 @@ function listAssessedPeriods(question: Question): readonly Period[] {
 
 /** "Do I sleep enough?" leads with the user's number, and "How much sleep is enough?" with the guideline. */
 export const writeAssessment = createMetricWriter(query => {
-  const { question, week, metric, period } = query;
+  const { question, metric } = query;
   const guideline = GUIDELINES[metric].text;
-  const evidence =
-    describePeriod(week, metric, period) ?? describeMissingData(week, metric, period);
+  const evidence = describeEvidence(query);
   const isAboutOwnValue =
     question.quotedAmount !== undefined ||
     ((hasCue(question, 'self') || question.isFollowUp === true) &&
