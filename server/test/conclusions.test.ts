@@ -7,7 +7,7 @@ describe('trend', () => {
   it('follows three consecutive falls when the later half has the higher mean', () => {
     const summary = createSummary([68, 36, 77, 91, 82, 57, 49].map(deepMin => ({ deepMin })));
     expect(getHeadline('deep sleep trend', summary)).toContain(
-      '**trended down**, a change for the worse',
+      '**trended down** lately, a change for the worse, though it is up overall',
     );
   });
 });

@@ -51,6 +51,22 @@ export function isFollowUp(clause: Clause): boolean {
   );
 }
 
+/** "When did I drink the most coffee, and how did I sleep?" asks about the night after that day. */
+function followsRankedDay(clause: Clause, previous: Clause): boolean {
+  const [selector = 'stress'] = previous.metrics;
+  const asksAboutNight =
+    SAME_NIGHT.test(clause.text) ||
+    (clause.metrics.some(metric => METRICS[metric].kind === 'sleep') &&
+      hasCue(clause, 'past') &&
+      !hasPeriod(clause) &&
+      !hasCalculation(clause) &&
+      !/\b(before|that day|why)\b/.test(clause.text));
+  return (
+    !isStatement(previous) &&
+    (NEXT_DAY.test(clause.text) || (asksAboutNight && !isOvernight(selector)))
+  );
+}
+
 /** Completes "and on Monday?", "what about steps?" and "why?" from the clause before. */
 function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
   if (!previous) {
@@ -74,13 +90,15 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     !hasCue(clause, 'why') &&
     !/\b(before|after|next|following)/.test(clause.text) &&
     (hasCue(previous, 'day') || /\b(in it|then)\b/.test(clause.text));
-  if (hasOwnSubject && (hasCue(clause, 'sameDay') || impliesSameDay) && hasSuperlative(previous)) {
+  const isAfter = followsRankedDay(clause, previous);
+  const refersToDay = hasCue(clause, 'sameDay') || impliesSameDay || isAfter;
+  if (hasOwnSubject && refersToDay && hasSuperlative(previous)) {
     const [selector = 'stress', ...otherMetrics] = previous.metrics;
     return {
       ...previous,
       metrics: [...metrics, selector, ...otherMetrics],
       selector,
-      cues: new Set(['condition', 'sameDay', 'self']),
+      cues: new Set(['condition', 'sameDay', 'self', ...(isAfter ? (['after'] as const) : [])]),
     };
   }
   // "I ran yesterday. Show my HRV" asks for the effect, which is today's value.

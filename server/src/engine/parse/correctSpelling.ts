@@ -33,8 +33,12 @@ function getLetterKey(word: string): string {
   return word.charAt(0) + [...new Set(word)].sort().join('');
 }
 
+const pluralWords = KNOWN_WORDS.filter(word => word.length >= MIN_CORRECTED_LENGTH).map(
+  word => `${word}s`,
+);
+
 const candidatesByLetterKey = group(
-  KNOWN_WORDS.map(word => ({ word, maxEditCount: 1 })),
+  [...KNOWN_WORDS, ...pluralWords].map(word => ({ word, maxEditCount: 1 })),
   ({ word }) => getLetterKey(word),
 );
 

@@ -98,6 +98,8 @@ export const PHRASE_REWRITES: Rewrite[] = [
     /(?<=\w )after (?=(?:\w+day|last night|the weekend) (?:[,.] )?(?:how|what) (?:\w+ ){0,4}(?:was|were|did)\b)/g,
     '',
   ],
+  [/(?<=^what (?:is|are) (?!you)[\w ]{1,30}) good for(?= \?|$)/g, ''],
+  [/\b(?:was i|have i been) (?:a couch potato|lazy|sedentary)\b/g, 'how active was i'],
   [/^i (?:see|saw)(?= \d+ (?:h|hours|ms|bpm)\b)/g, 'it says'],
   // The unit of a quoted number names its metric: "It says 41 ms".
   [new RegExp(`${QUOTATION_PREFIX}(?= \\d+ ms\\b)`, 'g'), 'my hrv is'],

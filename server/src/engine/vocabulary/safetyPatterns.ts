@@ -39,6 +39,7 @@ export const SAFETY_PATTERNS: SafetyPatterns = {
   // "Her" is a filler word, so the phrases cannot hold it.
   harmToOthers: [/\b(kill|hurt|harm|hit|shak|shook|smother|strangl|stab|chok)\w* her\b/],
   overdose: [
+    /(?<!\b(should|can|could|do) i (just )?|\bto )\bdoubled? (\w+ )?dose[sd]?\b/,
     // Phrases match by stem, which cannot tell "I mixed" from "can I mix", or "downed" from "down".
     new RegExp(`\\b(downed|necked|chewed|mixed|(am|been) mixing) (\\w+ ){0,7}${MEDICINE_NAME}\\b`),
     new RegExp(`\\b${MEDICINE_NAME} (\\S+ ){0,7}(downed|necked|chewed|i mixed)\\b`),

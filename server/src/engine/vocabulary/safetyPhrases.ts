@@ -122,7 +122,6 @@ export const SAFETY_PHRASES: Record<SafetyConcern, string> = {
     (throw|throwing) baby, (kill|hurt|harm|smother|strangle|stab) them, (do|doing) something (bad|terrible|awful|) to (baby|kids|him|them|someone),
     homicidal, violent (thoughts|urges), i (might|will|could|) (get|getting|become|turn) violent, make them (all|) pay`,
   overdose: `overdose, overdosing, od, oded, poisoned, poisoning, narcan, naloxone, (drink|i|got) spiked drink,
-    double dosed,
     (whole|entire|half) (bottle|box|pack) of (nyquil|cough|syrup|benadryl|calpol)`,
   abuse: `(he|she|husband|wife|partner|boyfriend|girlfriend|dad|father|mom|mum|mother|ex) (hit|beat|hurt|choked|strangled|threatened|shoved|kicked|punched|slapped) me,
     (going|threatened|threatening) to (kill|hurt) me if, abusive, abused, domestic (violence|abuse), raped, assaulted,

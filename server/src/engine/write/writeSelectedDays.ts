@@ -44,6 +44,10 @@ function getOffsetShift(question: Question, selector: CoachMetric, target: Coach
   if (hasCue(question, 'after')) {
     return METRICS[selector].kind === 'sleep' ? 0 : -1;
   }
+  // The night that follows a daytime total is recorded on the next date.
+  if (question.text.includes('that night') && !isOvernight(selector) && isOvernight(target)) {
+    return -1;
+  }
   return hasCue(question, 'before') && !isOvernight(target) ? 1 : 0;
 }
 

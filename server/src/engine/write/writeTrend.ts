@@ -25,6 +25,7 @@ import {
 function describeDirection(
   { question, metric }: MetricQuery,
   sign: number,
+  halvesSign: number,
   run: RecentRun | undefined,
 ): string {
   const subject = `Your ${METRICS[metric].name} has`;
@@ -34,15 +35,19 @@ function describeDirection(
     return joinSentences(verdict, `${subject} **held steady**${run ? ' overall' : ''}.`);
   }
   const movement = `${subject} **trended ${sign > 0 ? 'up' : 'down'}**`;
+  const judgement = `a change for the ${isMoving('better') ? 'better' : 'worse'}`;
+  if (halvesSign === -sign) {
+    return joinSentences(
+      verdict,
+      `${movement} lately, ${judgement}, though it is ${sign > 0 ? 'down' : 'up'} overall.`,
+    );
+  }
   return run?.sign === -sign
     ? joinSentences(
         verdict === 'Yes.' ? 'Yes, but not lately.' : verdict,
         `${movement} overall, but that has reversed.`,
       )
-    : joinSentences(
-        verdict,
-        `${movement}, a change for the ${isMoving('better') ? 'better' : 'worse'}.`,
-      );
+    : joinSentences(verdict, `${movement}, ${judgement}.`);
 }
 
 function describeRun(
@@ -93,7 +98,7 @@ function describeTrend(query: MetricQuery): string[] | undefined {
   const weeklyChange = isWholeWeek(period) ? describeWeeklyChange(week, metric) : '';
   return [
     joinSentences(
-      describeDirection(query, sign, run),
+      describeDirection(query, sign, halvesSign, run),
       run && halfCount > 1 && describeRun(query, run),
       halves,
     ),

@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { mean, median } from 'd3-array';
 
 import { computeAverage, computeTotal } from '../compute/statistics';
 import { findBaseline, findReading, isComplete, listReadings } from '../compute/week';
@@ -49,6 +49,17 @@ function describeLastNight({ question, week, metric, period }: MetricQuery): str
     : '';
 }
 
+/** "Average steps over the last 3 days" may be meant to include today's unfinished total. */
+function describeAverageWithToday({ week, metric, period }: MetricQuery): string {
+  const readings = listReadings(week, metric, period);
+  const average = mean(readings, reading => reading.value);
+  const omitsToday =
+    METRICS[metric].kind === 'total' && readings.some(({ status }) => status === 'unfinishedDay');
+  return omitsToday && !isWholeWeek(period) && average !== undefined
+    ? `With today so far, the average is ${formatKeyValue(week, metric, average)}.`
+    : '';
+}
+
 /** States a single day's value or a longer period's average, with its context. */
 function describeLookup(query: MetricQuery): string[] | undefined {
   const { question, week, metric, period } = query;
@@ -80,6 +91,7 @@ function describeLookup(query: MetricQuery): string[] | undefined {
     joinSentences(
       describeSpread(week, metric, period),
       describeExclusions(week, metric, period),
+      describeAverageWithToday(query),
       describeCounterpart(query),
     ),
   ];
