@@ -31,6 +31,17 @@ describe('recovery verdict', () => {
   });
 });
 
+describe('explanation', () => {
+  it('explains a return to usual values by the change from the day before', () => {
+    const summary = createSummary([
+      { stress: 20, hrvMs: 47 },
+      { stress: 61, hrvMs: 29 },
+      { stress: 39, hrvMs: 38 },
+    ]);
+    expect(getReply('How come my stress dropped today?', summary)).toMatch(/38 ms.*29 ms/);
+  });
+});
+
 describe('tip', () => {
   it('differs on consecutive days with the same values', () => {
     const getTip = (today: string) =>

@@ -84,10 +84,8 @@ export function asksForDefinition(clause: Clause): boolean {
   const isPersonal = hasCue(clause, 'possessive') || hasPeriod(clause);
   // The baseline and the sleep stages are also data that can be looked up.
   if (clause.terms.some(term => term !== 'baseline' && term !== 'sleepStages')) {
-    return (
-      !((isPersonal || /\bi\b/.test(clause.text)) && clause.untrackedSubject) ||
-      hasCue(clause, 'howTo', 'why')
-    );
+    const asksForOwnData = isPersonal || /\b(i|trend)\b/.test(clause.text);
+    return !(asksForOwnData && clause.untrackedSubject) || hasCue(clause, 'howTo', 'why');
   }
   const asksForMore =
     hasCalculation(clause) ||

@@ -114,7 +114,7 @@ export const TOPIC_PHRASES = {
   tiredness: `tired, (wake|woke) up (tired|exhausted|groggy), zombie, shattered, lethargic, foggy,
     tiredness, exhausted, fatigue, drained, sleepy, groggy, sluggish, knackered,
     (worn|wiped|burned|burnt) out, burnout, run down, (no|low|more|my) energy, energetic,
-    feel (so|really|) (awful|terrible|rough|off|bad|like crap)`,
+    feel (so|really|) (awful|terrible|rough|off|bad|wrecked|like crap)`,
   breathing: `breathe, breathwork, deep breath, breathing (exercise|technique|pattern|session)`,
   alcohol: `alcohol, beer, wine, whisky, whiskey, vodka, gin, tequila, cocktail, booze, liquor,
     pint, nightcap, glass of (red|white|bubbly), champagne, prosecco, cider, rum, margarita,

@@ -65,6 +65,23 @@ function selectReading(
     : rankReadings(week, metric, period, getDirectionSign(metric, direction))[0]?.[0];
 }
 
+/** Returns the earlier reading that "why did it drop?" compares `reading` with. */
+function findComparedReading(
+  question: Question,
+  week: Week,
+  metric: CoachMetric,
+  reading: Reading,
+): Reading | undefined {
+  const otherPeriod = question.periods.find(period => period.isReference);
+  const other =
+    otherPeriod && isSingleDay(otherPeriod)
+      ? listReadings(week, metric, otherPeriod)[0]
+      : findReading(week, metric, reading.offset + 1);
+  const asksAboutChange =
+    hasCue(question, 'change', 'comparison') && !hasCue(question, 'usual', 'baseline');
+  return asksAboutChange && other && isComplete(other) ? other : undefined;
+}
+
 /** Checks "why did it drop?" against the day before, and "why is it high?" against the usual. */
 function describePremise(
   question: Question,
@@ -72,17 +89,8 @@ function describePremise(
   metric: CoachMetric,
   reading: Reading,
 ): string {
-  const otherPeriod = question.periods.find(period => period.isReference);
-  const other =
-    otherPeriod && isSingleDay(otherPeriod)
-      ? listReadings(week, metric, otherPeriod)[0]
-      : findReading(week, metric, reading.offset + 1);
-  if (
-    hasCue(question, 'change', 'comparison') &&
-    !hasCue(question, 'usual', 'baseline') &&
-    other &&
-    isComplete(other)
-  ) {
+  const other = findComparedReading(question, week, metric, reading);
+  if (other) {
     return `That is ${formatGap(week, metric, reading.value, other.value)} the ${formatValue(week, metric, other.value)} you had ${formatReadingDays(week, metric, [other])}.`;
   }
   const reference = findReference(week, metric, reading.offset);
@@ -134,6 +142,13 @@ export function writeExplanation(question: Question, week: Week): Answer {
     };
   }
   const factors = listFactors(week, metric, reading.offset);
+  const other = findComparedReading(question, week, metric, reading);
+  // A return to usual values is explained by the day before, not by the usual.
+  const isUsualDay = factors.every(({ effect }) => effect === 'neutral');
+  if (other && isUsualDay) {
+    const periods = [day, { ...createDay(other.offset), isReference: true }];
+    return writePeriodDifference({ ...question, periods }, week, metric);
+  }
   const usual = findReference(week, metric, reading.offset)?.value ?? reading.value;
   const isWorse = (reading.value - usual) * getDirectionSign(metric, 'worse') > 0;
   return {
