@@ -5,7 +5,7 @@ import { countDaysBetween, type LocalDate } from '../../../../src/domain/dates/l
 import { convertToDisplayAmount } from '../../../../src/domain/intake/intakeUnits';
 import { isPartialSleep } from '../../../../src/domain/sleep/sleepNight';
 import { isOvernight, METRICS } from '../metrics';
-import { createDay, type Period, THIS_WEEK } from '../period';
+import { createDay, isWholeWeek, type Period, THIS_WEEK } from '../period';
 
 /** Lets a question be parsed when the summary has no days. No reply names this date. */
 const FALLBACK_DATE = '2000-01-01';
@@ -86,4 +86,12 @@ export function getDisplayValue(week: Week, metric: CoachMetric, value: number):
   return metric === 'waterMl'
     ? convertToDisplayAmount(value, week.units ?? 'ml')
     : Math.round(value);
+}
+
+/** Returns whether `period` is shorter than the week and includes today's unfinished `metric`. */
+export function isUnfinishedPartOfWeek(week: Week, metric: CoachMetric, period: Period): boolean {
+  return (
+    !isWholeWeek(period) &&
+    listReadings(week, metric, period).some(({ status }) => status === 'unfinishedDay')
+  );
 }

@@ -52,7 +52,7 @@ export function isFollowUp(clause: Clause): boolean {
 }
 
 /** "When did I drink the most coffee, and how did I sleep?" asks about the night after that day. */
-function followsRankedDay(clause: Clause, previous: Clause): boolean {
+function asksAboutNextDate(clause: Clause, previous: Clause): boolean {
   const [selector = 'stress'] = previous.metrics;
   const asksAboutNight =
     SAME_NIGHT.test(clause.text) ||
@@ -90,15 +90,15 @@ function inheritContext(clause: Clause, previous: Clause | undefined): Clause {
     !hasCue(clause, 'why') &&
     !/\b(before|after|next|following)/.test(clause.text) &&
     (hasCue(previous, 'day') || /\b(in it|then)\b/.test(clause.text));
-  const isAfter = followsRankedDay(clause, previous);
-  const refersToDay = hasCue(clause, 'sameDay') || impliesSameDay || isAfter;
+  const isNextDate = asksAboutNextDate(clause, previous);
+  const refersToDay = hasCue(clause, 'sameDay') || impliesSameDay || isNextDate;
   if (hasOwnSubject && refersToDay && hasSuperlative(previous)) {
     const [selector = 'stress', ...otherMetrics] = previous.metrics;
     return {
       ...previous,
       metrics: [...metrics, selector, ...otherMetrics],
       selector,
-      cues: new Set(['condition', 'sameDay', 'self', ...(isAfter ? (['after'] as const) : [])]),
+      cues: new Set(['condition', 'sameDay', 'self', ...(isNextDate ? (['after'] as const) : [])]),
     };
   }
   // "I ran yesterday. Show my HRV" asks for the effect, which is today's value.

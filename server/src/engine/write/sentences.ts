@@ -3,17 +3,16 @@ import { extent, max } from 'd3-array';
 import type { CoachMetric } from '../../../../contracts/coach';
 import { findReference } from '../compute/factors';
 import { computeAverage } from '../compute/statistics';
-import { isComplete, listOffsets, listReadings, type Reading, type Week } from '../compute/week';
-import { METRICS } from '../metrics';
 import {
-  createDay,
-  excludeDays,
-  isSingleDay,
-  isWholeWeek,
-  type Period,
-  PREVIOUS_WEEK,
-  TODAY,
-} from '../period';
+  isComplete,
+  isUnfinishedPartOfWeek,
+  listOffsets,
+  listReadings,
+  type Reading,
+  type Week,
+} from '../compute/week';
+import { METRICS } from '../metrics';
+import { createDay, excludeDays, isSingleDay, type Period, PREVIOUS_WEEK, TODAY } from '../period';
 import { capitalizeText, formatBullets, joinSentences } from './answer';
 import {
   formatDays,
@@ -105,13 +104,13 @@ function describeAverage(week: Week, metric: CoachMetric, period: Period): strin
   const rate =
     (kind === 'sleep' || kind === 'total') && unit !== 'points' ? ` a ${getDayNoun(metric)}` : '';
   // An average that omits today is not one "over the last 3 days", so it names the days it covers.
-  const omitsToday =
-    !isWholeWeek(period) &&
-    listReadings(week, metric, period).some(({ status }) => status === 'unfinishedDay');
+  const averagedPeriod = isUnfinishedPartOfWeek(week, metric, period)
+    ? excludeDays(period, TODAY)
+    : period;
   const when =
     period.kind === 'previousWeek'
       ? 'last week (7 to 13 days ago)'
-      : formatPeriod(week, metric, omitsToday ? excludeDays(period, TODAY) : period);
+      : formatPeriod(week, metric, averagedPeriod);
   return average === undefined
     ? undefined
     : `${formatAverageSubject(metric)} ${formatKeyValue(week, metric, average)}${rate} ${when}.`;

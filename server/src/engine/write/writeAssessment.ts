@@ -71,10 +71,10 @@ function describeVerdict(query: MetricQuery): string {
 }
 
 function describeEvidence({ week, metric, period }: MetricQuery): string {
-  const value = describePeriod(week, metric, period);
-  return value === undefined
+  const headline = describePeriod(week, metric, period);
+  return headline === undefined
     ? describeMissingData(week, metric, period)
-    : joinSentences(value, !isSingleDay(period) && describeExclusions(week, metric, period));
+    : joinSentences(headline, !isSingleDay(period) && describeExclusions(week, metric, period));
 }
 
 /** An average within the guideline can hide single days outside it. */

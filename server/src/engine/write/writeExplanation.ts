@@ -73,13 +73,15 @@ function findComparedReading(
   reading: Reading,
 ): Reading | undefined {
   const otherPeriod = question.periods.find(period => period.isReference);
-  const other =
+  const comparedReading =
     otherPeriod && isSingleDay(otherPeriod)
       ? listReadings(week, metric, otherPeriod)[0]
       : findReading(week, metric, reading.offset + 1);
   const asksAboutChange =
     hasCue(question, 'change', 'comparison') && !hasCue(question, 'usual', 'baseline');
-  return asksAboutChange && other && isComplete(other) ? other : undefined;
+  return asksAboutChange && comparedReading && isComplete(comparedReading)
+    ? comparedReading
+    : undefined;
 }
 
 /** Checks "why did it drop?" against the day before, and "why is it high?" against the usual. */
@@ -89,9 +91,9 @@ function describePremise(
   metric: CoachMetric,
   reading: Reading,
 ): string {
-  const other = findComparedReading(question, week, metric, reading);
-  if (other) {
-    return `That is ${formatGap(week, metric, reading.value, other.value)} the ${formatValue(week, metric, other.value)} you had ${formatReadingDays(week, metric, [other])}.`;
+  const comparedReading = findComparedReading(question, week, metric, reading);
+  if (comparedReading) {
+    return `That is ${formatGap(week, metric, reading.value, comparedReading.value)} the ${formatValue(week, metric, comparedReading.value)} you had ${formatReadingDays(week, metric, [comparedReading])}.`;
   }
   const reference = findReference(week, metric, reading.offset);
   const difference = reference
@@ -142,11 +144,11 @@ export function writeExplanation(question: Question, week: Week): Answer {
     };
   }
   const factors = listFactors(week, metric, reading.offset);
-  const other = findComparedReading(question, week, metric, reading);
+  const comparedReading = findComparedReading(question, week, metric, reading);
   // A return to usual values is explained by the day before, not by the usual.
   const isUsualDay = factors.every(({ effect }) => effect === 'neutral');
-  if (other && isUsualDay) {
-    const periods = [day, { ...createDay(other.offset), isReference: true }];
+  if (comparedReading && isUsualDay) {
+    const periods = [day, { ...createDay(comparedReading.offset), isReference: true }];
     return writePeriodDifference({ ...question, periods }, week, metric);
   }
   const usual = findReference(week, metric, reading.offset)?.value ?? reading.value;

@@ -1,7 +1,13 @@
 import { mean, median } from 'd3-array';
 
 import { computeAverage, computeTotal } from '../compute/statistics';
-import { findBaseline, findReading, isComplete, listReadings } from '../compute/week';
+import {
+  findBaseline,
+  findReading,
+  isComplete,
+  isUnfinishedPartOfWeek,
+  listReadings,
+} from '../compute/week';
 import { ALL_DAY_METRICS, isSummable, METRICS } from '../metrics';
 import { hasCue, hasPeriod } from '../parse/parseClause';
 import { isSingleDay, isWholeWeek, TODAY } from '../period';
@@ -51,11 +57,9 @@ function describeLastNight({ question, week, metric, period }: MetricQuery): str
 
 /** "Average steps over the last 3 days" may be meant to include today's unfinished total. */
 function describeAverageWithToday({ week, metric, period }: MetricQuery): string {
-  const readings = listReadings(week, metric, period);
-  const average = mean(readings, reading => reading.value);
-  const omitsToday =
-    METRICS[metric].kind === 'total' && readings.some(({ status }) => status === 'unfinishedDay');
-  return omitsToday && !isWholeWeek(period) && average !== undefined
+  const average = mean(listReadings(week, metric, period), reading => reading.value);
+  const isDailyTotal = METRICS[metric].kind === 'total';
+  return isDailyTotal && isUnfinishedPartOfWeek(week, metric, period) && average !== undefined
     ? `With today so far, the average is ${formatKeyValue(week, metric, average)}.`
     : '';
 }
